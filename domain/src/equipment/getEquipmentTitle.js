@@ -1,0 +1,3 @@
+export function getEquipmentTitle(equipment) {
+  return equipment.name ?? equipment.model ?? equipment.serial;
+}

@@ -1,0 +1,30 @@
+import { ENTITY_DEFINITIONS } from '../entities.js';
+import { DomainError } from '../errors/DomainError.js';
+import { attachment } from '../attachments/attachment.js';
+
+function listIncomingReferences(definition) {
+  const references = ENTITY_DEFINITIONS.flatMap((referrer) =>
+    referrer.referenceFields
+      .filter((field) => field.references === definition.name && field.onDelete)
+      .map((field) => ({ referrer, field: field.name, onDelete: field.onDelete })),
+  );
+  if (definition.attachmentOwnerType) references.push({ referrer: attachment, field: 'ownerId', onDelete: 'cascade' });
+  return references;
+}
+
+/** Deletes a row and applies the `onDelete` behavior of every field that refers to it. */
+export async function deleteWithDependents(unitOfWork, definition, id) {
+  unitOfWork.deleteRow(definition.name, id);
+
+  for (const { referrer, field, onDelete } of listIncomingReferences(definition)) {
+    for (const row of await unitOfWork.listRows(referrer.name, { [field]: id })) {
+      if (onDelete === 'restrict') {
+        throw new DomainError('record_in_use', `${definition.name} ${id} is used by ${referrer.name} ${row.id}`, {
+          details: { usedBy: referrer.name },
+        });
+      }
+      if (onDelete === 'clear') unitOfWork.updateRow(referrer.name, row, { [field]: null });
+      else await deleteWithDependents(unitOfWork, referrer, row.id);
+    }
+  }
+}

@@ -1,0 +1,48 @@
+import { TZDate } from '@date-fns/tz';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
+
+export const MS_PER_HOUR = 3_600_000;
+export const MS_PER_DAY = 24 * MS_PER_HOUR;
+
+const CALENDAR_DATE_PATTERN = /^(19|2\d)\d{2}-\d{2}-\d{2}$/;
+const INSTANT_PATTERN = /^(19|2\d)\d{2}-\d{2}-\d{2}T\d{2}:\d{2}(:\d{2}(\.\d{1,9})?)?(Z|[+-]\d{2}:\d{2})$/;
+
+export function isCalendarDate(text) {
+  return CALENDAR_DATE_PATTERN.test(text) && isValid(parseISO(text));
+}
+
+export function isInstant(text) {
+  return INSTANT_PATTERN.test(text) && isCalendarDate(text.slice(0, 10)) && !Number.isNaN(Date.parse(text));
+}
+
+/** Returns `YYYY-MM-DD` for the day that `date` shows in its own time zone. */
+export function toCalendarDate(date) {
+  return formatISO(date, { representation: 'date' });
+}
+
+/** Returns the `YYYY-MM-DD` day on which `instant` falls in `timeZone`. */
+export function getCalendarDate(instant, timeZone) {
+  return toCalendarDate(new TZDate(instant, timeZone));
+}
+
+export function addCalendarDays(calendarDate, dayCount) {
+  return toCalendarDate(addDays(parseISO(calendarDate), dayCount));
+}
+
+/** Negative when `endDate` is before `startDate`. */
+export function countCalendarDays(startDate, endDate) {
+  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+}
+
+export function isTimeZone(name) {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone: name });
+    return true;
+  } catch {
+    return false;
+  }
+}
