@@ -1,0 +1,15 @@
+import nodemailer from 'nodemailer';
+
+const SMTP_TIMEOUT_MS = 20_000;
+
+export function createMailer({ smtpUrl, mailFrom }) {
+  const transport = nodemailer.createTransport(
+    { url: smtpUrl, connectionTimeout: SMTP_TIMEOUT_MS, socketTimeout: SMTP_TIMEOUT_MS },
+    { from: mailFrom },
+  );
+
+  return {
+    sendMail: (message) => transport.sendMail(message),
+    close: () => transport.close(),
+  };
+}

@@ -1,0 +1,22 @@
+import pino from 'pino';
+import { createMailer } from './adapters/createMailer.js';
+import { createPool } from './repositories/createPool.js';
+
+/** Creates the dependencies that every service takes as its first argument. `getNow` returns an ISO instant. */
+export function createContext(config, { getNow = () => new Date().toISOString() } = {}) {
+  const logger = pino({
+    level: config.logLevel,
+    serializers: {
+      // The query string can hold a link token, and a database error's other properties can hold row values.
+      req: (request) => ({ method: request.method, path: request.url.split('?')[0] }),
+      err: (error) => ({ code: error.code, stack: error.stack }),
+    },
+  });
+
+  return { config, logger, getNow, pool: createPool(config.databaseUrl, logger), mailer: createMailer(config) };
+}
+
+export async function closeContext({ pool, mailer }) {
+  mailer.close();
+  await pool.end();
+}

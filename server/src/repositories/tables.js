@@ -1,0 +1,50 @@
+import { getEntityDefinition } from '@wrenchbook/domain/entities.js';
+import { listVisibleFields } from '@wrenchbook/domain/mutations/serializeRow.js';
+
+const IRREGULAR_TABLE_NAMES = {
+  branch: 'branches',
+  company: 'companies',
+  equipment: 'equipment',
+  laborEntry: 'labor_entries',
+  stock: 'stock',
+};
+
+export const SQL_TYPES = {
+  boolean: 'boolean',
+  date: 'date',
+  decimal: 'numeric',
+  id: 'uuid',
+  idList: 'uuid[]',
+  instant: 'timestamptz',
+  integer: 'bigint',
+  json: 'jsonb',
+  text: 'text',
+  textList: 'text[]',
+};
+
+export function getColumnName(field) {
+  return field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+}
+
+export function getTableName(entity) {
+  return IRREGULAR_TABLE_NAMES[entity] ?? `${getColumnName(entity)}s`;
+}
+
+/** The fields that rules read and write, including the internal `fieldWrites`. */
+export function listStoredFields(entity) {
+  return [...getEntityDefinition(entity).fieldList, { name: 'fieldWrites', kind: 'json' }];
+}
+
+function buildSelectList(fields) {
+  return fields.map(({ name }) => `"${getColumnName(name)}" AS "${name}"`).join(', ');
+}
+
+/** Selects whole rows, for rules. */
+export function buildStoredSelectList(entity) {
+  return buildSelectList(listStoredFields(entity));
+}
+
+/** Selects rows as `role` may see them, for output. */
+export function buildVisibleSelectList(entity, role) {
+  return buildSelectList(listVisibleFields(entity, role));
+}

@@ -1,0 +1,12 @@
+/** Runs every `*.test.js` on Node, as native ES modules: domain, server, sync client, portal and contract tests. */
+export default {
+  rootDir: '..',
+  roots: ['domain', 'server', 'mobile/src', 'dev', 'test'],
+  testMatch: ['**/*.test.js'],
+  transform: {},
+  globalSetup: '<rootDir>/test/support/createTemplateDatabase.js',
+  globalTeardown: '<rootDir>/test/support/dropTemplateDatabase.js',
+  testTimeout: 60_000,
+  maxWorkers: 2,
+  workerIdleMemoryLimit: '1500MB',
+};
