@@ -1,4 +1,5 @@
 import pino from 'pino';
+import { createFileStore } from './adapters/createFileStore.js';
 import { createMailer } from './adapters/createMailer.js';
 import { createPool } from './repositories/createPool.js';
 
@@ -13,7 +14,14 @@ export function createContext(config, { getNow = () => new Date().toISOString() 
     },
   });
 
-  return { config, logger, getNow, pool: createPool(config.databaseUrl, logger), mailer: createMailer(config) };
+  return {
+    config,
+    logger,
+    getNow,
+    pool: createPool(config.databaseUrl, logger),
+    mailer: createMailer(config),
+    fileStore: createFileStore(config),
+  };
 }
 
 export async function closeContext({ pool, mailer }) {

@@ -1,3 +1,7 @@
-export function createFileTasks() {
-  return {};
+import { deleteAttachmentFiles } from '../services/files/deleteFiles.js';
+
+export function createFileTasks(context) {
+  return {
+    deleteAttachmentFiles: (payload) => deleteAttachmentFiles(context, payload),
+  };
 }
