@@ -25,6 +25,9 @@ function buildFormatters(language, timeZone) {
     /** Two decimals, without a unit. */
     formatHours: (hours) => hoursFormat.format(hours),
     formatQuantity: (quantity) => quantityFormat.format(quantity),
+    /** Keeps the decimals that the string has, trailing zeros included. */
+    formatDecimal: (decimal) =>
+      new Intl.NumberFormat(language, { minimumFractionDigits: decimal.split('.')[1]?.length }).format(decimal),
     /** The currency's usual decimals, or up to four for a unit price such as 0.035. */
     formatMoney: (amount, currency) =>
       new Intl.NumberFormat(language, { style: 'currency', currency, maximumFractionDigits: 4 }).format(amount),

@@ -6,3 +6,12 @@ export async function enqueueJobs(db, taskName, payloads) {
     JSON.stringify(payloads),
   ]);
 }
+
+/** Returns to the queue the jobs of every worker that has held a job for more than `maxLockMinutes`. */
+export async function unlockAbandonedJobs(pool, maxLockMinutes) {
+  await pool.query(
+    `SELECT graphile_worker.force_unlock_workers(array_agg(DISTINCT locked_by))
+     FROM graphile_worker.jobs WHERE locked_at < now() - make_interval(mins => $1)`,
+    [maxLockMinutes],
+  );
+}
