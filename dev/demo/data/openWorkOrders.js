@@ -1,0 +1,128 @@
+/**
+ * The open work orders besides the showcase. `buildOpeningStep` describes most properties.
+ * `work` is the labor logged at the first visit, after which `holdReason` puts the work order on hold.
+ */
+export function buildOpenWorkOrders({ getDate, getInstant, getMinutesAgo }, rooftopDayOffset) {
+  return {
+    serverRoomLeak: {
+      createdAt: getInstant(-6, '09:20'),
+      equipmentId: 'serverRoomSplit',
+      description: 'Server room unit drips water\nA bucket is under it for now.',
+      dueDate: getDate(-1),
+      visits: [['sam', getInstant(-4, '07:00'), 60]],
+      plannedParts: { condensatePump: 1 },
+      work: { minutes: 54, description: 'Condensate pump has seized. Fitted a temporary drain hose.' },
+      holdReason: 'Waiting for a part',
+    },
+    dockCompressor: {
+      createdAt: getInstant(-5, '14:05'),
+      equipmentId: 'dockFreezer',
+      description: 'Second compressor trips its breaker\nThe freezer is holding on one compressor.',
+      customerReference: 'CF-88213',
+      dueDate: getDate(6),
+      visits: [
+        ['omar', getInstant(-4, '07:00'), 60],
+        ['omar', getInstant(4, '08:00'), 360],
+      ],
+      plannedParts: { compressor: 1 },
+      work: { minutes: 57, description: 'Windings are shorted to ground. Isolated the compressor.' },
+      holdReason: 'Compressor on order',
+    },
+    gymBelts: {
+      createdAt: getInstant(-5, '15:30'),
+      equipmentId: 'gymAirHandler',
+      description: 'Gym air handler squeals at start-up\nCheck in at the front office for a visitor badge.',
+      dueDate: getDate(-2),
+      visits: [['theo', getInstant(0, '14:00'), 120]],
+      plannedParts: { belt: 2 },
+    },
+    chillerOverhaul: {
+      createdAt: getInstant(-4, '10:10'),
+      equipmentId: 'chiller',
+      type: 'maintenance',
+      description: 'Annual chiller overhaul\nBrush the tubes, change the oil and test the safeties.',
+      dueDate: getDate(2),
+      visits: [
+        ['omar', getInstant(-1, '13:00'), 240],
+        ['omar', getInstant(0, '08:00'), 540],
+        ['omar', getInstant(1, '08:00'), 240],
+        ['sam', getInstant(1, '08:00'), 240],
+      ],
+      work: { minutes: 228, description: 'Drained the condenser and removed the end bells.' },
+    },
+    vaccineCalibration: {
+      createdAt: getInstant(-3, '11:45'),
+      equipmentId: 'vaccineFridge',
+      type: 'support',
+      description: 'Calibrate vaccine refrigerator probes\nThe certificate is needed for an audit.',
+      dueDate: getDate(1),
+      laborBillingType: 'warranty',
+      visits: [['priya', getInstant(0, '08:30'), 210]],
+    },
+    freezerIce: {
+      createdAt: getInstant(-1, '13:30'),
+      equipmentId: 'kitchenFreezer',
+      priority: 'high',
+      description: 'Ice building up on freezer coil\nUse the service elevator behind the kitchen.',
+      dueDate: getDate(0),
+      checklist: 'coolerRepair',
+      visits: [['priya', getInstant(0, '11:30'), 210]],
+      plannedParts: { defrostHeater: 1 },
+    },
+    rooftopService: {
+      createdAt: getInstant(-1, '14:15'),
+      equipmentId: 'rooftopUnit',
+      type: 'maintenance',
+      description: 'Quarterly rooftop unit service',
+      dueDate: getDate(rooftopDayOffset),
+      laborBillingType: 'contract',
+      customFields: { access: 'Roof ladder' },
+      checklist: 'rooftopService',
+      visits: [['marco', getInstant(rooftopDayOffset, '13:00'), 120]],
+      plannedParts: { airFilter: 4 },
+    },
+    deliCaseFog: {
+      createdAt: getInstant(-1, '16:20'),
+      equipmentId: 'displayCase',
+      contactId: 'luis',
+      description: 'Deli case glass fogs up',
+      dueDate: getDate(3),
+      visits: [
+        ['lena', getInstant(0, '09:00'), 300],
+        ['marco', getInstant(2, '09:00'), 120],
+      ],
+    },
+    iceMachineNoise: {
+      createdAt: getMinutesAgo(74),
+      createdBy: 'dana',
+      equipmentId: 'iceMachine',
+      description: 'Ice machine is noisy\nIt rattles each time the ice drops.',
+    },
+    loadingBayHeat: {
+      createdAt: getMinutesAgo(58),
+      createdBy: 'victor',
+      equipmentId: 'bayHeater',
+      description: 'No heat in loading bay\nThe fan runs but the air is cold.',
+    },
+    pastryCaseService: {
+      createdAt: getMinutesAgo(35),
+      equipmentId: 'pastryCase',
+      type: 'maintenance',
+      description: 'Service the rented pastry case',
+      dueDate: getDate(4),
+      checklist: 'coolerService',
+      visits: [
+        ['jo', getInstant(0, '10:00'), 60],
+        ['jo', getInstant(3, '14:00'), 90],
+      ],
+    },
+    heatPumpAdvice: {
+      createdAt: getMinutesAgo(20),
+      customerId: 'fernwood',
+      type: 'information',
+      priority: 'low',
+      description: 'Advice on heat pumps for the library',
+      dueDate: getDate(9),
+    },
+  };
+}

@@ -1,0 +1,51 @@
+import { findPasswordHash, savePasswordHash } from '@wrenchbook/server/repositories/accounts.js';
+import { withCompanyLock } from '@wrenchbook/server/repositories/transactions.js';
+import { hashPassword } from '@wrenchbook/server/services/accounts/passwords.js';
+import { tryMutation } from '@wrenchbook/server/services/writes/applyMutations.js';
+import { runWriteTransaction } from '@wrenchbook/server/services/writes/runWriteTransaction.js';
+import pg from 'pg';
+import { buildDemoSteps, getDemoActor } from './buildDemoSteps.js';
+import { USERS } from './data/team.js';
+import { DEMO_PASSWORD } from './demoLogins.js';
+import { DEMO_COMPANY_ID } from './getDemoId.js';
+
+/** The statements of one query share a transaction, and the foreign keys are checked at its end. */
+async function deleteDemoRows(pool) {
+  const { rows } = await pool.query(
+    `SELECT table_name AS name FROM information_schema.columns JOIN information_schema.tables USING (table_schema, table_name)
+     WHERE table_schema = 'public' AND table_type = 'BASE TABLE' AND column_name = 'company_id'`,
+  );
+  const condition = `company_id = ${pg.escapeLiteral(DEMO_COMPANY_ID)}`;
+  await pool.query(rows.map(({ name }) => `DELETE FROM ${pg.escapeIdentifier(name)} WHERE ${condition}`).join(';'));
+}
+
+/** Runs a step with the server's clock set back to the step's instant. */
+async function applyStep(context, { userKey, occurredAt, mutations }) {
+  const pastContext = { ...context, getNow: () => occurredAt };
+  await runWriteTransaction(pastContext, getDemoActor(userKey), async (transaction) => {
+    for (const mutation of mutations) {
+      const error = await tryMutation(transaction, mutation);
+      if (error) throw error;
+    }
+  });
+}
+
+async function savePasswords(pool) {
+  const passwordHash = await hashPassword(DEMO_PASSWORD);
+  await withCompanyLock(pool, DEMO_COMPANY_ID, async (db) => {
+    for (const userKey of Object.keys(USERS)) await savePasswordHash(db, getDemoActor(userKey), passwordHash);
+  });
+}
+
+/**
+ * Loads the demo company into a migrated database, dated relative to `context.getNow()`, unless it is there already.
+ * The passwords are saved last and mark a complete load; the rows of an interrupted one are deleted first.
+ */
+export async function loadDemoCompany(context) {
+  const { pool } = context;
+  if (await findPasswordHash(pool, getDemoActor('ines'))) return;
+
+  await deleteDemoRows(pool);
+  for (const step of buildDemoSteps(context.getNow())) await applyStep(context, step);
+  await savePasswords(pool);
+}
