@@ -35,6 +35,6 @@ export function createColors({ primaryColor, accentColor } = {}, colorScheme = '
   const baseColors = isDark ? DARK_COLORS : LIGHT_COLORS;
   const colors = { ...baseColors, ...(primaryColor && derivePrimaryColors(primaryColor, baseColors, isDark)) };
   const accent = ensureContrast(accentColor ?? baseColors.accent, colors.onAccent, TEXT_CONTRAST);
-  const accentOnTabStrip = ensureContrast(accent, colors.tabStrip, TEXT_CONTRAST);
-  return { ...colors, accent, toolbarAccent: ensureContrast(accentOnTabStrip, colors.timerBar, TEXT_CONTRAST) };
+  const accentOnToolbar = ensureContrast(accent, colors.toolbar, TEXT_CONTRAST);
+  return { ...colors, accent, toolbarAccent: ensureContrast(accentOnToolbar, colors.timerBar, TEXT_CONTRAST) };
 }

@@ -52,8 +52,8 @@ export function mergeTypedValues(descriptors, currentValues, changedValues, mapF
     if (value === currentValues?.[key]) continue;
     const field = `${mapField}.${key.slice(0, 64)}`;
     const descriptor = descriptors.find((candidate) => candidate.key === key);
-    if (!descriptor && value !== null) throw createValidationError(field, 'invalid', 'is not defined');
-    validValues[key] = value === null ? null : validateTypedValue(descriptor, value, field);
+    if (!descriptor && hasValue(value)) throw createValidationError(field, 'invalid', 'is not defined');
+    validValues[key] = hasValue(value) ? validateTypedValue(descriptor, value, field) : null;
   }
   return mergeValueMap(currentValues, validValues);
 }

@@ -3,6 +3,7 @@ import { assertUnique } from '../mutations/assertUnique.js';
 import { defineEntity } from '../schemas/defineEntity.js';
 import * as types from '../schemas/fieldTypes.js';
 import { toComparisonKey } from '../values/text.js';
+import { assertAssignable } from '../workOrders/assignees.js';
 
 export const OWNERSHIPS = ['owned', 'rented', 'sold', 'maintained'];
 
@@ -25,6 +26,7 @@ async function deriveFields(change) {
   const { row, fields, hasChanged } = change;
   const serialKey = toComparisonKey(row.serial);
   if (hasChanged('serial')) await assertUnique(change, { serialKey }, 'duplicate_serial', 'serial');
+  if (hasChanged('technicianId')) await assertAssignable(change.unitOfWork, row.technicianId, 'technicianId');
 
   // Equipment that moves to another customer leaves the previous customer's branch.
   const branchId = hasChanged('customerId') && !('branchId' in fields) ? null : row.branchId;

@@ -25,6 +25,8 @@ export const partDemand = defineEntity({
 export async function replaceDemand(unitOfWork, plannedPart, remainingQty) {
   const { partId } = plannedPart;
   const demand = await unitOfWork.getRow('partDemand', partId);
+  // A share without a total means that the source hides totals, as a subcontractor's does.
+  if (!demand && plannedPart.remainingQty !== '0') return;
   const toPlan = serializeQuantity(new Big(demand?.toPlan ?? 0).minus(plannedPart.remainingQty).plus(remainingQty));
   if (demand) unitOfWork.updateRow('partDemand', demand, { toPlan });
   else unitOfWork.insertRow('partDemand', { id: partId, partId, toPlan });

@@ -71,6 +71,6 @@ export async function applyMutation(unitOfWork, mutation, { actor, now }) {
     unitOfWork.changes.setRow(entity, id, changedRow);
   }
   const { previousRow } = change;
-  const conflict = mutation.action === 'update' ? detectConflicts(definition, previousRow, mutation, actor) : null;
+  const conflict = mutation.action === 'update' ? detectConflicts(definition, previousRow, mutation, actor, row) : null;
   return { row, previousRow, conflict };
 }

@@ -1,5 +1,14 @@
 import isEqual from 'fast-deep-equal';
 import { getEntityDefinition } from '../entities.js';
+import { getWritePath } from './detectConflicts.js';
+
+function listWritePaths(definition, field, currentValue, newValue) {
+  if (!(field in definition.fields)) return [];
+  if (!definition.mergedFields.includes(field)) return [field];
+  return Object.keys({ ...currentValue, ...newValue })
+    .filter((key) => currentValue?.[key] !== newValue[key])
+    .map((key) => getWritePath(field, key));
+}
 
 /**
  * Adds `insertRow`, `updateRow` and `deleteRow` to `unitOfWork`. They stamp versions and times, and record in
@@ -28,7 +37,8 @@ export function createRowWriter(unitOfWork, { actor, now, occurredAt = now }) {
     const version = currentRow.version + 1;
     const fieldWrites = { ...currentRow.fieldWrites };
     for (const field of changedFields) {
-      if (field in getEntityDefinition(entity).fields) fieldWrites[field] = { userId: actor.id, version };
+      const paths = listWritePaths(getEntityDefinition(entity), field, currentRow[field], fields[field]);
+      for (const path of paths) fieldWrites[path] = { userId: actor.id, version };
     }
     const row = { ...currentRow, ...fields, version, updatedAt: now, fieldWrites };
     unitOfWork.changes.setRow(entity, row.id, row);

@@ -1,6 +1,8 @@
+import { attachment } from '../attachments/attachment.js';
 import { ENTITY_DEFINITIONS } from '../entities.js';
 import { DomainError } from '../errors/DomainError.js';
-import { attachment } from '../attachments/attachment.js';
+import { purchaseOrder } from '../purchasing/purchaseOrder.js';
+import { SHIP_TO_KINDS } from '../purchasing/purchaseOrderValues.js';
 
 function listIncomingReferences(definition) {
   const references = ENTITY_DEFINITIONS.flatMap((referrer) =>
@@ -9,6 +11,9 @@ function listIncomingReferences(definition) {
       .map((field) => ({ referrer, field: field.name, onDelete: field.onDelete })),
   );
   if (definition.attachmentOwnerType) references.push({ referrer: attachment, field: 'ownerId', onDelete: 'cascade' });
+  if (SHIP_TO_KINDS.includes(definition.name)) {
+    references.push({ referrer: purchaseOrder, field: 'shipToId', onDelete: 'restrict' });
+  }
   return references;
 }
 

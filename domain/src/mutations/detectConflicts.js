@@ -1,5 +1,17 @@
 import isEqual from 'fast-deep-equal';
 
+/** Returns the key of `fieldWrites` for a field, or for one `key` of a field that merges by key. */
+export function getWritePath(field, key) {
+  return key === undefined ? field : `${field}.${key}`;
+}
+
+/** True when a rule merged the written ids into the stored ones, as it does when a technician joins a work order. */
+function isMergedList(definition, { field, newValue }, resultRow) {
+  return (
+    Boolean(resultRow) && definition.fields[field].meta().kind === 'idList' && !isEqual(resultRow[field], newValue)
+  );
+}
+
 /** Lists each value that `mutation` writes: one per field, or one per key for fields that merge by key. */
 function listWrittenValues(definition, currentRow, { fields, baseFields = {} }) {
   return Object.entries(fields).flatMap(([field, newValue]) => {
@@ -23,7 +35,7 @@ function listWrittenValues(definition, currentRow, { fields, baseFields = {} }) 
  * Returns null without a conflict, else `{ overwrites: [{ field, key, overwrittenValue, newValue, userId }] }`,
  * where `userId` wrote the overwritten value. `overwrites` is empty when the edits touched different fields.
  */
-export function detectConflicts(definition, currentRow, mutation, actor) {
+export function detectConflicts(definition, currentRow, mutation, actor, resultRow) {
   if (mutation.baseVersion === undefined) return null;
 
   const otherWrites = new Map(
@@ -33,8 +45,9 @@ export function detectConflicts(definition, currentRow, mutation, actor) {
 
   const overwrites = [];
   for (const { hasBase, baseValue, ...value } of listWrittenValues(definition, currentRow, mutation)) {
-    const write = otherWrites.get(value.field);
-    if (!write || isEqual(value.overwrittenValue, value.newValue)) continue;
+    const write = otherWrites.get(getWritePath(value.field, value.key));
+    if (!write || isEqual(value.overwrittenValue, value.newValue) || isMergedList(definition, value, resultRow))
+      continue;
     const hasChanged = hasBase ? !isEqual(baseValue, value.overwrittenValue) : isUnseen(write);
     if (hasChanged) overwrites.push({ ...value, userId: write.userId });
   }

@@ -19,11 +19,15 @@ export function validateField(definition, field, value) {
   throw createValidationError(field.slice(0, 100), 'invalid', reason);
 }
 
+function isBlank(value) {
+  return value === null || (typeof value === 'string' && value.trim() === '');
+}
+
 function validateFields(definition, action, inputFields) {
   const fields = {};
   for (const [field, inputValue] of Object.entries(inputFields)) {
-    // In a create, an empty field is the same as an omitted one: it takes its default.
-    if (inputValue === undefined || (action === 'create' && (inputValue === null || inputValue === ''))) continue;
+    // In a create, a blank field is the same as an omitted one: it takes its default.
+    if (inputValue === undefined || (action === 'create' && isBlank(inputValue))) continue;
     fields[field] = validateField(definition, field, inputValue);
   }
   const missingField = action === 'create' && definition.requiredFields.find((field) => !(field in fields));

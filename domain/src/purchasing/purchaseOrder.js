@@ -8,21 +8,30 @@ const DRAFT_FIELDS = ['supplierId', 'shipToKind', 'shipToId', 'receiveWarehouseI
 /** The transitions that a client may ask for; receptions cause the others. */
 const NEXT_STATUSES = { draft: ['sent', 'cancelled'], sent: ['cancelled'], partially_received: ['received'] };
 
-async function deriveShipping({ unitOfWork, row, hasChanged }) {
-  const { shipToKind } = row;
-  if (shipToKind === 'company') {
-    if (!row.receiveWarehouseId) throw createRequiredError('receiveWarehouseId');
-    return { shipToId: null };
-  }
+/** `shipToId` and `receiveWarehouseId` follow each other, unless one write sets both. */
+function deriveWarehouseShipping({ row, hasChanged }) {
+  const newShipToId = hasChanged('shipToId') ? row.shipToId : null;
+  const newWarehouseId = hasChanged('receiveWarehouseId') ? row.receiveWarehouseId : null;
+  const receiveWarehouseId = newWarehouseId ?? newShipToId ?? row.receiveWarehouseId;
+  const keptShipToId = hasChanged('shipToKind') ? null : row.shipToId;
+  return { shipToId: newShipToId ?? newWarehouseId ?? keptShipToId ?? receiveWarehouseId, receiveWarehouseId };
+}
 
-  const shipToId = row.shipToId ?? (shipToKind === 'warehouse' ? row.receiveWarehouseId : null);
-  if (!shipToId) throw createRequiredError(shipToKind === 'warehouse' ? 'receiveWarehouseId' : 'shipToId');
-  if (!(await unitOfWork.getRow(shipToKind, shipToId))) {
-    throw createValidationError('shipToId', 'invalid', `must be the id of a ${shipToKind}`);
-  }
-  if (shipToKind === 'customer') return { receiveWarehouseId: null };
-  const followsShipTo = !row.receiveWarehouseId || (hasChanged('shipToId') && !hasChanged('receiveWarehouseId'));
-  return { shipToId, receiveWarehouseId: followsShipTo ? shipToId : row.receiveWarehouseId };
+function deriveShippingFields(change) {
+  const { shipToKind, shipToId, receiveWarehouseId } = change.row;
+  if (shipToKind === 'company') return { shipToId: null, receiveWarehouseId };
+  if (shipToKind === 'customer') return { shipToId, receiveWarehouseId: null };
+  return deriveWarehouseShipping(change);
+}
+
+async function deriveShipping(change) {
+  const { shipToKind } = change.row;
+  const shipping = deriveShippingFields(change);
+  if (shipToKind !== 'customer' && !shipping.receiveWarehouseId) throw createRequiredError('receiveWarehouseId');
+  if (shipToKind === 'company') return shipping;
+  if (!shipping.shipToId) throw createRequiredError('shipToId');
+  if (await change.unitOfWork.getRow(shipToKind, shipping.shipToId)) return shipping;
+  throw createValidationError('shipToId', 'invalid', `must be the id of a ${shipToKind}`);
 }
 
 async function deriveStatusFields({ unitOfWork, row, previousRow, occurredAt }) {

@@ -16,16 +16,25 @@ import { ID_PATTERN } from '../values/ids.js';
 export const LANGUAGES = ['en', 'es'];
 const MAX_DECIMAL = 999_999_999;
 
-function defineString(kind) {
+const toLowerCase = (text) => text.toLowerCase();
+const toUpperCase = (text) => text.toUpperCase();
+
+/** Outside decimals, a number passes as text only when it is a safe integer: JSON rounds a longer serial. */
+function isTextInput(input, kind) {
+  return typeof input === 'string' || (kind === 'decimal' ? Number.isFinite(input) : Number.isSafeInteger(input));
+}
+
+/** `normalizeText` receives the trimmed text, and never a value of another type. */
+function defineString(kind, normalizeText = (text) => text) {
   return string()
     .nullable()
-    .transform((value) => (typeof value === 'string' ? value.trim() || null : value))
+    .transform((text, input) => (isTextInput(input, kind) ? normalizeText(text.trim()) || null : input))
     .typeError('must be a string')
     .meta({ kind });
 }
 
-export function defineText(maxLength) {
-  return defineString('text').max(maxLength, 'must have at most ${max} characters');
+export function defineText(maxLength, normalizeText) {
+  return defineString('text', normalizeText).max(maxLength, 'must have at most ${max} characters');
 }
 
 function addTest(schema, name, message, isValid) {
@@ -45,12 +54,13 @@ function defineDecimal(serialize, { min = 0, max = MAX_DECIMAL, isZeroAllowed = 
     return true;
   }
 
-  return defineString('decimal')
+  function normalizeDecimal(text) {
+    const decimal = parseDecimal(text);
+    return decimal ? serialize(decimal) : text;
+  }
+
+  return defineString('decimal', normalizeDecimal)
     .typeError('must be a decimal number')
-    .transform((value) => {
-      const decimal = typeof value === 'string' ? parseDecimal(value) : null;
-      return decimal ? serialize(decimal) : value;
-    })
     .test({ name: 'decimal', skipAbsent: true, test: checkDecimal });
 }
 
@@ -89,7 +99,7 @@ export function defineList(itemSchema, maxLength, kind = 'json') {
 /** An array of distinct strings. */
 export function defineSet(itemSchema, maxLength, kind = 'textList') {
   return defineList(itemSchema, maxLength, kind).transform((value) =>
-    Array.isArray(value) ? [...new Set(value)] : value,
+    Array.isArray(value) ? [...new Set(value.map((item) => itemSchema.cast(item, { assert: false })))] : value,
   );
 }
 
@@ -98,26 +108,26 @@ export function defineObject(shape) {
   return object(shape).noUnknown().typeError('must be an object');
 }
 
-export const id = defineString('id').lowercase().matches(ID_PATTERN, { name: 'id', message: 'must be a UUID' });
+export const id = defineString('id', toLowerCase).matches(ID_PATTERN, { name: 'id', message: 'must be a UUID' });
 export const userIds = defineSet(id, 50, 'idList').meta({ references: 'user' });
 export const shortText = defineText(200);
 export const longText = defineText(10_000);
-export const email = defineText(254).lowercase().email('must be an email address');
+export const email = defineText(254, toLowerCase).email('must be an email address');
 export const flag = boolean().typeError('must be true or false').default(false).meta({ kind: 'boolean' });
 export const language = defineEnum(LANGUAGES);
 export const timeZone = addTest(shortText, 'timeZone', 'must be an IANA time zone', isTimeZone);
-export const currency = defineString('text')
-  .uppercase()
-  .matches(/^[A-Z]{3}$/, { name: 'currency', message: 'must be a three-letter currency code' });
-export const color = defineString('text')
-  .uppercase()
-  .matches(/^#[0-9A-F]{6}$/, { name: 'color', message: 'must be a color as #RRGGBB' });
+export const currency = defineString('text', toUpperCase).matches(/^[A-Z]{3}$/, {
+  name: 'currency',
+  message: 'must be a three-letter currency code',
+});
+export const color = defineString('text', toUpperCase).matches(/^#[0-9A-F]{6}$/, {
+  name: 'color',
+  message: 'must be a color as #RRGGBB',
+});
 
 export const calendarDate = addTest(defineString('date'), 'date', 'must be a date as YYYY-MM-DD', isCalendarDate);
 export const instant = addTest(
-  defineString('instant').transform((value) =>
-    typeof value === 'string' && isInstant(value) ? new Date(value).toISOString() : value,
-  ),
+  defineString('instant', (text) => (isInstant(text) ? new Date(text).toISOString() : text)),
   'date',
   'must be an ISO 8601 instant with a time zone',
   isInstant,

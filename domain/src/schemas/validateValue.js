@@ -25,8 +25,9 @@ export function assertStorable(value, field, depth = 0) {
 
 function getRule(yupError) {
   const isNumber = typeof yupError.params?.value === 'number';
-  if (yupError.type === 'typeError') return isNumber ? 'integer' : 'invalid';
+  if (yupError.type === 'typeError') return yupError.params.type === 'number' ? 'integer' : 'invalid';
   if (yupError.type === 'min') return isNumber ? 'minValue' : 'minLength';
+  if (yupError.type === 'max' && Array.isArray(yupError.params.value)) return 'maxItems';
   if (yupError.type === 'max') return isNumber ? 'maxValue' : 'maxLength';
   return yupError.type;
 }

@@ -32,8 +32,18 @@ async function deriveFields(change) {
   return { defaultWarehouseId: null };
 }
 
+/** A contact's notifications go to its portal user, so a user who leaves the customer is unlinked. */
+async function unlinkContacts({ unitOfWork, row }) {
+  for (const contact of await unitOfWork.listRows('contact', { portalUserId: row.id })) {
+    unitOfWork.updateRow('contact', contact, { portalUserId: null });
+  }
+}
+
 async function applyEffects(change) {
-  if (change.previousRow && !isAssignable(change.row)) await stopRunningTimers(change, { technicianId: change.row.id });
+  const { row, previousRow } = change;
+  if (!previousRow) return;
+  if (!isAssignable(row)) await stopRunningTimers(change, { technicianId: row.id });
+  if (row.customerId !== previousRow.customerId) await unlinkContacts(change);
 }
 
 export const user = defineEntity({

@@ -38,7 +38,9 @@ export function countCalendarDays(startDate, endDate) {
   return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
 }
 
+/** Offsets such as `+05:00` are refused, because PostgreSQL reads their sign the other way round. */
 export function isTimeZone(name) {
+  if (!/^[a-z]/i.test(name)) return false;
   try {
     new Intl.DateTimeFormat('en', { timeZone: name });
     return true;

@@ -5,6 +5,7 @@ import { addAssignee, assertAssignable } from '../workOrders/assignees.js';
 import { assertOwnRow, authorizeWorkOrderChild } from '../workOrders/workOrderAccess.js';
 import { recordEvent } from '../workOrders/workOrderEvent.js';
 
+const BOOKING_FIELDS = ['technicianId', 'startsAt', 'endsAt'];
 const EVENT_KINDS = { create: 'visit_booked', update: 'visit_moved', delete: 'visit_removed' };
 
 async function authorize(change) {
@@ -12,21 +13,21 @@ async function authorize(change) {
   assertOwnRow(change, 'technicianId');
 }
 
-async function deriveFields({ unitOfWork, actor, row, hasChanged }) {
-  const technicianId = row.technicianId ?? actor.id;
+async function deriveFields({ unitOfWork, action, actor, row, hasChanged }) {
+  const technicianId = row.technicianId ?? (action === 'create' ? actor.id : null);
   if (!technicianId) throw createRequiredError('technicianId');
   if (row.endsAt <= row.startsAt) {
     throw new DomainError('visit_end_before_start', `endsAt ${row.endsAt} is not after startsAt ${row.startsAt}`, {
       field: 'endsAt',
     });
   }
-  if (hasChanged('technicianId')) await assertAssignable(unitOfWork, technicianId, 'technicianId');
+  if (hasChanged(...BOOKING_FIELDS)) await assertAssignable(unitOfWork, technicianId, 'technicianId');
   return { technicianId };
 }
 
 async function applyEffects(change) {
   const { action, row } = change;
-  if (action === 'update' && !change.hasChanged('technicianId', 'startsAt', 'endsAt')) return;
+  if (action === 'update' && !change.hasChanged(...BOOKING_FIELDS)) return;
   recordEvent(change, row.workOrderId, EVENT_KINDS[action], { userIds: [row.technicianId], startsAt: row.startsAt });
   if (action !== 'delete') await addAssignee(change, row.workOrderId, row.technicianId);
 }

@@ -18,10 +18,14 @@ function isJoining({ actor, fields, previousRow }) {
   return actor.role === 'technician' && isOpen(previousRow) && Boolean(fields.assigneeIds?.includes(actor.id));
 }
 
-/** A write to a closed or cancelled work order passes only as an admin's reopening with a reason. */
-function authorizeReopening({ actor, fields, previousRow }) {
+/**
+ * A write to a closed or cancelled work order passes only as an admin's reopening with a reason.
+ * A status change that was queued before the writer saw the work order closed is not a reopening.
+ */
+function authorizeReopening({ actor, mutation, fields, previousRow }) {
   const isAdmin = actor.role === 'admin';
-  const isReopening = REOPENED_STATUSES.includes(fields.status) && (isAdmin || fields.statusReason);
+  const wasSeenReadOnly = isReadOnly({ status: mutation.baseFields?.status ?? previousRow.status });
+  const isReopening = wasSeenReadOnly && REOPENED_STATUSES.includes(fields.status) && (isAdmin || fields.statusReason);
   if (!isReopening) assertNotReadOnly(previousRow);
   if (!isAdmin) throw createForbiddenError(actor, 'reopen a work order', 'status');
   if (!fields.statusReason) throw createRequiredError('statusReason');
