@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
+import { addUser, createTestClient, signUpCompany } from './testClients.js';
 
 /** The first bytes of an iPhone photo: enough to identify the type, and not decodable. */
 export const HEIC_BYTES = Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic\0\0\0\x08meta', 'latin1');
@@ -57,4 +58,24 @@ export function listPdfImages(pdf) {
     width: Number(width),
     height: Number(height),
   }));
+}
+
+/** Returns a client for each relation that a caller can have to `workOrder`. It replaces the assignees. */
+export async function createClientsForWorkOrder(admin, workOrder) {
+  const technician = await addUser(admin, 'technician');
+  const subcontractor = await addUser(admin, 'subcontractor');
+  await admin.update('work-orders', workOrder.id, { assigneeIds: [technician.user.id, subcontractor.user.id] });
+  const otherCustomer = await admin.create('customers', { name: 'Lakeside Diner' });
+  const { key } = await admin.create('api-keys', { label: 'Reader', isReadOnly: true });
+  return {
+    technician,
+    subcontractor,
+    portalUser: await addUser(admin, 'portal', { customerId: workOrder.customerId }),
+    readOnlyKey: createTestClient(admin.server, { token: key }),
+    unassignedTechnician: await addUser(admin, 'technician'),
+    unassignedSubcontractor: await addUser(admin, 'subcontractor'),
+    otherPortalUser: await addUser(admin, 'portal', { customerId: otherCustomer.id }),
+    otherCompanyAdmin: await signUpCompany(admin.server),
+    anonymous: createTestClient(admin.server),
+  };
 }

@@ -4,6 +4,7 @@ import { registerTemporaryFileCleanup } from '../jobs/registerTemporaryFileClean
 import { openDownload } from '../services/files/openDownload.js';
 import { storeUpload } from '../services/files/storeUpload.js';
 import { assertFileSize } from '../services/files/validateUpload.js';
+import { registerDocumentRoutes } from './documentRoutes.js';
 
 const MAX_FORM_OVERHEAD_BYTES = 1024 * 1024;
 
@@ -25,5 +26,6 @@ export function registerFileRoutes(app, context) {
     return reply.headers(headers).send(body);
   });
 
+  registerDocumentRoutes(app, context);
   registerTemporaryFileCleanup(app, context);
 }

@@ -1,0 +1,22 @@
+import contentDisposition from 'content-disposition';
+import { renderPurchaseOrder } from './purchaseOrder/renderPurchaseOrder.js';
+import { renderServiceReport } from './serviceReport/renderServiceReport.js';
+
+function buildResponse({ fileName, bytes }) {
+  const headers = {
+    'content-type': 'application/pdf',
+    'content-disposition': contentDisposition(fileName, { type: 'inline' }),
+    'cache-control': 'no-store',
+  };
+  return { headers, body: bytes };
+}
+
+/** Returns the `{ headers, body }` of the report of a work order that `actor` may read. */
+export async function openServiceReport(context, actor, workOrderId) {
+  return buildResponse(await renderServiceReport(context, actor, workOrderId));
+}
+
+/** Returns the `{ headers, body }` of a purchase order, with costs only if `actor` may read them. */
+export async function openPurchaseOrder(context, actor, purchaseOrderId) {
+  return buildResponse(await renderPurchaseOrder(context, actor, purchaseOrderId));
+}

@@ -1,0 +1,58 @@
+import { canRead } from '@wrenchbook/domain/mutations/serializeRow.js';
+import { loadLogo } from '../loadImages.js';
+import { buildBoldText, buildLabeledText, buildPanels, buildSection, SECTION_GAP } from '../pdf/blocks.js';
+import { createTheme } from '../pdf/createTheme.js';
+import { renderDocument } from '../pdf/renderDocument.js';
+import { readPurchaseOrderRows } from '../readDocumentRows.js';
+import { buildLineTable } from './buildLineTable.js';
+
+/** Whether the supplier is meant to deliver, or to have delivered, `purchaseOrder`. */
+export function isPlaced({ status }) {
+  return status !== 'draft' && status !== 'cancelled';
+}
+
+/** A warehouse without an address, such as a truck, takes deliveries at the company's. */
+function listShipToLines({ purchaseOrder, company, shipTo }) {
+  if (purchaseOrder.shipToKind === 'customer') return [buildBoldText(shipTo?.name), shipTo?.address, shipTo?.phone];
+  return [buildBoldText(company.name), shipTo?.name, shipTo?.address ?? company.addressText, company.phone];
+}
+
+function listOrderLines({ t, colors, formatInstantDate }, purchaseOrder) {
+  const { number, status, sentAt, createdAt } = purchaseOrder;
+  return [
+    buildBoldText(number),
+    buildLabeledText(t('date'), formatInstantDate(sentAt ?? createdAt)),
+    !isPlaced(purchaseOrder) && { text: t(`terms:value.${status}`), bold: true, color: colors.tones.error.text },
+  ];
+}
+
+function buildAddressPanels(theme, rows) {
+  const { t } = theme;
+  const { name, address, phone, email } = rows.supplier;
+  return buildPanels(theme, [
+    { label: t('terms:entity.supplier'), lines: [buildBoldText(name), address, phone, email] },
+    { label: t('terms:field.shipToKind'), lines: listShipToLines(rows) },
+    { label: t('order.order'), lines: listOrderLines(theme, rows.purchaseOrder) },
+  ]);
+}
+
+/** Returns `{ fileName, bytes, mail }`, where `mail` is the message that accompanies the purchase order. */
+export async function renderPurchaseOrder(context, actor, purchaseOrderId) {
+  const rows = await readPurchaseOrderRows(context, actor, purchaseOrderId);
+  const { company } = rows;
+  const { number, notes } = rows.purchaseOrder;
+  const logo = await loadLogo(context, rows);
+
+  const theme = createTheme(company);
+  const { t } = theme;
+  const values = { company: company.name, number };
+  const file = await renderDocument(theme, { company, logo, title: t('order.title'), number }, [
+    buildAddressPanels(theme, rows),
+    buildLineTable(theme, rows, { hasCosts: canRead(actor.role, 'purchaseOrderLine', 'unitCost') }),
+    notes && buildSection(theme, { title: t('terms:field.notes'), widths: ['*'], rows: [[notes]] }),
+    { text: t('order.instructions', values), style: 'secondary', marginTop: SECTION_GAP },
+  ]);
+
+  const paragraphs = [t('greeting'), t('order.mailBody', values), t('order.instructions', values)];
+  return { ...file, mail: { language: company.language, subject: t('order.mailSubject', values), paragraphs } };
+}
