@@ -1,0 +1,64 @@
+import { randomUUID } from 'node:crypto';
+import { fileURLToPath } from 'node:url';
+import view from '@fastify/view';
+import { LANGUAGES } from '@wrenchbook/domain/schemas/fieldTypes.js';
+import { getCalendarDate } from '@wrenchbook/domain/values/dates.js';
+import { Eta } from 'eta';
+import { createFormatters } from '../i18n/createFormatters.js';
+import { getTranslator } from '../i18n/getTranslator.js';
+import { findOnlyCompany } from '../services/portal/branding.js';
+import { getAccount } from '../services/portal/getAccount.js';
+import { consumeFlashKey } from './cookies.js';
+import { VIEW_HELPERS } from './viewHelpers.js';
+
+export async function registerViews(app) {
+  app.decorateRequest('account', null);
+  await app.register(view, {
+    engine: { eta: new Eta() },
+    root: fileURLToPath(new URL('views', import.meta.url)),
+    production: true,
+    defaultContext: { ...VIEW_HELPERS, form: { values: {}, error: null } },
+  });
+}
+
+/** Sets `request.account` to `{ company, user, customer }`. Without a session, at most the company is known. */
+export async function loadAccount(context, request) {
+  request.account ??= request.actor
+    ? await getAccount(context, request.actor)
+    : { company: await findOnlyCompany(context) };
+}
+
+/** Returns the current date in the company's time zone. */
+export function getToday(context, request) {
+  return getCalendarDate(context.getNow(), request.account.company.timeZone);
+}
+
+/** Browsers list their languages in order of preference. */
+function findBrowserLanguage(request) {
+  const languageTags = request.headers['accept-language']?.split(',') ?? [];
+  return languageTags.map((tag) => tag.trim().slice(0, 2)).find((language) => LANGUAGES.includes(language));
+}
+
+export function getLanguage(request) {
+  const { user, company } = request.account ?? {};
+  return user?.language ?? findBrowserLanguage(request) ?? company?.language ?? 'en';
+}
+
+/** Sends the template `pages/<page>`. */
+export function renderPage(reply, page, pageData) {
+  const { request } = reply;
+  const account = request.account ?? {};
+  const language = getLanguage(request);
+
+  return reply.header('cache-control', 'no-store').viewAsync(`pages/${page}`, {
+    ...createFormatters({ language, timeZone: account.company?.timeZone ?? 'UTC' }),
+    t: getTranslator(language, 'portal'),
+    language,
+    account,
+    isCustomer: account.user?.role === 'portal',
+    csrfToken: reply.generateCsrf(),
+    formId: randomUUID(),
+    flashKey: consumeFlashKey(request, reply),
+    ...pageData,
+  });
+}
