@@ -21,17 +21,15 @@ function canReadField(user, entity, field) {
 }
 
 /** Rules can store something other than what the mutation sent, so `newValue` is taken from the saved row. */
-function listEffectiveOverwrites(actor, row, overwrites) {
-  // A technician's write only adds or removes that technician, and leaves the other assignees.
-  const isMerged = ({ field }) => field === 'assigneeIds' && actor.role === 'technician';
+function listEffectiveOverwrites(row, overwrites) {
   const getSavedValue = ({ field, key }) => (key === undefined ? row[field] : (row[field][key] ?? null));
   return overwrites
     .map((overwrite) => ({ ...overwrite, newValue: getSavedValue(overwrite) }))
-    .filter((overwrite) => !isMerged(overwrite) && !isDeepStrictEqual(overwrite.overwrittenValue, overwrite.newValue));
+    .filter((overwrite) => !isDeepStrictEqual(overwrite.overwrittenValue, overwrite.newValue));
 }
 
 /** Combines the outcomes of one row into `{ entity, row, workOrder, target, overwrites }`. */
-async function combineConflicts({ source, unitOfWork, actor }, outcomes) {
+async function combineConflicts({ source, unitOfWork }, outcomes) {
   const { entity, rowId } = outcomes[0].mutation;
   const savedRow = await unitOfWork.getRow(entity, rowId);
   // A later mutation of the same push can have deleted the row.
@@ -43,7 +41,7 @@ async function combineConflicts({ source, unitOfWork, actor }, outcomes) {
     row,
     workOrder,
     target: workOrder ? getWorkOrderTarget(workOrder) : savedRow && { entity, rowId },
-    overwrites: savedRow ? listEffectiveOverwrites(actor, savedRow, overwrites) : overwrites,
+    overwrites: savedRow ? listEffectiveOverwrites(savedRow, overwrites) : overwrites,
   };
 }
 
