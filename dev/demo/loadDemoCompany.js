@@ -1,10 +1,13 @@
+import { buildUpdate } from '@wrenchbook/domain/mutations/buildMutations.js';
 import { findPasswordHash, savePasswordHash } from '@wrenchbook/server/repositories/accounts.js';
 import { withCompanyLock } from '@wrenchbook/server/repositories/transactions.js';
 import { hashPassword } from '@wrenchbook/server/services/accounts/passwords.js';
+import { storeUploadFromStream } from '@wrenchbook/server/services/files/storeUpload.js';
 import { tryMutation } from '@wrenchbook/server/services/writes/applyMutations.js';
 import { runWriteTransaction } from '@wrenchbook/server/services/writes/runWriteTransaction.js';
 import pg from 'pg';
 import { buildDemoSteps, getDemoActor } from './buildDemoSteps.js';
+import { createCalendar } from './createCalendar.js';
 import { USERS } from './data/team.js';
 import { DEMO_PASSWORD } from './demoLogins.js';
 import { DEMO_COMPANY_ID } from './getDemoId.js';
@@ -19,14 +22,33 @@ async function deleteDemoRows(pool) {
   await pool.query(rows.map(({ name }) => `DELETE FROM ${pg.escapeIdentifier(name)} WHERE ${condition}`).join(';'));
 }
 
+async function applyOrThrow(transaction, mutations) {
+  for (const mutation of mutations) {
+    const error = await tryMutation(transaction, mutation);
+    if (error) throw error;
+  }
+}
+
 /** Runs a step with the server's clock set back to the step's instant. */
-async function applyStep(context, { userKey, occurredAt, mutations }) {
+async function applyStep(context, { userKey, occurredAt, mutations, uploads }) {
   const pastContext = { ...context, getNow: () => occurredAt };
-  await runWriteTransaction(pastContext, getDemoActor(userKey), async (transaction) => {
-    for (const mutation of mutations) {
-      const error = await tryMutation(transaction, mutation);
-      if (error) throw error;
-    }
+  const actor = getDemoActor(userKey);
+  await runWriteTransaction(pastContext, actor, (transaction) => applyOrThrow(transaction, mutations));
+  for (const { fields, renderFile } of uploads) {
+    const { bytes } = await renderFile();
+    await storeUploadFromStream(pastContext, actor, fields, [bytes]);
+  }
+}
+
+/** Leaves only the notifications since yesterday noon unread. */
+function markOldNotificationsRead(context, actor) {
+  return runWriteTransaction(context, actor, async (transaction) => {
+    const cutoff = createCalendar(transaction.now).getInstant(-1, '12:00');
+    const notifications = await transaction.unitOfWork.listRows('notification', { userId: actor.id });
+    const mutations = notifications
+      .filter((notification) => notification.createdAt < cutoff)
+      .map((notification) => buildUpdate('notification', notification, { read: true }));
+    await applyOrThrow(transaction, mutations);
   });
 }
 
@@ -47,5 +69,6 @@ export async function loadDemoCompany(context) {
 
   await deleteDemoRows(pool);
   for (const step of buildDemoSteps(context.getNow())) await applyStep(context, step);
+  for (const userKey of Object.keys(USERS)) await markOldNotificationsRead(context, getDemoActor(userKey));
   await savePasswords(pool);
 }

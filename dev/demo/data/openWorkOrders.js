@@ -116,6 +116,15 @@ export function buildOpenWorkOrders({ getDate, getInstant, getMinutesAgo }, roof
         ['jo', getInstant(3, '14:00'), 90],
       ],
     },
+    hotelThermostats: {
+      createdAt: getMinutesAgo(28),
+      customerId: 'summit',
+      type: 'support',
+      description: 'Fit new thermostats in two meeting rooms',
+      dueDate: getDate(3),
+      visits: [['priya', getInstant(2, '10:00'), 150]],
+      plannedParts: { thermostat: 2 },
+    },
     heatPumpAdvice: {
       createdAt: getMinutesAgo(20),
       customerId: 'fernwood',

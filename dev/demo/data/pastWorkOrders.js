@@ -1,4 +1,4 @@
-/** Kinds of finished work. `parts` are quantities by part. */
+/** Kinds of finished work. `parts` are quantities by part; `photos` name files in drawings/. */
 export const PAST_WORK = {
   service: {
     type: 'maintenance',
@@ -29,6 +29,7 @@ export const PAST_WORK = {
     workPerformed: 'Brazed a leak at the suction line, changed the drier and recharged.',
     parts: { refrigerant: 3.5, filterDrier: 1 },
     callOutFee: 65,
+    photos: ['controller', 'gauges'],
   },
   noStart: {
     description: 'Hums but does not start',
@@ -49,6 +50,7 @@ export const PAST_WORK = {
     description: 'Frost on the suction line',
     workPerformed: 'Replaced the expansion valve and set the superheat.',
     parts: { expansionValve: 1 },
+    photos: ['evaporator'],
   },
   alarms: {
     type: 'support',

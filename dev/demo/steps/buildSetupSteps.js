@@ -5,6 +5,8 @@ import { PARTS, SUPPLIERS } from '../data/parts.js';
 import { CHECKLISTS, CUSTOM_FIELDS, NOTIFICATION_RULES, QUESTIONNAIRES } from '../data/settings.js';
 import { COMPANY, USERS, WAREHOUSES } from '../data/team.js';
 import { buildDemoCreate, buildDemoCreates, createStep } from '../demoMutations.js';
+import { buildManualUpload } from '../demoUploads.js';
+import { getDemoId } from '../getDemoId.js';
 
 export const SETUP_DAY_OFFSET = -150;
 
@@ -39,7 +41,10 @@ export function buildSetupSteps(calendar) {
       ...buildDemoCreates('supplier', SUPPLIERS),
       ...buildCatalog(),
     ]),
-    createStep('ruth', getInstant(-60, '15:00'), buildDemoCreates('article', ARTICLES)),
+    createStep('ruth', getInstant(-60, '15:00'), buildDemoCreates('article', ARTICLES), [
+      buildManualUpload('article', getDemoId('article', 'errorCodes')),
+      buildManualUpload('equipment', getDemoId('equipment', 'walkInCooler')),
+    ]),
     createStep('ines', getInstant(-21, '11:00'), [
       buildDemoCreate('hoursBankTopUp', 'harbor', { hoursBankId: 'harbor', hours: 10 }),
     ]),

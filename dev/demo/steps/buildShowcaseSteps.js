@@ -1,5 +1,7 @@
 import { addMinutes } from '../createCalendar.js';
 import { buildDemoCreate, buildDemoUpdate, createStep } from '../demoMutations.js';
+import { buildManualUpload, buildPhotoUpload } from '../demoUploads.js';
+import { getDemoId } from '../getDemoId.js';
 import {
   buildLaborStep,
   buildOpeningStep,
@@ -70,11 +72,22 @@ function buildYesterdaySteps(calendar) {
   ];
 }
 
+function buildFileSteps({ getInstant }) {
+  const manual = buildManualUpload('work_order', getDemoId('workOrder', KEY));
+  return [
+    createStep('ines', getInstant(-1, '13:58'), [], [manual]),
+    createStep('marco', getInstant(-1, '15:14'), [], [buildPhotoUpload(KEY, 'controller')]),
+    createStep('marco', getInstant(-1, '15:26'), [], [buildPhotoUpload(KEY, 'evaporator')]),
+    createStep('marco', getInstant(-1, '16:05'), [], [buildPhotoUpload(KEY, 'gauges')]),
+  ];
+}
+
 /** The work order that shows every tab in use, with Marco's timer running. */
 export function buildShowcaseSteps(calendar) {
   const { getMinutesAgo } = calendar;
   return [
     ...buildYesterdaySteps(calendar),
+    ...buildFileSteps(calendar),
     createStep('ines', getMinutesAgo(119), [
       buildChild('visit', 'today', { technicianId: 'marco', ...getShowcaseVisit(calendar) }),
     ]),
