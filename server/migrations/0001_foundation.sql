@@ -37,7 +37,10 @@ CREATE PROCEDURE protect_company_table(table_name regclass) LANGUAGE plpgsql AS 
 BEGIN
   EXECUTE format('ALTER TABLE %s ENABLE ROW LEVEL SECURITY', table_name);
   EXECUTE format('GRANT SELECT, INSERT, UPDATE, DELETE ON %s TO wrenchbook_app', table_name);
-  EXECUTE format('CREATE POLICY company_rows ON %s AS RESTRICTIVE USING (company_id = actor_company_id())', table_name);
+  -- Without the subselect, a prepared statement would keep the plan that suited the first company to run it.
+  EXECUTE format(
+    'CREATE POLICY company_rows ON %s AS RESTRICTIVE USING (company_id = (SELECT actor_company_id()))', table_name
+  );
   EXECUTE format('CREATE POLICY system_access ON %s USING ((SELECT actor_role()) = ''system'')', table_name);
 END $$;
 

@@ -39,10 +39,13 @@ export function assertChoiceOptions(descriptor, field) {
   throw createValidationError(field, 'required', 'must have at least one item for type choice');
 }
 
+export function getTypedValueSchema(descriptor) {
+  return descriptor.type === 'choice' ? types.defineEnum(descriptor.options) : VALUE_SCHEMAS[descriptor.type];
+}
+
 /** Returns the normalized `value` for `descriptor`; numbers become decimal strings. */
 export function validateTypedValue(descriptor, value, field) {
-  const schema = descriptor.type === 'choice' ? types.defineEnum(descriptor.options) : VALUE_SCHEMAS[descriptor.type];
-  return validateValue(schema, value, field);
+  return validateValue(getTypedValueSchema(descriptor), value, field);
 }
 
 /** Validates `changedValues` against `descriptors` and merges them into `currentValues`. */

@@ -14,3 +14,7 @@ export async function countAttempt(pool, keyHash, now, expiresAt) {
 export async function deleteAttempts(pool, keyHash) {
   await pool.query('DELETE FROM auth_attempts WHERE key_hash = $1', [keyHash]);
 }
+
+export async function deleteExpiredAttempts(pool, now) {
+  await pool.query('DELETE FROM auth_attempts WHERE expires_at <= $1', [now]);
+}

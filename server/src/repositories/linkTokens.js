@@ -28,3 +28,7 @@ export async function deleteUserLinkTokens(db, user, purposes = ['magic_link', '
     purposes,
   ]);
 }
+
+export async function deleteExpiredLinkTokens(pool, now) {
+  await pool.query('DELETE FROM link_tokens WHERE expires_at <= $1', [now]);
+}

@@ -73,3 +73,7 @@ export async function findLastSessionUse(db, user) {
   ]);
   return rows[0].max;
 }
+
+export async function deleteSessionsUnusedSince(pool, instant) {
+  await pool.query('DELETE FROM sessions WHERE last_used_at < $1', [instant]);
+}

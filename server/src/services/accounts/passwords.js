@@ -36,11 +36,15 @@ async function assertCurrentPassword(context, actor, currentPassword) {
   throw new DomainError('current_password_incorrect', 'currentPassword is incorrect', { field: 'currentPassword' });
 }
 
+/** Whether the session of `actor` came from a link recently enough to set a password without the current one. */
+export function isFreshFromLink({ getNow }, actor) {
+  return Boolean(actor.passwordResetUntil) && actor.passwordResetUntil > getNow();
+}
+
 /** Needs the current password or a session fresh from a link. Ends the user's other sessions and unused links. */
 export async function setPassword(context, actor, { password, currentPassword }) {
   if (actor.apiKeyId) throw new DomainError('forbidden', 'an API key has no password');
-  const isFreshFromLink = actor.passwordResetUntil !== null && actor.passwordResetUntil > context.getNow();
-  if (!isFreshFromLink) await assertCurrentPassword(context, actor, currentPassword);
+  if (!isFreshFromLink(context, actor)) await assertCurrentPassword(context, actor, currentPassword);
 
   const passwordHash = await hashPassword(password);
   await withCompanyLock(context.pool, actor.companyId, async (db) => {

@@ -3,7 +3,6 @@ import { createNotFoundError, createValidationError } from '@wrenchbook/domain/e
 import { assertActionAccess } from '@wrenchbook/domain/mutations/writeAccess.js';
 import * as types from '@wrenchbook/domain/schemas/fieldTypes.js';
 import { isPlainObject, validateValue } from '@wrenchbook/domain/schemas/validateValue.js';
-import { isEmployee } from '@wrenchbook/domain/users/roles.js';
 import { deriveId, isId } from '@wrenchbook/domain/values/ids.js';
 import { applySingleMutation, parseSubmission } from '../writes/applyMutations.js';
 import { getRow } from './readRows.js';
@@ -22,10 +21,14 @@ function readFields(body = {}) {
 async function changeExistingRow(context, actor, input, { idempotencyKey } = {}) {
   assertActionAccess(actor, input);
   if (!isId(input.rowId)) throw createNotFoundError(input.entity, input.rowId);
-  // A row that the caller may not read is reported as missing.
-  if (!isEmployee(actor.role) && input.action === 'update') await getRow(context, actor, input.entity, input.rowId);
   const id = getMutationId(actor, input, idempotencyKey);
-  await applySingleMutation(context, actor, parseSubmission(actor, { ...input, id }));
+  try {
+    await applySingleMutation(context, actor, parseSubmission(actor, { ...input, id }));
+  } catch (error) {
+    // For a row that the caller may not read, `getRow` replaces the refusal with `not_found`.
+    if (error.status === 403) await getRow(context, actor, input.entity, input.rowId);
+    throw error;
+  }
 }
 
 /** Creates a row from `body`, which may choose its `id`, and returns the row as `actor` may see it. */
