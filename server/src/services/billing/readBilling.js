@@ -1,0 +1,81 @@
+import { sumByCurrency } from '@wrenchbook/domain/billing/sumByCurrency.js';
+import { summarizeBillingLines } from '@wrenchbook/domain/billing/summarizeBillingLines.js';
+import { groupBy } from '@wrenchbook/domain/values/groupBy.js';
+import { streamQuery } from '../../repositories/exportQueries.js';
+import {
+  listBillingLines,
+  listFinishedOrders,
+  listOverdrawnBanks,
+  listZeroRateOrders,
+  selectDueLines,
+  summarizeDueOrders,
+} from '../../repositories/reports/billingQueries.js';
+import { withReadTransaction } from '../../repositories/transactions.js';
+import { openTranslatedCsv } from '../reports/openReportCsv.js';
+import { DEFAULT_PAGE_SIZE, readReportScope } from '../reports/readReportScope.js';
+import { encodePageCursor } from '../rows/parseListQuery.js';
+
+const FILTER_NAMES = ['workOrderId'];
+const CSV_COLUMNS = [
+  'workOrderNumber',
+  'title',
+  'customerName',
+  'customerReference',
+  'kind',
+  'occurredAt',
+  'description',
+  'sku',
+  'technicianName',
+  'quantity',
+  'unitPrice',
+  'billingType',
+  'amount',
+  'currency',
+  'hasOverdrawnBank',
+  'hasZeroRate',
+];
+
+/** Returns those of `workOrderIds` that can be billed, each with its amounts and lines. */
+export async function listBillingRows(db, workOrderIds, currency) {
+  const workOrders = await listFinishedOrders(db, { workOrderIds, currency });
+  const linesByOrderId = groupBy(await listBillingLines(db, { workOrderIds, currency }), (line) => line.workOrderId);
+  return workOrders.map((workOrder) => {
+    const lines = linesByOrderId.get(workOrder.workOrderId) ?? [];
+    return { ...workOrder, ...summarizeBillingLines(lines), lines };
+  });
+}
+
+function combineTotals(totals, partsCurrency) {
+  const amounts = totals.flatMap(({ laborCurrency, laborDue, partsDue }) => [
+    { currency: laborCurrency, amount: laborDue },
+    { currency: partsCurrency, amount: partsDue },
+  ]);
+  return { orderCount: totals.reduce((sum, { orderCount }) => sum + orderCount, 0), amounts: sumByCurrency(amounts) };
+}
+
+/** Returns one page of the work orders that are ready to bill, oldest first, with the totals of all pages. */
+export async function getBillingReport(context, actor, query) {
+  const scope = await readReportScope(context, actor, query, FILTER_NAMES);
+  const limit = scope.limit ?? DEFAULT_PAGE_SIZE;
+  return withReadTransaction(context.pool, actor, async (db) => {
+    const { workOrderIds, totals } = await summarizeDueOrders(db, scope, { after: scope.after, limit: limit + 1 });
+    const rows = await listBillingRows(db, workOrderIds.slice(0, limit), scope.currency);
+    const hasMore = workOrderIds.length > limit;
+    return {
+      rows,
+      nextCursor: hasMore ? encodePageCursor({ createdAt: rows.at(-1).finishedAt, id: rows.at(-1).workOrderId }) : null,
+      totals: combineTotals(totals, scope.currency),
+      overdrawnBanks: await listOverdrawnBanks(db, scope),
+      zeroRateOrders: await listZeroRateOrders(db, scope),
+    };
+  });
+}
+
+export async function openBillingCsv(context, actor, query) {
+  const scope = await readReportScope(context, actor, query, FILTER_NAMES);
+  return openTranslatedCsv(context, actor, scope, {
+    fileNameKey: 'fileName.billing',
+    csvColumns: CSV_COLUMNS,
+    readRows: (db) => streamQuery(db, selectDueLines(scope)),
+  });
+}
