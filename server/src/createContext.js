@@ -1,7 +1,10 @@
 import pino from 'pino';
 import { createFileStore } from './adapters/createFileStore.js';
 import { createMailer } from './adapters/createMailer.js';
+import { createWorkerThread } from './adapters/createWorkerThread.js';
 import { createPool } from './repositories/createPool.js';
+
+const PDF_THREAD_URL = new URL('services/documents/pdfThread.js', import.meta.url);
 
 /** Creates the dependencies that every service takes as its first argument. `getNow` returns an ISO instant. */
 export function createContext(config, { getNow = () => new Date().toISOString() } = {}) {
@@ -21,10 +24,12 @@ export function createContext(config, { getNow = () => new Date().toISOString() 
     pool: createPool(config.databaseUrl, logger),
     mailer: createMailer(config),
     fileStore: createFileStore(config),
+    pdfThread: createWorkerThread(PDF_THREAD_URL, { timeoutMs: 30_000 }),
   };
 }
 
-export async function closeContext({ pool, mailer }) {
+export async function closeContext({ pool, mailer, pdfThread }) {
+  await pdfThread.close();
   mailer.close();
   await pool.end();
 }

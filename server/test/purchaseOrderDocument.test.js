@@ -90,6 +90,14 @@ describe('the email', () => {
     expect(extractPdfText(attachment.content)).toContain('MRS-440 Fan motor 2.5 $12.35');
   });
 
+  test('directs replies to its sender', async () => {
+    await admin.request('PATCH', path, { status: 'sent' });
+
+    await admin.post(`${path}/order-email`);
+
+    expect((await server.waitForMail(supplier.email)).replyTo.text).toBe(admin.user.email);
+  });
+
   test('is refused for a draft', async () => {
     const response = await admin.request('POST', `${path}/order-email`);
 

@@ -11,6 +11,7 @@ import {
   uploadFile,
 } from '../../test/support/testFiles.js';
 import { waitUntil } from '../../test/support/waitUntil.js';
+import { storeUploadFromStream } from '../src/services/files/storeUpload.js';
 
 const NOTHING_STORED = { rows: [], files: [], temporaryFiles: [] };
 const PART_HEADER = '--edge\r\nContent-Disposition: form-data; name="file"; filename="a.bin"\r\n\r\n';
@@ -236,4 +237,13 @@ test("a new logo removes the previous logo's file", async () => {
 
   await waitUntil(async () => (await readStorage()).files.length === 1);
   expect(await readStorage()).toEqual({ rows: [id], files: [id], temporaryFiles: [] });
+});
+
+test('a row that fails to commit leaves no file', async () => {
+  await server.context.pool.query("ALTER TABLE attachments ADD CONSTRAINT refuse_name CHECK (file_name <> 'x.txt')");
+  const fields = { ownerType: 'work_order', ownerId, kind: 'document', fileName: 'x.txt' };
+
+  await expect(storeUploadFromStream(server.context, admin.user, fields, ['text'])).rejects.toThrow('refuse_name');
+
+  expect(await readStorage()).toEqual(NOTHING_STORED);
 });

@@ -1,12 +1,11 @@
-import { renderPurchaseOrder } from '../services/documents/purchaseOrder/renderPurchaseOrder.js';
-import { renderServiceReport } from '../services/documents/serviceReport/renderServiceReport.js';
+import { buildPurchaseOrder, buildServiceReport } from '../services/documents/buildDocuments.js';
 import { deleteAttachmentFiles } from '../services/files/deleteFiles.js';
 import { sendDocument } from './sendDocument.js';
 
 export function createFileTasks(context) {
   return {
     deleteAttachmentFiles: (payload) => deleteAttachmentFiles(context, payload),
-    sendServiceReport: (payload) => sendDocument(context, renderServiceReport, payload),
-    sendPurchaseOrder: (payload) => sendDocument(context, renderPurchaseOrder, payload),
+    sendServiceReport: (payload) => sendDocument(context, buildServiceReport, payload),
+    sendPurchaseOrder: (payload) => sendDocument(context, buildPurchaseOrder, payload),
   };
 }

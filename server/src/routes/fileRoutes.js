@@ -1,6 +1,5 @@
 import * as types from '@wrenchbook/domain/schemas/fieldTypes.js';
 import { withUploadForm } from '../http/withUploadForm.js';
-import { registerTemporaryFileCleanup } from '../jobs/registerTemporaryFileCleanup.js';
 import { openDownload } from '../services/files/openDownload.js';
 import { storeUpload } from '../services/files/storeUpload.js';
 import { assertFileSize } from '../services/files/validateUpload.js';
@@ -27,5 +26,4 @@ export function registerFileRoutes(app, context) {
   });
 
   registerDocumentRoutes(app, context);
-  registerTemporaryFileCleanup(app, context);
 }

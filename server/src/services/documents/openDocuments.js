@@ -1,6 +1,5 @@
 import contentDisposition from 'content-disposition';
-import { renderPurchaseOrder } from './purchaseOrder/renderPurchaseOrder.js';
-import { renderServiceReport } from './serviceReport/renderServiceReport.js';
+import { buildPurchaseOrder, buildServiceReport } from './buildDocuments.js';
 
 function buildResponse({ fileName, bytes }) {
   const headers = {
@@ -13,10 +12,10 @@ function buildResponse({ fileName, bytes }) {
 
 /** Returns the `{ headers, body }` of the report of a work order that `actor` may read. */
 export async function openServiceReport(context, actor, workOrderId) {
-  return buildResponse(await renderServiceReport(context, actor, workOrderId));
+  return buildResponse(await buildServiceReport(context, actor, workOrderId));
 }
 
 /** Returns the `{ headers, body }` of a purchase order, with costs only if `actor` may read them. */
 export async function openPurchaseOrder(context, actor, purchaseOrderId) {
-  return buildResponse(await renderPurchaseOrder(context, actor, purchaseOrderId));
+  return buildResponse(await buildPurchaseOrder(context, actor, purchaseOrderId));
 }

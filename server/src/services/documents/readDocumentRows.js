@@ -1,3 +1,4 @@
+import { canRead } from '@wrenchbook/domain/mutations/serializeRow.js';
 import { compareByCreation } from '@wrenchbook/domain/values/sorting.js';
 import { buildCustomerView } from '@wrenchbook/domain/workOrders/customerView.js';
 import { listRowsByIds } from '../../repositories/syncQueries.js';
@@ -70,6 +71,7 @@ export function readPurchaseOrderRows({ pool }, actor, purchaseOrderId) {
       supplier: await readRow(db, actor, 'supplier', purchaseOrder.supplierId),
       shipTo: await findRow(db, actor, purchaseOrder.shipToKind, purchaseOrder.shipToId),
       lines: await readLines(db, actor, purchaseOrder),
+      hasCosts: canRead(actor.role, 'purchaseOrderLine', 'unitCost'),
     };
   });
 }

@@ -1,4 +1,5 @@
 import { createForbiddenError, createRequiredError, DomainError } from '@wrenchbook/domain/errors/DomainError.js';
+import { isPlaced } from '@wrenchbook/domain/purchasing/isPlaced.js';
 import { isEmployee, OFFICE_ROLES, WORKER_ROLES } from '@wrenchbook/domain/users/roles.js';
 import { assertParticipant } from '@wrenchbook/domain/workOrders/workOrderAccess.js';
 import { addHours } from 'date-fns/addHours';
@@ -7,7 +8,6 @@ import { enqueueJobs } from '../../repositories/jobQueue.js';
 import { withReadTransaction } from '../../repositories/transactions.js';
 import { hashToken } from '../accounts/tokens.js';
 import { getRow } from '../rows/readRows.js';
-import { isPlaced } from './purchaseOrder/renderPurchaseOrder.js';
 import { findRow } from './readDocumentRows.js';
 
 const MAX_MAILS_PER_HOUR = 200;

@@ -10,7 +10,7 @@ function buildHeaders({ mime, fileName }, sizeBytes) {
   const type = isViewableImage({ mime }) ? 'inline' : 'attachment';
   return {
     'content-type': mime,
-    'content-disposition': contentDisposition(fileName ?? undefined, { type }),
+    'content-disposition': contentDisposition(fileName?.replace(/[/\\]/g, '-'), { type }),
     'content-length': sizeBytes,
     'content-security-policy': "default-src 'none'; style-src 'unsafe-inline'; sandbox",
     'x-content-type-options': 'nosniff',

@@ -13,6 +13,11 @@ export function buildBoldText(text) {
   return text && { text, bold: true };
 }
 
+/** pdfmake wraps an overlong word in quadratic time, so a text that has one may break at any letter. */
+export function buildFreeText(text) {
+  return { text, wordBreak: /\S{1000}/.test(text) ? 'break-all' : 'normal' };
+}
+
 export function buildLabeledText(label, value) {
   return value && { text: [{ text: `${label}  `, style: 'secondary' }, value] };
 }

@@ -44,7 +44,7 @@ function addCostColumns({ t, formatMoney }, { widths, header, rows }, lines, cur
   };
 }
 
-export function buildLineTable(theme, { lines, company }, { hasCosts }) {
+export function buildLineTable(theme, { lines, company, hasCosts }) {
   if (lines.length === 0) return { text: theme.t('order.noLines'), style: 'secondary', marginTop: SECTION_GAP };
   const partTable = describePartTable(theme, lines);
   return buildTable(theme, hasCosts ? addCostColumns(theme, partTable, lines, company.currency) : partTable);

@@ -1,15 +1,8 @@
-import { canRead } from '@wrenchbook/domain/mutations/serializeRow.js';
-import { loadLogo } from '../loadImages.js';
+import { isPlaced } from '@wrenchbook/domain/purchasing/isPlaced.js';
 import { buildBoldText, buildLabeledText, buildPanels, buildSection, SECTION_GAP } from '../pdf/blocks.js';
 import { createTheme } from '../pdf/createTheme.js';
 import { renderDocument } from '../pdf/renderDocument.js';
-import { readPurchaseOrderRows } from '../readDocumentRows.js';
 import { buildLineTable } from './buildLineTable.js';
-
-/** Whether the supplier is meant to deliver, or to have delivered, `purchaseOrder`. */
-export function isPlaced({ status }) {
-  return status !== 'draft' && status !== 'cancelled';
-}
 
 /** A warehouse without an address, such as a truck, takes deliveries at the company's. */
 function listShipToLines({ purchaseOrder, company, shipTo }) {
@@ -36,19 +29,15 @@ function buildAddressPanels(theme, rows) {
   ]);
 }
 
-/** Returns `{ fileName, bytes, mail }`, where `mail` is the message that accompanies the purchase order. */
-export async function renderPurchaseOrder(context, actor, purchaseOrderId) {
-  const rows = await readPurchaseOrderRows(context, actor, purchaseOrderId);
-  const { company } = rows;
+export async function renderPurchaseOrder(rows) {
+  const { company, logo } = rows;
   const { number, notes } = rows.purchaseOrder;
-  const logo = await loadLogo(context, rows);
-
   const theme = createTheme(company);
   const { t } = theme;
   const values = { company: company.name, number };
   const file = await renderDocument(theme, { company, logo, title: t('order.title'), number }, [
     buildAddressPanels(theme, rows),
-    buildLineTable(theme, rows, { hasCosts: canRead(actor.role, 'purchaseOrderLine', 'unitCost') }),
+    buildLineTable(theme, rows),
     notes && buildSection(theme, { title: t('terms:field.notes'), widths: ['*'], rows: [[notes]] }),
     { text: t('order.instructions', values), style: 'secondary', marginTop: SECTION_GAP },
   ]);

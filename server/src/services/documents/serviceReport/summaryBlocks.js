@@ -1,6 +1,6 @@
 import { STATUS_TONES } from '@wrenchbook/domain/branding/colorTokens.js';
 import { splitDescription } from '@wrenchbook/domain/workOrders/workOrderValues.js';
-import { buildBoldText, buildLabeledText, buildPanels } from '../pdf/blocks.js';
+import { buildBoldText, buildFreeText, buildLabeledText, buildPanels } from '../pdf/blocks.js';
 
 function buildCustomerPanel({ t }, { customer, branch, contact }) {
   return {
@@ -48,8 +48,8 @@ export function buildSummaryBlocks(theme, rows) {
     buildWorkOrderPanel(theme, rows),
   ];
   return [
-    { text: title, fontSize: 16, bold: true, lineHeight: 1.3, marginTop: 22 },
-    details && { text: details, style: 'secondary', marginTop: 3 },
+    { ...buildFreeText(title), fontSize: 16, bold: true, lineHeight: 1.3, marginTop: 22 },
+    details && { ...buildFreeText(details), style: 'secondary', marginTop: 3 },
     buildPanels(theme, panels.filter(Boolean)),
   ];
 }

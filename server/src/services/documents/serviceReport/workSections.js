@@ -1,6 +1,6 @@
 import { mdiCheckCircle, mdiCircleOutline } from '@mdi/js';
 import { groupBy } from '@wrenchbook/domain/values/groupBy.js';
-import { buildIcon, buildSection, buildStack, formatQuantityWithUnit } from '../pdf/blocks.js';
+import { buildFreeText, buildIcon, buildSection, buildStack, formatQuantityWithUnit } from '../pdf/blocks.js';
 
 const BYLINE_WIDTH = 96;
 const NUMBER_WIDTH = 84;
@@ -26,7 +26,7 @@ function buildLaborSection(theme, { labor, billableHours }) {
   const formatDuration = (hours) => t('report.hours', { hours: formatHours(hours) });
   const entryRows = labor.map((entry) => [
     buildByline(theme, entry.startedAt, entry.technicianName),
-    entry.description ?? '',
+    buildFreeText(entry.description ?? ''),
     { text: formatDuration(entry.billableHours), alignment: 'right' },
   ]);
   const totalRow = [
@@ -89,7 +89,7 @@ function buildNoteSection(theme, notes) {
   return buildSection(theme, {
     title: theme.t('report.notes'),
     widths: [BYLINE_WIDTH, '*'],
-    rows: notes.map((note) => [buildByline(theme, note.createdAt, getAuthor(note)), note.body]),
+    rows: notes.map((note) => [buildByline(theme, note.createdAt, getAuthor(note)), buildFreeText(note.body)]),
     canSplitRows: notes.some((note) => isLongText(note.body)),
   });
 }
