@@ -3,11 +3,18 @@ import pg from 'pg';
 const POOL_SIZE = 16;
 const CONNECTION_TIMEOUT_MS = 15_000;
 
+/** Converts `2027-01-11 09:00:00.5+00` to `2027-01-11T09:00:00.500Z`, several times as fast as Date would. */
+function parseInstant(text) {
+  if (text[4] !== '-' || !text.endsWith('+00')) return new Date(text).toISOString();
+  const milliseconds = text.slice(20, -3).padEnd(3, '0').slice(0, 3);
+  return `${text.slice(0, 10)}T${text.slice(11, 19)}.${milliseconds}Z`;
+}
+
 const { builtins } = pg.types;
 const TYPE_PARSERS = {
   // The default parser would turn a calendar date into a Date in the server's time zone.
   [builtins.DATE]: (text) => text,
-  [builtins.TIMESTAMPTZ]: (text) => new Date(text).toISOString(),
+  [builtins.TIMESTAMPTZ]: parseInstant,
   [builtins.INT8]: Number,
 };
 
@@ -18,7 +25,8 @@ export function createPool(databaseUrl, logger) {
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     // Row policies inflate plan costs, which would trigger JIT compilation of short queries.
-    options: '-c timezone=UTC -c datestyle=ISO -c jit=off',
+    // The default random_page_cost suits spinning disks, and makes one company's queries scan whole tables.
+    options: '-c timezone=UTC -c datestyle=ISO -c jit=off -c random_page_cost=1.1',
     types: { getTypeParser: (oid, format) => TYPE_PARSERS[oid] ?? pg.types.getTypeParser(oid, format) },
   });
 

@@ -1,4 +1,5 @@
-import { knex, runQuery } from './queryBuilder.js';
+import { matchesFilter } from '@wrenchbook/domain/mutations/createChangeBuffer.js';
+import { knex, runPrepared, runQuery } from './queryBuilder.js';
 import { buildStoredSelectList, getColumnName, getTableName } from './tables.js';
 
 /** Returns the value of `key` in `map`, after storing an empty Map there if there was none. */
@@ -7,21 +8,31 @@ function getNestedMap(map, key) {
   return map.get(key);
 }
 
+function getListKey(field, value) {
+  return JSON.stringify({ [field]: value });
+}
+
 /** The row source that rules read on the server. It caches every read for the length of one write transaction. */
 export function createRowSource(db) {
   const rowsByEntity = new Map();
   const listsByEntity = new Map();
 
-  async function selectRows(entity, addConditions) {
-    const builder = knex(getTableName(entity)).select(knex.raw(buildStoredSelectList(entity)));
-    const rows = await runQuery(db, builder.modify(addConditions));
+  function cacheRows(entity, rows) {
     const cachedRows = getNestedMap(rowsByEntity, entity);
     for (const row of rows) cachedRows.set(row.id, row);
     return rows;
   }
 
-  function selectByValues(entity, field, values) {
-    return selectRows(entity, (builder) => builder.whereRaw('?? = ANY(?)', [getColumnName(field), values]));
+  async function selectByValues(entity, field, values) {
+    const buildText = () =>
+      `SELECT ${buildStoredSelectList(entity)} FROM ${getTableName(entity)} WHERE "${getColumnName(field)}" = ANY($1)`;
+    return cacheRows(entity, await runPrepared(db, `selectByValues:${entity}:${field}`, buildText, [values]));
+  }
+
+  async function selectByFilter(entity, filter) {
+    const builder = knex(getTableName(entity)).select(knex.raw(buildStoredSelectList(entity)));
+    for (const [field, value] of Object.entries(filter)) builder.where(getColumnName(field), value);
+    return cacheRows(entity, await runQuery(db, builder));
   }
 
   /** Loads the rows with `ids` in one query. */
@@ -36,7 +47,7 @@ export function createRowSource(db) {
   /** Loads the result of `listRows(entity, { [field]: value })` for all `values` in one query. */
   async function prefetchLists(entity, field, values) {
     const cachedLists = getNestedMap(listsByEntity, entity);
-    const getKey = (value) => JSON.stringify({ [field]: value });
+    const getKey = (value) => getListKey(field, value);
     const missingValues = [...new Set(values)].filter((value) => value && !cachedLists.has(getKey(value)));
     if (missingValues.length === 0) return;
     for (const value of missingValues) cachedLists.set(getKey(value), []);
@@ -55,11 +66,12 @@ export function createRowSource(db) {
 
   async function listRows(entity, filter) {
     const cachedLists = getNestedMap(listsByEntity, entity);
-    const key = JSON.stringify(filter);
-    if (!cachedLists.has(key)) {
-      const conditions = Object.entries(filter).map(([field, value]) => [getColumnName(field), value]);
-      cachedLists.set(key, await selectRows(entity, (builder) => builder.where(Object.fromEntries(conditions))));
+    for (const [field, value] of Object.entries(filter)) {
+      const supersetRows = cachedLists.get(getListKey(field, value));
+      if (supersetRows) return supersetRows.filter((row) => matchesFilter(row, filter));
     }
+    const key = JSON.stringify(filter);
+    if (!cachedLists.has(key)) cachedLists.set(key, await selectByFilter(entity, filter));
     return cachedLists.get(key);
   }
 

@@ -1,3 +1,4 @@
+import { runPrepared } from './queryBuilder.js';
 import { getColumnName, getTableName, listStoredFields, SQL_TYPES } from './tables.js';
 
 const STAMP_FIELDS = [
@@ -13,23 +14,25 @@ function buildInputTable(fields) {
 }
 
 function serializeChanges(changes, fields) {
-  const records = changes.map(({ row, stamp }) => {
-    const record = { ...stamp };
+  const records = changes.map(({ row, stamp: { changeSequence, changedAt, searchText } }) => {
+    const record = { changeSequence, changedAt, searchText };
     for (const { name } of fields) record[name] = row[name] ?? undefined;
     return record;
   });
   return JSON.stringify(records);
 }
 
+function buildInsert(entity) {
+  const fields = [...listStoredFields(entity), ...STAMP_FIELDS];
+  const columns = fields.map(({ name }) => `"${getColumnName(name)}"`).join(', ');
+  return `INSERT INTO ${getTableName(entity)} (${columns}) SELECT * FROM ${buildInputTable(fields)}`;
+}
+
 // Each function writes all of its `changes`, `[{ row, previousRow, stamp }]`, with one statement.
 
 export async function insertRows(db, entity, changes) {
-  const rowFields = listStoredFields(entity);
-  const fields = [...rowFields, ...STAMP_FIELDS];
-  const columns = fields.map(({ name }) => `"${getColumnName(name)}"`).join(', ');
-  await db.query(`INSERT INTO ${getTableName(entity)} (${columns}) SELECT * FROM ${buildInputTable(fields)}`, [
-    serializeChanges(changes, rowFields),
-  ]);
+  const input = serializeChanges(changes, listStoredFields(entity));
+  await runPrepared(db, `insertRows:${entity}`, () => buildInsert(entity), [input]);
 }
 
 export async function updateRows(db, entity, changes) {

@@ -35,6 +35,10 @@ export function listStoredFields(entity) {
   return [...getEntityDefinition(entity).fieldList, { name: 'fieldWrites', kind: 'json' }];
 }
 
+export function buildInstantText(column) {
+  return `to_char(${column}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
+
 function buildSelectList(fields) {
   return fields.map(({ name }) => `"${getColumnName(name)}" AS "${name}"`).join(', ');
 }
@@ -42,6 +46,16 @@ function buildSelectList(fields) {
 /** Selects whole rows, for rules. */
 export function buildStoredSelectList(entity) {
   return buildSelectList(listStoredFields(entity));
+}
+
+/** Selects rows as `role` may see them, with decimals and instants as the text that the API returns. */
+export function buildJsonSelectList(entity, role) {
+  const columns = listVisibleFields(entity, role).map(({ name, kind }) => {
+    const column = `"${getColumnName(name)}"`;
+    if (kind === 'instant') return `${buildInstantText(column)} AS "${name}"`;
+    return `${column}${kind === 'decimal' ? '::text' : ''} AS "${name}"`;
+  });
+  return columns.join(', ');
 }
 
 /** Selects rows as `role` may see them, for output. */

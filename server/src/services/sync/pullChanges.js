@@ -4,15 +4,11 @@ import { MS_PER_DAY } from '@wrenchbook/domain/values/dates.js';
 import { groupBy } from '@wrenchbook/domain/values/groupBy.js';
 import { findLatestChange, listRemovals } from '../../repositories/changeLog.js';
 import { listChangedEquipmentHistories } from '../../repositories/equipmentHistory.js';
-import {
-  countWorkOrdersInScope,
-  listChangedRows,
-  listWorkOrderIdsInScope,
-  summarizePage,
-} from '../../repositories/syncQueries.js';
-import { withReadTransaction } from '../../repositories/transactions.js';
+import { countWorkOrdersInScope, listWorkOrderIdsInScope, summarizePage } from '../../repositories/syncQueries.js';
+import { listChangedRows, listWholeWorkOrderRows } from '../../repositories/syncRowQueries.js';
+import { withPullTransaction } from '../../repositories/transactions.js';
 import { readRow } from '../rows/readRows.js';
-import { addRows, addWorkOrderRows } from './addWorkOrderRows.js';
+import { parseRows, serializeChanges, serializePage } from './changeTexts.js';
 import { assertKnownCursor, decodeCursor, encodeCursor } from './cursor.js';
 
 /** The number of changed rows in a page, not counting the children of work orders. */
@@ -25,21 +21,28 @@ function getScopeWindow(now) {
 }
 
 async function readChanges(db, role, entities, range) {
-  const changes = {};
-  for (const entity of entities) addRows(changes, entity, await listChangedRows(db, role, entity, range));
-  await addWorkOrderRows(db, role, changes);
-  if (role === 'technician') addRows(changes, 'equipmentHistory', await listChangedEquipmentHistories(db, range));
-  return changes;
+  const changeTexts = [];
+  for (const entity of entities) changeTexts.push(...(await listChangedRows(db, role, entity, range)));
+  if (role === 'technician') changeTexts.push(...(await listChangedEquipmentHistories(db, range)));
+  return changeTexts;
 }
 
-function groupDeletions(role, removals, changes) {
+/** Work orders are left out: a device learns from `workOrderCount` that one has left its scope. */
+function groupDeletions(role, removals, changeTexts) {
   const deletions = {};
   for (const [entity, entityRemovals] of groupBy(removals, (removal) => removal.entity)) {
-    const resentIds = new Set(changes[entity]?.map((row) => row.id));
+    if (entity === 'workOrder' || !canRead(role, entity)) continue;
+    const resentIds = new Set(parseRows(changeTexts, entity).map((row) => row.id));
     const ids = entityRemovals.map((removal) => removal.id).filter((id) => !resentIds.has(id));
-    if (ids.length > 0 && canRead(role, entity)) deletions[entity] = ids;
+    if (ids.length > 0) deletions[entity] = ids;
   }
   return deletions;
+}
+
+/** A last page's count holds through its day, until a work order in scope or a user changes, or a removal occurs. */
+function isCountCurrent(cursor, day, changedEntities) {
+  if (cursor?.day !== day || cursor.position !== cursor.sequence) return false;
+  return !changedEntities.some((entity) => ['workOrder', 'user', null].includes(entity));
 }
 
 async function readPage(db, actor, cursor, { day, cutoff }) {
@@ -55,43 +58,49 @@ async function readPage(db, actor, cursor, { day, cutoff }) {
   const hasMore = lastSequence < latestChange.sequence;
   const entities = summary.map((group) => group.entity);
 
-  const changes = await readChanges(db, role, entities.filter(Boolean), { afterSequence, lastSequence, cutoff });
+  const changeTexts = await readChanges(db, role, entities.filter(Boolean), { afterSequence, lastSequence, cutoff });
   const removals = entities.includes(null) ? await listRemovals(db, removalsAfter, lastSequence) : [];
-  const workOrderCount = hasMore ? undefined : await countWorkOrdersInScope(db, role, cutoff);
+  const countWorkOrders = () =>
+    isCountCurrent(cursor, day, entities) ? cursor.workOrderCount : countWorkOrdersInScope(db, role, cutoff);
+  const workOrderCount = hasMore ? undefined : await countWorkOrders();
 
-  return {
+  const page = {
     cursor: encodeCursor({ ...latestChange, position: lastSequence, removalsAfter, day, workOrderCount }),
     hasMore,
     scopeKey: getScopeKey(actor),
     workOrderCount,
-    changes,
-    deletions: groupDeletions(role, removals, changes),
+    deletions: groupDeletions(role, removals, changeTexts),
   };
+  return serializePage(page, changeTexts);
 }
 
-/** Returns the next page of changes after the cursor `since`. */
 export async function pullChanges(context, actor, since) {
+  return JSON.parse(await pullChangesAsJson(context, actor, since));
+}
+
+/** Returns the next page of changes after the cursor `since`, as JSON text. */
+export async function pullChangesAsJson(context, actor, since) {
   const cursor = decodeCursor(since);
   const scopeWindow = getScopeWindow(context.getNow());
 
   const { token, sequence } = actor.latestChange;
   if (cursor?.token === token && cursor.position === sequence && cursor.day === scopeWindow.day) {
     const { workOrderCount } = cursor;
-    return { cursor: since, hasMore: false, scopeKey: getScopeKey(actor), workOrderCount, changes: {}, deletions: {} };
+    const page = { cursor: since, hasMore: false, scopeKey: getScopeKey(actor), workOrderCount, deletions: {} };
+    return serializePage(page, []);
   }
-  return withReadTransaction(context.pool, actor, (db) => readPage(db, actor, cursor, scopeWindow));
+  return withPullTransaction(context.pool, actor, (db) => readPage(db, actor, cursor, scopeWindow));
 }
 
 export function listScopeWorkOrderIds(context, actor) {
   const { cutoff } = getScopeWindow(context.getNow());
-  return withReadTransaction(context.pool, actor, (db) => listWorkOrderIdsInScope(db, actor.role, cutoff));
+  return withPullTransaction(context.pool, actor, (db) => listWorkOrderIdsInScope(db, actor.role, cutoff));
 }
 
 /** Returns any readable work order with its children, in the form of a page's `changes`. */
 export function getWholeWorkOrder(context, actor, workOrderId) {
-  return withReadTransaction(context.pool, actor, async (db) => {
-    const changes = { workOrder: [await readRow(db, actor, 'workOrder', workOrderId)] };
-    await addWorkOrderRows(db, actor.role, changes);
-    return changes;
+  return withPullTransaction(context.pool, actor, async (db) => {
+    await readRow(db, actor, 'workOrder', workOrderId);
+    return JSON.parse(serializeChanges(await listWholeWorkOrderRows(db, actor.role, workOrderId)));
   });
 }

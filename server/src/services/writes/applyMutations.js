@@ -4,7 +4,8 @@ import { checkReferences } from '@wrenchbook/domain/mutations/checkReferences.js
 import { validateEnvelope, validateMutation } from '@wrenchbook/domain/mutations/validateMutation.js';
 import { assertActionAccess } from '@wrenchbook/domain/mutations/writeAccess.js';
 import { isId } from '@wrenchbook/domain/values/ids.js';
-import { isDataError } from '../../repositories/databaseErrors.js';
+import pg from 'pg';
+import { isConnectionError, isDataError } from '../../repositories/databaseErrors.js';
 import { findRecordedErrors, insertMutationResults } from '../../repositories/mutationResults.js';
 import { convertDataError } from './convertDataError.js';
 import { prefetchRows } from './prefetchRows.js';
@@ -18,7 +19,6 @@ export function parseSubmission(actor, input) {
     assertActionAccess(actor, input);
     return { id, mutation: validateMutation(input) };
   } catch (error) {
-    if (!(error instanceof DomainError)) throw error;
     return { id, error };
   }
 }
@@ -37,17 +37,35 @@ export async function tryMutation({ unitOfWork, actor, now, outcomes }, mutation
   }
 }
 
+function isRejected(submission) {
+  return submission.error instanceof DomainError;
+}
+
+/** Whether `error` would recur with every retry: a value that PostgreSQL refuses, or a defect in a rule. */
+function isCausedByMutation(error) {
+  if (error instanceof pg.DatabaseError) return isDataError(error);
+  return !(error instanceof DomainError || isConnectionError(error) || error.syscall);
+}
+
+function convertToRejection({ logger }, error) {
+  if (isDataError(error)) return convertDataError(error);
+  logger.error({ err: error }, 'mutation failed');
+  return new DomainError('internal_error', 'the mutation failed unexpectedly and was not applied');
+}
+
 async function applySubmissions(transaction, submissions) {
-  const { db, source } = transaction;
+  const { db, source, actor } = transaction;
   const errorsById = await findRecordedErrors(db, submissions.map(({ id }) => id).filter(isId));
   const mutations = submissions.map(({ mutation }) => mutation);
   await prefetchRows(
     source,
     mutations.filter((mutation) => mutation && !errorsById.has(mutation.id)),
+    actor.defaultWarehouseId,
   );
 
   const newResults = [];
   async function applyOnce(submission) {
+    if (submission.error && !isRejected(submission)) throw submission.error;
     if (!isId(submission.id)) return submission.error.toJSON();
     const id = submission.id.toLowerCase();
     if (!errorsById.has(id)) {
@@ -69,7 +87,7 @@ async function applySubmissions(transaction, submissions) {
 
 /**
  * Applies `submissions` in order and returns `[{ id, status, error }]`. A repeated id gets its recorded result.
- * When PostgreSQL refuses a value, each half is applied on its own, until only the failing mutation is rejected.
+ * When one of them fails the transaction, each half is applied on its own, until only that mutation is rejected.
  * `assertPrecondition(transaction)` runs first under the company's lock, and refuses the whole call by throwing.
  */
 export async function applyMutations(context, actor, submissions, assertPrecondition) {
@@ -79,13 +97,13 @@ export async function applyMutations(context, actor, submissions, assertPrecondi
       return applySubmissions(transaction, submissions);
     });
   } catch (error) {
-    if (!isDataError(error) || submissions.every((submission) => submission.error)) throw error;
-    if (submissions.length === 1) {
-      return applyMutations(context, actor, [{ id: submissions[0].id, error: convertDataError(error) }]);
-    }
+    if (!isCausedByMutation(error) || submissions.every(isRejected)) throw error;
+    const applyPart = (part) => applyMutations(context, actor, part, assertPrecondition);
+    if (submissions.length === 1)
+      return applyPart([{ id: submissions[0].id, error: convertToRejection(context, error) }]);
     const middleIndex = Math.ceil(submissions.length / 2);
-    const firstResults = await applyMutations(context, actor, submissions.slice(0, middleIndex));
-    return [...firstResults, ...(await applyMutations(context, actor, submissions.slice(middleIndex)))];
+    const firstResults = await applyPart(submissions.slice(0, middleIndex));
+    return [...firstResults, ...(await applyPart(submissions.slice(middleIndex)))];
   }
 }
 

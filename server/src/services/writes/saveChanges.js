@@ -1,6 +1,7 @@
 import { getEntityDefinition } from '@wrenchbook/domain/entities.js';
 import { groupBy } from '@wrenchbook/domain/values/groupBy.js';
 import { buildSearchText } from '@wrenchbook/domain/values/text.js';
+import { diffAssignees } from '@wrenchbook/domain/workOrders/assignees.js';
 import { findLatestChange, insertChange, insertRemovals } from '../../repositories/changeLog.js';
 import { deleteRows, insertRows, updateRows } from '../../repositories/rowWrites.js';
 
@@ -38,10 +39,16 @@ async function listResentRows({ unitOfWork }, changes) {
   return [...resentRows.values()];
 }
 
+function hasLeftDeviceScope({ entity, row, previousRow }) {
+  if (entity !== 'workOrder' || !previousRow) return false;
+  const { removedIds } = diffAssignees(previousRow.assigneeIds, row.assigneeIds);
+  return removedIds.length > 0 || row.customerId !== previousRow.customerId;
+}
+
 /** A removal precedes the row's own sequence value, so devices that may still read the row get it back. */
 function needsRemoval(change) {
   if (!getEntityDefinition(change.entity).isSynced || getParentWorkOrderId(change)) return false;
-  return !change.row || change.hasNewReaders || haveReadersChanged(change);
+  return !change.row || change.hasNewReaders || haveReadersChanged(change) || hasLeftDeviceScope(change);
 }
 
 function getSearchText({ entity, row }) {

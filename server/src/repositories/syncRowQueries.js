@@ -1,0 +1,59 @@
+import { WORK_ORDER_CHILD_ENTITIES } from '@wrenchbook/domain/entities.js';
+import { canRead } from '@wrenchbook/domain/mutations/serializeRow.js';
+import { WORK_ORDER_CONTEXT_FIELDS } from '@wrenchbook/domain/sync/syncScope.js';
+import { runPrepared } from './queryBuilder.js';
+import { buildMembership } from './readConditions.js';
+import { buildSyncScope } from './syncQueries.js';
+import { buildJsonSelectList, getTableName } from './tables.js';
+
+// These queries return `[{ entity, json }]`, with one item per entity that has rows. `json` is the text of an array:
+// parsing the rows only to serialize them again would take most of a pull's time and memory.
+
+function buildRowQuery(role, entity, condition) {
+  return `SELECT ${buildJsonSelectList(entity, role)} FROM ${getTableName(entity)} WHERE ${condition}`;
+}
+
+export function buildJsonQuery(entity, rowQuery) {
+  return `SELECT '${entity}' AS entity, '[' || string_agg(row_to_json(item)::text, ',') || ']' AS json
+          FROM (${rowQuery}) AS item HAVING count(*) > 0`;
+}
+
+/** Selects the work orders that match `condition`, their children and, for a subcontractor, the rows that they name. */
+function buildWholeWorkOrderQuery(role, condition) {
+  const buildRelatedQuery = (entity, column, workOrderField) =>
+    buildJsonQuery(
+      entity,
+      buildRowQuery(role, entity, buildMembership(column, `SELECT "${workOrderField}" FROM page`)),
+    );
+
+  const childEntities = WORK_ORDER_CHILD_ENTITIES.filter((entity) => canRead(role, entity));
+  const queries = [
+    buildJsonQuery('workOrder', 'SELECT * FROM page'),
+    ...childEntities.map((entity) => buildRelatedQuery(entity, 'work_order_id', 'id')),
+  ];
+  if (role === 'subcontractor') {
+    queries.push(
+      ...Object.entries(WORK_ORDER_CONTEXT_FIELDS).map(([entity, field]) => buildRelatedQuery(entity, 'id', field)),
+      buildRelatedQuery('attachment', 'owner_id', 'equipmentId'),
+    );
+  }
+  return `WITH page AS (${buildRowQuery(role, 'workOrder', condition)}) ${queries.join(' UNION ALL ')}`;
+}
+
+function buildChangedRowQuery(role, entity) {
+  const condition = `change_sequence > $1 AND change_sequence <= $2 AND ${buildSyncScope(entity, role)}`;
+  if (entity === 'workOrder') return buildWholeWorkOrderQuery(role, condition);
+  return buildJsonQuery(entity, buildRowQuery(role, entity, condition));
+}
+
+/** Returns the rows of `entity` in a device's scope that changed in the sequence range. Work orders come whole. */
+export function listChangedRows(db, role, entity, { afterSequence, lastSequence, cutoff }) {
+  const values = entity === 'workOrder' ? [afterSequence, lastSequence, cutoff] : [afterSequence, lastSequence];
+  return runPrepared(db, `listChangedRows:${role}:${entity}`, () => buildChangedRowQuery(role, entity), values);
+}
+
+export function listWholeWorkOrderRows(db, role, workOrderId) {
+  return runPrepared(db, `listWholeWorkOrderRows:${role}`, () => buildWholeWorkOrderQuery(role, 'id = $1'), [
+    workOrderId,
+  ]);
+}
