@@ -59,16 +59,29 @@ async function savePasswords(pool) {
   });
 }
 
+/** A database can outlive its media directory, as it does when the repository is cloned again. */
+async function restoreMissingFiles({ pool, fileStore }, steps) {
+  const { rows } = await pool.query('SELECT id FROM attachments WHERE company_id = $1', [DEMO_COMPANY_ID]);
+  const attachmentIds = new Set(rows.map((row) => row.id));
+  for (const { fields, renderFile } of steps.flatMap((step) => step.uploads)) {
+    if (!attachmentIds.has(fields.id) || (await fileStore.findFile(DEMO_COMPANY_ID, fields.id))) continue;
+    const { bytes } = await renderFile();
+    await fileStore.commitFile(await fileStore.writeTemporaryFile([bytes]), DEMO_COMPANY_ID, fields.id);
+  }
+}
+
 /**
  * Loads the demo company into a migrated database, dated relative to `context.getNow()`, unless it is there already.
  * The passwords are saved last and mark a complete load; the rows of an interrupted one are deleted first.
  */
 export async function loadDemoCompany(context) {
   const { pool } = context;
-  if (await findPasswordHash(pool, getDemoActor('ines'))) return;
+  const steps = buildDemoSteps(context.getNow());
+  const isLoaded = Boolean(await findPasswordHash(pool, getDemoActor('ines')));
+  if (isLoaded) return restoreMissingFiles(context, steps);
 
   await deleteDemoRows(pool);
-  for (const step of buildDemoSteps(context.getNow())) await applyStep(context, step);
+  for (const step of steps) await applyStep(context, step);
   for (const userKey of Object.keys(USERS)) await markOldNotificationsRead(context, getDemoActor(userKey));
   await savePasswords(pool);
 }

@@ -4,6 +4,7 @@ import { readFreePort } from './ports.js';
 import { startPhoneMetro, startPreviewMetro } from './startMetro.js';
 
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
+const PARENT_CHECK_INTERVAL_MS = 500;
 const LABEL_WIDTH = 18;
 
 function printSection(title, valuesByLabel) {
@@ -14,6 +15,14 @@ function printSection(title, valuesByLabel) {
 /** The listeners stay, because npm forwards a Ctrl-C that the terminal has already delivered. */
 function waitForStopSignal() {
   return new Promise((resolve) => STOP_SIGNALS.forEach((signal) => process.on(signal, () => resolve(0))));
+}
+
+/** npm passes SIGTERM only to the shell that runs the script, and dash then exits without passing it on. */
+function terminateWithParent() {
+  const parentPid = process.ppid;
+  setInterval(() => {
+    if (process.ppid !== parentPid) process.kill(process.pid, 'SIGTERM');
+  }, PARENT_CHECK_INTERVAL_MS).unref();
 }
 
 async function runUntilStopped(startBackend) {
@@ -46,6 +55,7 @@ async function runUntilStopped(startBackend) {
  * `startBackend({ port, serverUrl })` returns `{ addresses, stop }`, where `addresses` are URLs to print, by label.
  */
 export async function runDevSession(startBackend) {
+  if (process.env.npm_lifecycle_event) terminateWithParent();
   try {
     await runUntilStopped(startBackend);
   } catch (error) {
