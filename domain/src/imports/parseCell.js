@@ -9,15 +9,21 @@ export const FORMAT_OPTIONS = { date: ['dayFirst', 'monthFirst'], decimal: ['dec
 
 const SPREADSHEET_PRECISION = 15;
 const SHORTENED_NUMBER = /^\d([.,]\d+)?E\+\d+$/i;
+/** Spreadsheets drop digits from 1E+11 on, so a larger exponent is not read as a number. */
+const SMALL_EXPONENT_NUMBER = /^-?\d([.,]\d+)?E[+-]?0?\d$/i;
 const FORMULA_ERROR = /^#(N\/[AD]|[¡¿]?(REF|VALUE|VALOR|NAME|NOMBRE|NUM|NULL|DIV\/0)[!?]|#{3,})$/;
+/** NUL, or the replacement character that another program has put in place of a letter it could not read. */
+const GARBLED_CHARACTER = /[\0\ufffd]/;
 const CURRENCY = /\b(USD|EUR|GBP|CAD|AUD|NZD|CHF|MXN|COP|ARS|CLP|PEN)\b|[A-Z]{0,2}\p{Sc}/gu;
 const BOOLEAN_CHOICES = { true: ['yes', 'y', '1', 'x', 'sí', 's', 'verdadero'], false: ['no', 'n', '0', 'falso'] };
 
 function parseDecimalCell(text, format) {
+  if (SMALL_EXPONENT_NUMBER.test(text)) return new Big(text.replace(',', '.')).toFixed();
   const signedText = text
     .replace(CURRENCY, '')
     .trim()
     .replace(/^\((.+)\)$/, '-$1')
+    .replace(/^(.+)-$/, '-$1')
     .replace(/^-\s+/, '-');
   return parseDecimalWithMark(signedText, format === 'decimalComma' ? ',' : '.')?.toFixed();
 }
@@ -54,7 +60,7 @@ const TEXT_PARSERS = {
   text: (text) => ({ value: text }),
   identifier: (text) => (SHORTENED_NUMBER.test(text) ? { cause: 'shortenedNumber' } : { value: text }),
   // The ids of another system are no use here.
-  id: (text) => (isId(text) ? { value: text } : {}),
+  id: (text) => (isId(text) ? { value: text.toLowerCase() } : {}),
   date: (text, field, format) => parseFormattedText(text, 'date', format),
   decimal: (text, field, format) => parseFormattedText(text, 'decimal', format),
   coordinate: (text) => parseFormattedText(text.replace(',', '.'), 'decimal', 'decimalPoint'),
@@ -68,6 +74,7 @@ const TEXT_PARSERS = {
 export function parseCell(cell, field, format) {
   if (cell === '') return {};
   if (typeof cell === 'string') {
+    if (GARBLED_CHARACTER.test(cell)) return { cause: 'garbledText' };
     return FORMULA_ERROR.test(cell) ? { cause: 'formulaError' } : TEXT_PARSERS[field.type](cell, field, format);
   }
   if (Math.abs(cell) >= 10 ** SPREADSHEET_PRECISION) return { cause: 'shortenedNumber' };

@@ -42,13 +42,15 @@ export function assertImportAccess(actor, collection) {
 /** Returns what the batches of one import share. */
 async function createRun(context, actor, importer) {
   const { language } = await readOfficeSettings(context, actor);
+  const t = getTranslator(language, 'imports');
   const fields = listImportFields(importer.entity, await listCustomFieldDefinitions(context, actor, importer.entity));
   return {
     actor,
     importer,
     fields,
     keyName: fields[0].name,
-    t: getTranslator(language, 'imports'),
+    t,
+    openingStockReason: t('field.openingStock'),
     nameIndex: createNameIndex(importer.namedEntities),
     newIdsByKey: new Map(),
     fileIdsByRecordId: new Map(),

@@ -33,7 +33,7 @@ async function addOpeningStock(run, writer, partId, { openingStock, warehouseNam
     return;
   }
   const warehouseId = (namedWarehouse ?? (await resolveDefaultWarehouse(run, writer))).id;
-  const reason = run.t('field.openingStock');
+  const reason = run.openingStockReason;
   await writer.createRecord('stockMovement', {
     kind: 'adjustment',
     partId,

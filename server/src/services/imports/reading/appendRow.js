@@ -4,10 +4,11 @@ import { MAX_IMPORT_COLUMNS, MAX_IMPORT_ROWS } from '@wrenchbook/domain/imports/
 import { createFileError } from './createFileError.js';
 
 const ZERO_WIDTH_SPACES = /[\u200b\ufeff]/g;
+const NO_BREAK_SPACE = '\u00a0';
 
 function cleanCell(value) {
   if (typeof value === 'number') return value;
-  return unescapeFormula(value.replace(ZERO_WIDTH_SPACES, '').trim()).normalize('NFC');
+  return unescapeFormula(value.replace(ZERO_WIDTH_SPACES, '').replaceAll(NO_BREAK_SPACE, ' ').trim()).normalize('NFC');
 }
 
 /** Adds `{ rowNumber, cells }` to `rows` unless all `values` are empty. Throws as soon as a limit is passed. */

@@ -1,11 +1,4 @@
-import { matchesFilter } from '@wrenchbook/domain/mutations/createChangeBuffer.js';
-
-const PARENT_FIELDS = ['customerId', 'partId'];
-
-/**
- * Answers the reads of a batch without a query per row: the database has nothing on a row that the batch creates,
- * and a filter that names a customer or a part is answered from that parent's prefetched list.
- */
+/** Avoids a query per row: the database has neither a row that the batch creates, nor any that refer to it. */
 export function createBatchSource(source) {
   const newIds = new Set();
 
@@ -18,12 +11,8 @@ export function createBatchSource(source) {
       return entity === 'stock' ? source.getCachedRow(entity, id) : source.getRow(entity, id);
     },
 
-    async listRows(entity, filter) {
-      const parentField = PARENT_FIELDS.find((field) => filter[field]);
-      if (!parentField) return source.listRows(entity, filter);
-      if (newIds.has(filter[parentField])) return [];
-      const rows = await source.listRows(entity, { [parentField]: filter[parentField] });
-      return rows.filter((row) => matchesFilter(row, filter));
+    listRows(entity, filter) {
+      return newIds.has(filter.partId ?? filter.customerId) ? [] : source.listRows(entity, filter);
     },
   };
 }

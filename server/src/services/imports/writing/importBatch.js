@@ -1,4 +1,5 @@
 import { DomainError } from '@wrenchbook/domain/errors/DomainError.js';
+import { listSchemaProblems } from '@wrenchbook/domain/imports/parseRow.js';
 import { createUnitOfWork } from '@wrenchbook/domain/mutations/createUnitOfWork.js';
 import { createRowSource } from '../../../repositories/createRowSource.js';
 import { isDataError } from '../../../repositories/databaseErrors.js';
@@ -22,7 +23,9 @@ async function importRow(run, batch, row) {
   try {
     await run.importer.importRow(run, writer, row);
   } catch (error) {
-    return { ...row, problems: [convertToProblem(error)] };
+    const problem = convertToProblem(error);
+    const schemaProblems = listSchemaProblems(row.values, run.fields);
+    return { ...row, problems: schemaProblems.length > 0 ? schemaProblems : [problem] };
   }
   const changes = unitOfWork.changes.listChanges();
   for (const change of changes) batch.unitOfWork.changes.setRow(change.entity, change.id, change.row);
