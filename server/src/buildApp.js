@@ -58,6 +58,6 @@ export async function buildApp(context) {
   await registerSyncEventRoute(app, context);
   await app.register((scope) => registerAuthenticatedRoutes(scope, context));
   await app.register((scope) => registerPortal(scope, context), { prefix: '/portal' });
-  app.get('/', { schema: { hide: true } }, (request, reply) => reply.redirect('/portal'));
+  app.get('/', (request, reply) => reply.redirect('/portal'));
   return app;
 }

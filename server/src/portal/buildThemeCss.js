@@ -1,3 +1,4 @@
+import { DEFAULT_ACCENT_COLOR } from '@wrenchbook/domain/branding/colorTokens.js';
 import { createColors } from '@wrenchbook/domain/branding/createColors.js';
 
 function toCssName(name) {
@@ -5,7 +6,9 @@ function toCssName(name) {
 }
 
 function buildSchemeCss(company, colorScheme) {
-  const { tones, ...colors } = createColors(company, colorScheme);
+  const { tones, ...brandColors } = createColors(company, colorScheme);
+  // A status keeps its color whatever the company's accent is.
+  const colors = { ...brandColors, inProgressStripe: DEFAULT_ACCENT_COLOR };
   const declarations = Object.entries(colors).map(([name, color]) => `--${toCssName(name)}: ${color};`);
   const toneRules = Object.entries(tones).map(
     ([name, { text, fill }]) => `.tone-${name} { --tone-text: ${text}; --tone-fill: ${fill}; }`,

@@ -7,13 +7,15 @@ import { loadAccount, renderPage } from './rendering.js';
 export function registerErrorPages(app, context) {
   async function showError(cause, request, reply) {
     const error = isCsrfError(cause) ? new DomainError('forbidden', cause.message) : toDomainError(cause, request);
-    // After a server failure the database may be unreachable, so that page does without the company's branding.
-    if (error.status < 500) await loadAccount(context, request);
-    return renderPage(reply.code(error.status), 'error', { error, isFormExpired: isCsrfError(cause) });
+    // The pages of a rate limit and of a server failure read nothing from the database.
+    if (error.status < 500 && error.status !== 429) await loadAccount(context, request);
+    // To the user, an invalid query string is a wrong address.
+    const textStatus = request.method === 'GET' && error.status === 400 ? 404 : error.status;
+    return renderPage(reply.code(error.status), 'error', { error, textStatus, isFormExpired: isCsrfError(cause) });
   }
 
   app.setErrorHandler(showError);
-  app.setNotFoundHandler((request, reply) =>
+  app.setNotFoundHandler({ preHandler: app.rateLimit() }, (request, reply) =>
     showError(new DomainError('not_found', 'no portal route matches the path'), request, reply),
   );
 }

@@ -1,5 +1,6 @@
 import cookie from '@fastify/cookie';
 import formBody from '@fastify/formbody';
+import { OFFICE_ROLES } from '@wrenchbook/domain/users/roles.js';
 import { registerAssetRoutes } from './assetRoutes.js';
 import { getCookieOptions } from './cookies.js';
 import { registerCsrfProtection } from './csrf.js';
@@ -11,6 +12,7 @@ import { registerArticleRoutes } from './routes/articleRoutes.js';
 import { registerEquipmentRoutes } from './routes/equipmentRoutes.js';
 import { registerDownloadRoutes } from './routes/fileRoutes.js';
 import { registerHoursRoutes } from './routes/hoursRoutes.js';
+import { registerImportRoutes } from './routes/importRoutes.js';
 import { registerServiceRequestRoutes } from './routes/serviceRequestRoutes.js';
 import { registerSignInRoutes } from './routes/signInRoutes.js';
 import { registerWorkOrderRoutes } from './routes/workOrderRoutes.js';
@@ -40,6 +42,11 @@ async function registerCustomerPages(app, context) {
   registerHoursRoutes(app, context);
 }
 
+async function registerOfficePages(app, context) {
+  app.addHook('preParsing', requireRole(OFFICE_ROLES));
+  registerImportRoutes(app, context);
+}
+
 async function registerSignedInPages(app, context) {
   app.addHook('preParsing', requireSession);
   app.addHook('preHandler', (request) => loadAccount(context, request));
@@ -48,6 +55,7 @@ async function registerSignedInPages(app, context) {
   registerEquipmentRoutes(app, context);
   registerArticleRoutes(app, context);
   await app.register((scope) => registerCustomerPages(scope, context));
+  await app.register((scope) => registerOfficePages(scope, context));
 }
 
 async function registerDownloads(app, context) {

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
 import view from '@fastify/view';
 import { LANGUAGES } from '@wrenchbook/domain/schemas/fieldTypes.js';
-import { getCalendarDate } from '@wrenchbook/domain/values/dates.js';
 import { Eta } from 'eta';
 import { createFormatters } from '../i18n/createFormatters.js';
 import { getTranslator } from '../i18n/getTranslator.js';
@@ -21,16 +20,11 @@ export async function registerViews(app) {
   });
 }
 
-/** Sets `request.account` to `{ company, user, customer }`. Without a session, at most the company is known. */
+/** Sets `request.account` to `{ company, user, customer, today }`. Without a session, at most the company is known. */
 export async function loadAccount(context, request) {
   request.account ??= request.actor
     ? await getAccount(context, request.actor)
     : { company: await findOnlyCompany(context) };
-}
-
-/** Returns the current date in the company's time zone. */
-export function getToday(context, request) {
-  return getCalendarDate(context.getNow(), request.account.company.timeZone);
 }
 
 /** Browsers list their languages in order of preference. */
@@ -39,9 +33,11 @@ function findBrowserLanguage(request) {
   return languageTags.map((tag) => tag.trim().slice(0, 2)).find((language) => LANGUAGES.includes(language));
 }
 
+/** A signed-in user reads pages in the same language as their mail. */
 export function getLanguage(request) {
   const { user, company } = request.account ?? {};
-  return user?.language ?? findBrowserLanguage(request) ?? company?.language ?? 'en';
+  if (user) return user.language ?? company.language;
+  return findBrowserLanguage(request) ?? company?.language ?? 'en';
 }
 
 /** Sends the template `pages/<page>`. */

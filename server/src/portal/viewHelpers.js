@@ -5,6 +5,7 @@ import { STATUS_TONES } from '@wrenchbook/domain/branding/colorTokens.js';
 import { findCoverage, getCoverageState } from '@wrenchbook/domain/equipment/coverage.js';
 import { getEquipmentTitle } from '@wrenchbook/domain/equipment/getEquipmentTitle.js';
 import { translateError, translateErrorWithField } from '@wrenchbook/domain/errors/translateError.js';
+import { getCalendarDate } from '@wrenchbook/domain/values/dates.js';
 import { PROGRESS_STEPS } from '@wrenchbook/domain/workOrders/customerProgress.js';
 import { getWorkOrderTitle, splitDescription } from '@wrenchbook/domain/workOrders/workOrderValues.js';
 import clsx from 'clsx';
@@ -38,6 +39,7 @@ export const VIEW_HELPERS = {
   clsx,
   findCoverage,
   getAssetUrl,
+  getCalendarDate,
   getCoverageState,
   getEquipmentTitle,
   getInitials,

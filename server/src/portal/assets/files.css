@@ -41,6 +41,10 @@
   text-align: center;
 }
 
+.banner + .drop-zone {
+  margin-top: 8px;
+}
+
 .drop-zone:is(:hover, :focus-within) {
   border-color: var(--primary);
   background: var(--primary-tint);

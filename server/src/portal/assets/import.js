@@ -1,4 +1,4 @@
-/* global document */
+/* global document, DOMParser */
 
 // The file stays in its input and is sent with each step, so the server keeps nothing between the steps.
 
@@ -47,8 +47,9 @@ async function submitStep(step, url) {
   showProgress(step);
   try {
     const response = await fetch(url, { method: 'POST', body, redirect: 'error' });
-    if (!response.ok) throw new Error(`POST ${url} returned ${response.status}`);
-    resultElement.innerHTML = await response.text();
+    const result = new DOMParser().parseFromString(await response.text(), 'text/html').querySelector('#import-result');
+    if (!result) throw new Error(`POST ${url} returned ${response.status} without a result`);
+    resultElement.replaceChildren(...result.children);
   } catch (error) {
     failureElement.hidden = false;
     failureElement.scrollIntoView({ block: 'nearest' });
@@ -68,7 +69,9 @@ async function handleChange({ target }) {
     overrides.formats.clear();
     resultElement.replaceChildren();
   }
-  if (form.elements.file.files.length > 0) await submitStep('preview', '/portal/import/preview');
+  if (form.elements.file.files.length === 0) return;
+  await submitStep('preview', '/portal/import/preview');
+  if (!column) resultElement.scrollIntoView();
 }
 
 async function handleSubmit(event) {
@@ -77,6 +80,7 @@ async function handleSubmit(event) {
   if (!importId) return;
   const pollTimer = setInterval(() => updateProgress(importId), POLL_INTERVAL_MS);
   await submitStep('run', `/portal/import/runs/${importId}`).finally(() => clearInterval(pollTimer));
+  resultElement.scrollIntoView();
 }
 
 /** Selecting the same file again fires no change event, although the user may have corrected its content. */

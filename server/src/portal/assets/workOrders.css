@@ -8,7 +8,13 @@
 }
 
 .work-order-card.tone-warning {
-  --stripe-color: var(--accent);
+  --stripe-color: var(--in-progress-stripe);
+}
+
+:is(.work-order-card, .bank-card) > :first-child {
+  flex-wrap: wrap;
+  justify-content: space-between;
+  row-gap: 0;
 }
 
 .work-order-card > :last-child {

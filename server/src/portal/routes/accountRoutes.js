@@ -1,7 +1,7 @@
 import { LANGUAGES } from '@wrenchbook/domain/schemas/fieldTypes.js';
 import { validateObject } from '@wrenchbook/domain/schemas/validateValue.js';
 import { MIN_PASSWORD_LENGTH, passwordSchema } from '@wrenchbook/domain/users/accountSchemas.js';
-import { setPassword } from '../../services/accounts/passwords.js';
+import { isFreshFromLink, setPassword } from '../../services/accounts/passwords.js';
 import { updateRow } from '../../services/rows/writeRows.js';
 import { redirectWithFlash } from '../cookies.js';
 import { createFormHandler } from '../forms.js';
@@ -21,8 +21,10 @@ export function registerAccountRoutes(app, context) {
   }
 
   function showPassword(request, reply) {
-    const isFreshFromLink = request.actor.passwordResetUntil > context.getNow();
-    return renderPage(reply, 'password', { isFreshFromLink, minLength: MIN_PASSWORD_LENGTH });
+    return renderPage(reply, 'password', {
+      isFreshFromLink: isFreshFromLink(context, request.actor),
+      minLength: MIN_PASSWORD_LENGTH,
+    });
   }
 
   async function submitPassword(request, reply) {

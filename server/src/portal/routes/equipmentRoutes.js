@@ -1,7 +1,7 @@
 import { canAttachTo } from '@wrenchbook/domain/attachments/attachment.js';
 import { getEquipmentDetail, listEquipmentSummaries } from '../../services/portal/equipment.js';
 import { listWorkOrderSummaries } from '../../services/portal/workOrderLists.js';
-import { getToday, renderPage } from '../rendering.js';
+import { renderPage } from '../rendering.js';
 import { PAGE_SIZE, searchQuerySchema } from '../searchQuery.js';
 import { registerAttachmentRoute } from './fileRoutes.js';
 
@@ -9,7 +9,7 @@ export function registerEquipmentRoutes(app, context) {
   async function showList(request, reply) {
     const { actor, query } = request;
     const page = await listEquipmentSummaries(context, actor, { ...query, limit: PAGE_SIZE });
-    return renderPage(reply, 'equipmentList', { page, query, today: getToday(context, request) });
+    return renderPage(reply, 'equipmentList', { page, query });
   }
 
   async function showEquipment(request, reply) {
@@ -22,7 +22,6 @@ export function registerEquipmentRoutes(app, context) {
       ...detail,
       page: await listWorkOrderSummaries(context, actor, historyQuery),
       query,
-      today: getToday(context, request),
       canAdd: canAttachTo(actor.role, 'equipment'),
     });
   }

@@ -7,24 +7,24 @@ import { listLastCompletedWorkOrders, listWorkOrderSummaries } from '../../servi
 import { createRow } from '../../services/rows/writeRows.js';
 import { redirectWithFlash } from '../cookies.js';
 import { createFormHandler, getSubmissionKey } from '../forms.js';
-import { getToday, renderPage } from '../rendering.js';
+import { renderPage } from '../rendering.js';
 import { PAGE_SIZE, searchQuerySchema } from '../searchQuery.js';
 import { registerAttachmentRoute } from './fileRoutes.js';
 
 const RECENT_WORK_ORDER_COUNT = 5;
-const STATUSES_BY_FILTER = {
-  all: WORK_ORDER_STATUSES,
-  open: OPEN_STATUSES,
-  finished: WORK_ORDER_STATUSES.filter((status) => !OPEN_STATUSES.includes(status)),
+const QUERIES_BY_FILTER = {
+  all: {},
+  open: { status: OPEN_STATUSES },
+  finished: { status: WORK_ORDER_STATUSES.filter((status) => !OPEN_STATUSES.includes(status)) },
 };
-const FILTERS = Object.keys(STATUSES_BY_FILTER);
+const FILTERS = Object.keys(QUERIES_BY_FILTER);
 const listQuerySchema = searchQuerySchema.shape({ filter: types.defineEnum(FILTERS).default('all').required() });
 
 export function registerWorkOrderRoutes(app, context) {
   async function showHome(request, reply) {
     const { actor } = request;
     if (actor.role !== 'portal') return reply.redirect('/portal/work-orders');
-    const banks = await listHoursBanks(context, actor, getToday(context, request));
+    const banks = await listHoursBanks(context, actor, request.account.today);
     return renderPage(reply, 'home', {
       bank: banks.find((bank) => bank.isCurrent),
       openPage: await listWorkOrderSummaries(context, actor, { status: OPEN_STATUSES, limit: PAGE_SIZE }),
@@ -34,8 +34,11 @@ export function registerWorkOrderRoutes(app, context) {
 
   async function showList({ actor, query }, reply) {
     const { filter, ...search } = query;
-    const status = STATUSES_BY_FILTER[filter];
-    const page = await listWorkOrderSummaries(context, actor, { ...search, status, limit: PAGE_SIZE });
+    const page = await listWorkOrderSummaries(context, actor, {
+      ...search,
+      ...QUERIES_BY_FILTER[filter],
+      limit: PAGE_SIZE,
+    });
     return renderPage(reply, 'workOrders', { page, query, filters: FILTERS });
   }
 
