@@ -2,6 +2,9 @@ import { buildEntitySchemas } from './entitySchemas.js';
 import { ERROR_RESPONSE, ERROR_SCHEMA } from './operationParts.js';
 import { ACCOUNT_PATHS } from './paths/accountPaths.js';
 import { buildCollectionPaths } from './paths/collectionPaths.js';
+import { FILE_PATHS } from './paths/filePaths.js';
+import { IMPORT_PATHS } from './paths/importPaths.js';
+import { REPORT_PATHS } from './paths/reportPaths.js';
 import { SYNC_PATHS } from './paths/syncPaths.js';
 
 const DESCRIPTION = `Work orders, labor, equipment, inventory and purchasing.
@@ -16,7 +19,14 @@ export function buildOpenApiDocument() {
     openapi: '3.1.0',
     info: { title: 'Wrenchbook API', version: '1', description: DESCRIPTION },
     security: [{ bearerToken: [] }],
-    paths: { ...ACCOUNT_PATHS, ...buildCollectionPaths(), ...SYNC_PATHS },
+    paths: {
+      ...ACCOUNT_PATHS,
+      ...buildCollectionPaths(),
+      ...FILE_PATHS,
+      ...REPORT_PATHS,
+      ...IMPORT_PATHS,
+      ...SYNC_PATHS,
+    },
     components: {
       securitySchemes: { bearerToken: { type: 'http', scheme: 'bearer' } },
       responses: { Error: ERROR_RESPONSE },

@@ -26,7 +26,7 @@ function describeRowField(definition, field) {
   };
 }
 
-function describeRow(definition) {
+export function describeRow(definition) {
   const { fieldList } = definition;
   return {
     type: 'object',

@@ -58,3 +58,11 @@ export function describeQueryParameters(querySchema, descriptions = {}) {
     schema,
   }));
 }
+
+export function describeMultipartBody(schema) {
+  return { required: true, content: { 'multipart/form-data': { schema } } };
+}
+
+export function describeCollectionParameter(collections) {
+  return { name: 'collection', in: 'path', required: true, schema: { ...TEXT, enum: collections } };
+}

@@ -2,7 +2,7 @@ import { getEntityDefinition } from '@wrenchbook/domain/entities.js';
 import { COLLECTIONS } from '../../routes/collections.js';
 import { listOptionsSchema } from '../../services/rows/parseListQuery.js';
 import { convertOutputSchema } from '../convertYupSchema.js';
-import { describeCreateBody, describeUpdateBody, listWriteRoles } from '../entitySchemas.js';
+import { describeCreateBody, describeRow, describeUpdateBody, listWriteRoles } from '../entitySchemas.js';
 import { allowNull, describeArray, describeObject, referToSchema, TEXT, toSchemaName } from '../jsonSchemas.js';
 import {
   describeJsonBody,
@@ -69,10 +69,10 @@ function describeWrite({ name }, action, tag) {
   };
 }
 
-function describeCreatedRow(entity) {
-  if (entity !== 'apiKey') return referToSchema(entity);
-  const secret = describeObject({ key: { ...TEXT, description: 'The Bearer token. No later response has it.' } });
-  return { allOf: [referToSchema(entity), secret] };
+function describeCreatedRow(definition) {
+  if (definition.name !== 'apiKey') return referToSchema(definition.name);
+  const key = { ...TEXT, description: 'The Bearer token. No later response has it.' };
+  return describeObject({ ...describeRow(definition).properties, key });
 }
 
 function describeCreate(definition, tag) {
@@ -80,7 +80,7 @@ function describeCreate(definition, tag) {
     ...describeWrite(definition, 'create', tag),
     summary: 'Create a row',
     requestBody: describeJsonBody(describeCreateBody(definition)),
-    responses: describeJsonResponses(201, 'The new row.', describeCreatedRow(definition.name)),
+    responses: describeJsonResponses(201, 'The new row.', describeCreatedRow(definition)),
   };
 }
 
@@ -102,7 +102,7 @@ function describeDelete(definition, tag) {
 }
 
 /** Whether any role may run `action` through the collection of `entity`. If not, the route always answers 403. */
-export function isCollectionAction(entity, action) {
+function isCollectionAction(entity, action) {
   if (entity === 'attachment' && action === 'create') return false;
   return listWriteRoles(entity, action).length > 0;
 }
