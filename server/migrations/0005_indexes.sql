@@ -48,6 +48,7 @@ CREATE INDEX ON work_orders (contact_id) WHERE contact_id IS NOT NULL;
 CREATE INDEX ON work_orders (equipment_id, created_at) WHERE equipment_id IS NOT NULL;
 CREATE INDEX ON work_order_events (work_order_id);
 CREATE INDEX ON labor_entries (work_order_id);
+CREATE INDEX ON labor_entries (technician_id, created_at);
 CREATE INDEX ON labor_entries (hours_bank_id) WHERE hours_bank_id IS NOT NULL;
 CREATE INDEX ON notes (work_order_id);
 CREATE INDEX ON visits (work_order_id);
@@ -84,8 +85,8 @@ CREATE INDEX ON link_tokens (user_id);
 
 -- Running timers, and the work orders that a device holds.
 CREATE INDEX ON labor_entries (technician_id) WHERE ended_at IS NULL;
-CREATE INDEX ON work_orders (company_id, status) WHERE status NOT IN ('closed', 'cancelled');
-CREATE INDEX ON work_orders (company_id, changed_at);
+CREATE INDEX ON work_orders (company_id, created_at, id) WHERE status NOT IN ('closed', 'cancelled');
+CREATE INDEX ON work_orders (company_id, changed_at) WHERE status IN ('closed', 'cancelled');
 
 -- A schedule generates one work order per due date.
 CREATE UNIQUE INDEX ON work_orders (schedule_id, schedule_due_date, company_id) WHERE schedule_id IS NOT NULL;

@@ -26,7 +26,7 @@ export async function selectRowPage(db, role, entity, { filters, searchTerms, af
     .orderBy('id', order)
     .limit(limit);
   for (const filter of filters) addFilter(builder, entity, filter);
-  for (const term of searchTerms) builder.where(await buildSearchCondition(db, entity, term));
+  for (const term of searchTerms) builder.where(await buildSearchCondition(db, role, entity, term));
   if (after) builder.whereRaw(`(created_at, id) ${order === 'asc' ? '>' : '<'} (?, ?)`, [after.createdAt, after.id]);
   return runQuery(db, builder);
 }

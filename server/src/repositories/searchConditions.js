@@ -1,7 +1,10 @@
 import { knex, runQuery } from './queryBuilder.js';
+import { buildReadCondition } from './readConditions.js';
 import { getTableName } from './tables.js';
 
-/** A term with more matches is common enough for a scan in list order to fill a page early. */
+// A scan in list order fills a page early when a term is common, and the trigram index is fast when it is rare.
+const SAMPLE_SIZE = 200;
+const COMMON_SAMPLE_MATCHES = 4;
 const MAX_INDEXED_MATCHES = 1000;
 const TRIGRAM_PATTERN = /[\p{L}\p{N}]{3}/u;
 
@@ -60,9 +63,19 @@ function buildScanCondition(entity, pattern) {
   };
 }
 
+/** Ids are random, so the rows with the lowest ids are a sample of the table. */
+async function isCommon(db, entity, scanCondition) {
+  const table = getTableName(entity);
+  const sample = knex(table).orderBy('id').limit(SAMPLE_SIZE).as(table);
+  const rows = await runQuery(db, knex(sample).select('id').where(scanCondition).limit(COMMON_SAMPLE_MATCHES));
+  return rows.length === COMMON_SAMPLE_MATCHES;
+}
+
 /** Returns the argument of `where` for the rows whose text, or a readable related row's, contains `term`. */
-export async function buildSearchCondition(db, entity, term) {
+export async function buildSearchCondition(db, role, entity, term) {
   const pattern = `%${term.replace(/[\\%_]/g, '\\$&')}%`;
-  const indexedCondition = TRIGRAM_PATTERN.test(term) ? await buildIndexedCondition(db, entity, pattern) : null;
-  return indexedCondition ?? buildScanCondition(entity, pattern);
+  const scanCondition = buildScanCondition(entity, pattern);
+  const readsFewRows = buildReadCondition(role, entity) !== 'true';
+  if (readsFewRows || !TRIGRAM_PATTERN.test(term) || (await isCommon(db, entity, scanCondition))) return scanCondition;
+  return (await buildIndexedCondition(db, entity, pattern)) ?? scanCondition;
 }

@@ -1,4 +1,5 @@
 import { ENTITY_DEFINITIONS } from '@wrenchbook/domain/entities.js';
+import { isOffice } from '@wrenchbook/domain/users/roles.js';
 import { runPrepared } from './queryBuilder.js';
 import { ASSIGNED_IDS_QUERY, OWN_CUSTOMER_CONDITION, OWN_USER_CONDITION } from './readConditions.js';
 import { buildVisibleSelectList, getColumnName, getTableName } from './tables.js';
@@ -8,8 +9,16 @@ import { buildVisibleSelectList, getColumnName, getTableName } from './tables.js
 const ASSIGNEE_ROLES = ['technician', 'subcontractor'];
 const ENTITY_CONDITIONS = { attachment: 'work_order_id IS NULL', notification: OWN_USER_CONDITION };
 
+/** A work order is recent when one of these conditions holds. They exclude each other, and each has its index. */
+function listRecencyConditions(cutoffParameter) {
+  return [
+    "status NOT IN ('closed', 'cancelled')",
+    `status IN ('closed', 'cancelled') AND changed_at >= ${cutoffParameter}`,
+  ];
+}
+
 function buildWorkOrderScope(role, cutoffParameter, assignedCondition) {
-  const isRecent = `(status NOT IN ('closed', 'cancelled') OR changed_at >= ${cutoffParameter})`;
+  const isRecent = `(${listRecencyConditions(cutoffParameter).join(' OR ')})`;
   if (ASSIGNEE_ROLES.includes(role)) return `${isRecent} AND ${assignedCondition}`;
   return role === 'portal' ? `${isRecent} AND ${OWN_CUSTOMER_CONDITION}` : isRecent;
 }
@@ -20,8 +29,11 @@ export function buildSyncScope(entity, role) {
   return buildWorkOrderScope(role, '$3', `(${ASSIGNED_IDS_QUERY} AND work_order_id = work_orders.id) IS NOT NULL`);
 }
 
-function buildScopeQuery(role, selectList) {
-  return `SELECT ${selectList} FROM work_orders WHERE ${buildWorkOrderScope(role, '$1', `id IN (${ASSIGNED_IDS_QUERY})`)}`;
+function buildScopeIdsQuery(role) {
+  const conditions = isOffice(role)
+    ? listRecencyConditions('$1')
+    : [buildWorkOrderScope(role, '$1', `id IN (${ASSIGNED_IDS_QUERY})`)];
+  return conditions.map((condition) => `SELECT id FROM work_orders WHERE ${condition}`).join(' UNION ALL ');
 }
 
 /** The entities that sync row by row. Attachments do unless a work order owns them. */
@@ -32,18 +44,25 @@ function listTopLevelEntities(role) {
   ).map((definition) => definition.name);
 }
 
+function buildChangeQuery(label, table, condition) {
+  return `(SELECT ${label} AS entity, change_sequence FROM ${table}
+           WHERE change_sequence > $1 AND ${condition} ORDER BY change_sequence LIMIT $2)`;
+}
+
+/** Most work orders are out of scope, so their scan ends where the other tables alone would fill the page. */
 function buildSummaryQuery(role) {
-  const selectChanges = (label, table, scope) =>
-    `(SELECT ${label} AS entity, change_sequence FROM ${table}
-      WHERE change_sequence > $1 AND ${scope} ORDER BY change_sequence LIMIT $2)`;
-  const selects = [
-    ...listTopLevelEntities(role).map((entity) =>
-      selectChanges(`'${entity}'`, getTableName(entity), buildSyncScope(entity, role)),
-    ),
-    selectChanges('NULL', 'row_removals', 'true'),
-  ];
-  return `SELECT entity, count(*) AS "rowCount", max(change_sequence) AS "lastSequence"
-          FROM (${selects.join(' UNION ALL ')} ORDER BY change_sequence LIMIT $2) AS page GROUP BY entity`;
+  const otherQueries = listTopLevelEntities(role)
+    .filter((entity) => entity !== 'workOrder')
+    .map((entity) => buildChangeQuery(`'${entity}'`, getTableName(entity), buildSyncScope(entity, role)))
+    .concat(buildChangeQuery('NULL', 'row_removals', 'true'));
+  const scanEnd = `(SELECT CASE count(*) WHEN $2 THEN max(change_sequence) ELSE ${Number.MAX_SAFE_INTEGER} END FROM others)`;
+  const workOrderCondition = `change_sequence <= ${scanEnd} AND ${buildSyncScope('workOrder', role)}`;
+  return `
+    WITH others AS (${otherQueries.join(' UNION ALL ')} ORDER BY change_sequence LIMIT $2)
+    SELECT entity, count(*) AS "rowCount", max(change_sequence) AS "lastSequence" FROM (
+      SELECT * FROM others UNION ALL ${buildChangeQuery("'workOrder'", 'work_orders', workOrderCondition)}
+      ORDER BY change_sequence LIMIT $2
+    ) AS page GROUP BY entity`;
 }
 
 /**
@@ -63,11 +82,16 @@ export async function listRowsByIds(db, role, entity, field, ids) {
 }
 
 export async function countWorkOrdersInScope(db, role, cutoff) {
-  const rows = await runPrepared(db, `countInScope:${role}`, () => buildScopeQuery(role, 'count(*)'), [cutoff]);
+  const rows = await runPrepared(
+    db,
+    `countInScope:${role}`,
+    () => `SELECT count(*) FROM (${buildScopeIdsQuery(role)}) AS scope`,
+    [cutoff],
+  );
   return rows[0].count;
 }
 
 export async function listWorkOrderIdsInScope(db, role, cutoff) {
-  const { rows } = await db.query(buildScopeQuery(role, 'id'), [cutoff]);
+  const { rows } = await db.query(buildScopeIdsQuery(role), [cutoff]);
   return rows.map((row) => row.id);
 }

@@ -74,10 +74,6 @@ async function readPage(db, actor, cursor, { day, cutoff }) {
   return serializePage(page, changeTexts);
 }
 
-export async function pullChanges(context, actor, since) {
-  return JSON.parse(await pullChangesAsJson(context, actor, since));
-}
-
 /** Returns the next page of changes after the cursor `since`, as JSON text. */
 export async function pullChangesAsJson(context, actor, since) {
   const cursor = decodeCursor(since);

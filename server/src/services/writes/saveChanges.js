@@ -3,6 +3,7 @@ import { groupBy } from '@wrenchbook/domain/values/groupBy.js';
 import { buildSearchText } from '@wrenchbook/domain/values/text.js';
 import { diffAssignees } from '@wrenchbook/domain/workOrders/assignees.js';
 import { findLatestChange, insertChange, insertRemovals } from '../../repositories/changeLog.js';
+import { discardStalePlans } from '../../repositories/discardStalePlans.js';
 import { deleteRows, insertRows, updateRows } from '../../repositories/rowWrites.js';
 
 function getParentWorkOrderId({ entity, row, previousRow }) {
@@ -94,5 +95,7 @@ export async function saveChanges(transaction, ruleChanges) {
     changes.filter(({ previousRow }) => !previousRow),
   );
   await insertRemovals(db, removals);
-  await insertChange(db, changes.at(-1).stamp.changeSequence);
+  const lastSequence = changes.at(-1).stamp.changeSequence;
+  await insertChange(db, lastSequence);
+  await discardStalePlans(db, lastSequence);
 }
