@@ -120,6 +120,19 @@ test("a custom field is shown by its label, in the recipient's language", async 
   expect(await listOverwriteLines(admin)).toEqual(['Presión: habías puesto «2,5». Ahora es «3».']);
 });
 
+test('a text value is shown as it is after its custom field was defined again as a date', async () => {
+  const definition = { entity: 'workOrder', key: 'visit', label: 'Last visit' };
+  const textField = await admin.create('custom-field-defs', definition);
+  const workOrder = await createWorkOrder(admin);
+  await admin.update('work-orders', workOrder.id, { customFields: { visit: 'spring' } });
+  await admin.delete('custom-field-defs', textField.id);
+  await admin.create('custom-field-defs', { ...definition, type: 'date' });
+
+  await dispatcher.push([buildUpdate('workOrder', workOrder, { customFields: { visit: '2027-03-01' } })]);
+
+  expect(await listOverwriteLines(admin)).toEqual(['Last visit: you had entered “spring”. It is now “Mar 1, 2027”.']);
+});
+
 test('a long overwritten text is kept whole', async () => {
   const longText = `a${'🧊'.repeat(500)}`;
   const workOrder = await createWorkOrder(admin);

@@ -206,11 +206,21 @@ describe('a rule for the technician', () => {
       expect(listSubjects(admin.user)).toEqual(['The warranty of Dairy walk-in ends on Mar 1, 2027']);
     },
   );
+});
+
+describe('clean-up', () => {
+  test('deletes a session that was not used for 91 days', async () => {
+    await runJobsOn('2027-04-21');
+
+    const sessions = await server.context.pool.query('SELECT FROM sessions WHERE user_id = $1', [admin.user.id]);
+    expect(sessions.rowCount).toBe(0);
+  });
 
   test.each([
-    [true, 0],
-    [false, 1],
-  ])('leaves, 91 days after a notification with read %s, %i in the inbox', async (read, expectedCount) => {
+    ['deletes a read', true, 0],
+    ['keeps an unread', false, 1],
+  ])('%s notification after 90 days', async (description, read, expectedCount) => {
+    await createRule({ recipients: ['technician'] });
     await runJobsOn('2027-01-30');
     const [notification] = await admin.list('notifications');
     await admin.update('notifications', notification.id, { read });

@@ -27,9 +27,9 @@ export async function listGeneratedDueDates(db, companyId, schedules) {
 
 /**
  * Returns the `[{ equipmentId, ruleId, event, endDate, recipientKinds }]` that are due on `today` and not announced.
- * `equipmentIds` limits the equipment; null selects all.
+ * Without `equipmentIds`, all of the company's equipment is checked.
  */
-export async function listDueExpiries(db, companyId, today, equipmentIds = null) {
+export async function listDueExpiries(db, companyId, today, equipmentIds) {
   const { rows } = await db.query(
     `SELECT equipment.id AS "equipmentId", rules.id AS "ruleId", rules.event, coverage.end_date AS "endDate",
        rules.recipients AS "recipientKinds"
@@ -42,13 +42,13 @@ export async function listDueExpiries(db, companyId, today, equipmentIds = null)
      WHERE rules.company_id = $1 AND rules.active AND rules.event IN ('warranty_ending', 'contract_ending')
        AND coverage.end_date BETWEEN $2::date AND $2::date + rules.lead_days
        AND equipment.archived_at IS NULL AND customers.archived_at IS NULL
-       AND ($3::uuid[] IS NULL OR equipment.id = ANY($3))
+       ${equipmentIds ? 'AND equipment.id = ANY($3)' : ''}
        AND NOT EXISTS (
          SELECT FROM announced_expiries AS announced
          WHERE (announced.company_id, announced.equipment_id, announced.rule_id, announced.event, announced.end_date)
            = (rules.company_id, equipment.id, rules.id, rules.event, coverage.end_date)
        )`,
-    [companyId, today, equipmentIds],
+    equipmentIds ? [companyId, today, equipmentIds] : [companyId, today],
   );
   return rows;
 }

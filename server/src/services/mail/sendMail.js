@@ -11,6 +11,7 @@ export async function sendMail(context, mail, attachments = []) {
 
   await context.mailer.sendMail({
     to: mail.to,
+    replyTo: mail.replyTo,
     subject: mail.subject,
     ...renderMail(mail, company, logo),
     attachments: [...attachments, ...inlineImages],

@@ -1,20 +1,26 @@
 import { getEntityDefinition } from '@wrenchbook/domain/entities.js';
+import { isCalendarDate } from '@wrenchbook/domain/values/dates.js';
 import { getRowName, truncateText } from './describeRows.js';
 
-/** The field kind that holds the same values as each type of custom field or question. */
-const TYPE_KINDS = { text: 'text', choice: 'text', number: 'decimal', date: 'date', bool: 'boolean', yesno: 'boolean' };
+const STORED_NUMBER_PATTERN = /^-?\d+(\.\d{1,6})?$/;
 /** `purchaseOrder.shipToId` is the only editable id whose entity is not fixed. */
 const SHIP_TO_ENTITIES = ['warehouse', 'customer'];
 
-/** Returns the `{ label, kind, ... }` of a field, or of the custom field or question that `key` names in it. */
+/** Returns a field's `{ label, kind, ... }`, or the `{ label, type }` of the custom field or question with `key`. */
 async function getFieldDescriptor({ unitOfWork }, { t }, { entity, row }, { field, key }) {
   const fieldLabel = t(`terms:field.${field}`);
   if (key === undefined) {
     return { ...getEntityDefinition(entity).fieldList.find(({ name }) => name === field), label: fieldLabel };
   }
   const descriptors = field === 'answers' ? row.questions : await unitOfWork.listRows('customFieldDef', { entity });
-  const { label = fieldLabel, type = 'text' } = descriptors.find((descriptor) => descriptor.key === key) ?? {};
-  return { label, kind: TYPE_KINDS[type] };
+  return descriptors.find((descriptor) => descriptor.key === key) ?? { label: fieldLabel };
+}
+
+/** A value can be older than its custom field, which was deleted and defined again with another type. */
+function getTypedValueKind({ type }, value) {
+  if (typeof value === 'boolean') return 'boolean';
+  if (type === 'date' && isCalendarDate(value)) return 'date';
+  return type === 'number' && STORED_NUMBER_PATTERN.test(value) ? 'decimal' : 'text';
 }
 
 async function formatReference({ unitOfWork }, { t }, { references }, id) {
@@ -31,7 +37,7 @@ async function formatItem(transaction, locale, descriptor, item) {
   const isEnum = descriptor.values ?? descriptor.schema?.innerType?.meta()?.values;
   if (isEnum) return t(`terms:value.${item}`);
 
-  switch (descriptor.kind) {
+  switch (descriptor.kind ?? getTypedValueKind(descriptor, item)) {
     case 'boolean':
       return t(item ? 'terms:yes' : 'terms:no');
     case 'date':

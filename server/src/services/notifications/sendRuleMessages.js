@@ -1,3 +1,4 @@
+import { BULK_PRIORITY } from '../../repositories/jobQueue.js';
 import { enqueueMails } from '../mail/enqueueMails.js';
 import { addNotification, getLocale } from './addNotification.js';
 import { prefetchReferences } from './prefetchReferences.js';
@@ -67,6 +68,7 @@ export async function sendRuleMessages(transaction, messages) {
     for (const recipient of recipients) mails.push(await composeMessage(transaction, message, recipient));
     if (recipients.length > 0) deliveredMessages.push(message);
   }
-  await enqueueMails(transaction.db, mails);
+  // A daily run can enqueue thousands, and a sign-in link must not wait behind them.
+  await enqueueMails(transaction.db, mails, { priority: BULK_PRIORITY });
   return deliveredMessages;
 }
