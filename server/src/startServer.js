@@ -3,6 +3,14 @@ import { closeContext } from './createContext.js';
 import { startJobs } from './jobs/startJobs.js';
 import { migrateDatabase } from './repositories/migrateDatabase.js';
 
+const IDLE_CONNECTION_CHECK_MS = 100;
+
+/** A keep-alive connection that becomes idle after `close` began would otherwise stay open until its own timeout. */
+async function closeApp(app) {
+  const timer = setInterval(() => app.server.closeIdleConnections(), IDLE_CONNECTION_CHECK_MS);
+  await app.close().finally(() => clearInterval(timer));
+}
+
 /** Migrates the database, then serves HTTP and runs jobs. `stop` waits for running requests and jobs. */
 export async function startServer(context) {
   await migrateDatabase(context);
@@ -11,7 +19,7 @@ export async function startServer(context) {
   const jobs = startJobs(context);
 
   async function stop() {
-    await app.close();
+    await closeApp(app);
     await jobs.stop();
     await closeContext(context);
   }

@@ -3,6 +3,8 @@ import pg from 'pg';
 import { CHANGE_CHANNEL } from './changeLog.js';
 
 const RECONNECT_DELAY_MS = 1000;
+// The connection only receives, so nothing but keep-alive probes notices a peer that is gone.
+const CONNECTION_OPTIONS = { keepAlive: true, keepAliveInitialDelayMillis: 30_000, connectionTimeoutMillis: 15_000 };
 
 /** Listens for committed changes from every server, and reconnects when the connection drops. */
 export async function listenForChanges({ config, logger }) {
@@ -19,7 +21,7 @@ export async function listenForChanges({ config, logger }) {
   }
 
   async function connect() {
-    client = new pg.Client({ connectionString: config.databaseUrl, keepAlive: true });
+    client = new pg.Client({ connectionString: config.databaseUrl, ...CONNECTION_OPTIONS });
     client.on('error', logError);
     client.on('end', scheduleReconnect);
     client.on('notification', ({ payload: companyId }) => companyEvents.emit(companyId));
