@@ -1,6 +1,6 @@
 import { MAX_PUSH_MUTATIONS } from '@wrenchbook/domain/sync/syncScope.js';
 import { createValidationError } from '@wrenchbook/domain/errors/DomainError.js';
-import { getWholeWorkOrder, listScopeWorkOrderIds, pullChanges } from '../services/sync/pullChanges.js';
+import { getWholeWorkOrder, listScopeWorkOrderIds, pullChangesAsJson } from '../services/sync/pullChanges.js';
 import { pushMutations } from '../services/sync/pushMutations.js';
 
 const MAX_PUSH_BYTES = 10 * 1024 * 1024;
@@ -14,9 +14,10 @@ function readMutations(body) {
 
 export function registerSyncRoutes(app, context) {
   // Devices pull after every change, so successful pulls are not logged.
-  app.get('/sync', { logLevel: context.config.logLevel === 'info' ? 'warn' : undefined }, (request) =>
-    pullChanges(context, request.actor, request.query.since),
-  );
+  app.get('/sync', { logLevel: context.config.logLevel === 'info' ? 'warn' : undefined }, (request, reply) => {
+    reply.type('application/json');
+    return pullChangesAsJson(context, request.actor, request.query.since);
+  });
 
   app.post('/sync', { bodyLimit: MAX_PUSH_BYTES }, async (request) => ({
     results: await pushMutations(context, request.actor, readMutations(request.body), request.body.cursor),
