@@ -1,3 +1,4 @@
+import { DomainError } from '../errors/DomainError.js';
 import { defineEntity } from '../schemas/defineEntity.js';
 import * as types from '../schemas/fieldTypes.js';
 import { extractDigits } from '../values/text.js';
@@ -9,6 +10,13 @@ async function deriveFields(change) {
   await assertSameCustomer(change, 'branch', 'branchId');
   await assertSameCustomer(change, 'user', 'portalUserId');
   return change.row.archivedAt ? { isPrimary: false } : {};
+}
+
+/** Portal access is managed from the contact, so deleting the contact would leave it active unnoticed. */
+async function checkDelete({ unitOfWork, row }) {
+  const portalUser = await unitOfWork.getRow('user', row.portalUserId);
+  if (!portalUser?.active) return;
+  throw new DomainError('contact_has_portal_access', `contact ${row.id} has the active portal user ${portalUser.id}`);
 }
 
 /** A customer has at most one primary contact. */
@@ -35,5 +43,6 @@ export const contact = defineEntity({
   writeAccess: { technician: { create: TECHNICIAN_FIELDS, update: TECHNICIAN_FIELDS } },
   getSearchValues: (row) => [row.name, row.email, row.phone, extractDigits(row.phone)],
   deriveFields,
+  checkDelete,
   applyEffects,
 });

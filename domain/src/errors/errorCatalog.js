@@ -22,6 +22,7 @@ export const ERROR_STATUSES = {
   already_signed_in: 409,
   billing_amount_changed: 409,
   completion_blocked: 409,
+  contact_has_portal_access: 409,
   cursor_invalid: 409,
   customer_has_work_orders: 409,
   duplicate_custom_field: 409,

@@ -116,7 +116,7 @@ describe('after any sequence of labor and work order edits', () => {
     editEntry: ({ admin, entry, step }) => entry && admin.update('laborEntry', entry.id, step.entryFields),
     deleteEntry: ({ admin, entry }) => entry && admin.delete('laborEntry', entry.id),
     editWorkOrder: ({ admin, workOrder, step }) =>
-      admin.update('workOrder', workOrder.id, { ...step.workOrderFields, statusReason: `Reason ${step.index}` }),
+      admin.update('workOrder', workOrder.id, { ...step.workOrderFields, statusReason: 'Correction' }),
     changeCustomer: ({ admin, workOrder, customer }) =>
       admin.update('workOrder', workOrder.id, { customerId: customer.id }),
   };

@@ -23,6 +23,8 @@ export function buildUpdate(entity, row, values) {
     fields[field] = pickChangedValues(row[field], fields[field]);
     if (Object.keys(fields[field]).length === 0) delete fields[field];
   }
+  // A status change clears the stored reason, so it carries its own even when the text is the same.
+  if (fields.status && values.statusReason) fields.statusReason = values.statusReason;
   const baseFields = Object.fromEntries(Object.keys(fields).map((field) => [field, row[field] ?? null]));
   return { id: createId(), entity, action: 'update', rowId: row.id, fields, baseVersion: row.version, baseFields };
 }

@@ -73,3 +73,11 @@ test('deleting equipment deletes its schedules', async () => {
 
   expect(admin.listRows('maintenanceSchedule')).toEqual([]);
 });
+
+test('a contact with active portal access cannot be deleted', async () => {
+  const { admin, customerId, contactId } = await setUpCustomerWithBranch();
+  const portalUser = await admin.addUser('portal', { customerId });
+  await admin.update('contact', contactId, { portalUserId: portalUser.id });
+
+  await expect(admin.delete('contact', contactId)).rejects.toMatchObject({ code: 'contact_has_portal_access' });
+});

@@ -95,3 +95,10 @@ test('reopening records its reason in the history', async () => {
   const { details } = admin.listRows('workOrderEvent').at(-1);
   expect(details).toEqual({ from: 'closed', to: 'in_progress', reason: 'Wrong quantity' });
 });
+
+test('a status change keeps a reason that equals the previous one', async () => {
+  const { admin, workOrderId } = await setUpWorkOrder();
+  await setStatus(admin, workOrderId, 'on_hold', 'No answer');
+
+  expect((await setStatus(admin, workOrderId, 'cancelled', 'No answer')).statusReason).toBe('No answer');
+});
