@@ -1,8 +1,7 @@
 -- Up Migration
 
--- Reports read a period of labor, and the work orders that finished in a period.
+-- Reports read a period of labor, and the labor that has no rate.
 CREATE INDEX ON labor_entries (company_id, started_at, id);
-CREATE INDEX ON work_orders (company_id, (coalesce(completed_at, updated_at)));
 CREATE INDEX ON labor_entries (company_id, work_order_id) WHERE rate = 0;
 
 -- The progress and result of recent imports, so that any server can report them.
@@ -17,3 +16,15 @@ CREATE TABLE import_runs (
 );
 CALL protect_company_table('import_runs');
 CREATE POLICY readers ON import_runs FOR SELECT USING ((SELECT is_office()));
+
+-- The work orders that had an amount due as of a sequence value. Ready to bill then recomputes only later changes.
+-- A row is only a cache and may be deleted at any time.
+CREATE TABLE billing_checkpoints (
+  company_id uuid PRIMARY KEY,
+  change_sequence bigint NOT NULL,
+  billing_record_count bigint NOT NULL,
+  work_order_ids uuid[] NOT NULL
+);
+CALL protect_company_table('billing_checkpoints');
+CREATE POLICY readers ON billing_checkpoints FOR SELECT USING ((SELECT is_office()));
+CREATE INDEX ON billing_records (company_id, change_sequence);

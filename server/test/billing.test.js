@@ -23,6 +23,8 @@ async function setUpBilledOrder() {
   const admin = await signUpCompany(server);
   const order = await createCompletedOrder(admin);
   await requestBilling(admin, (await getBilling(admin)).rows);
+  // Stores a checkpoint in which the order has nothing due.
+  await getBilling(admin);
   return { admin, ...order };
 }
 
@@ -187,6 +189,16 @@ test('deleting a billing record makes its order due again', async () => {
   await admin.delete('billing-records', (await admin.list('billing-records'))[0].id);
 
   expect((await getBilling(admin)).totals.amounts).toEqual([{ currency: 'USD', amount: '162.00' }]);
+});
+
+test('an unbilled order stays on the list when another one is billed', async () => {
+  const admin = await signUpCompany(server);
+  await createCompletedOrder(admin);
+  await createCompletedOrder(admin);
+
+  await requestBilling(admin, (await getBilling(admin)).rows.slice(0, 1));
+
+  expect((await getBilling(admin)).rows).toMatchObject([{ workOrderNumber: 'WO-00002' }]);
 });
 
 test('the CSV lines of a chosen order add up to its amount due', async () => {

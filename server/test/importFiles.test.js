@@ -22,7 +22,7 @@ test.each([
   ['CR LF line ends', 'sku,name,cost\r\nF1,Filter,12.5\r\nF2,"Belt, wide",3\r\n'],
   ['a title above the header', 'Parts, tools, supplies, 2027\n\nsku;name;cost\nF1;Filter;12.5\nF2;Belt, wide;3'],
   ['empty rows', '\nsku,name,cost\n\nF1,Filter,12.5\n,,\nF2,"Belt, wide",3\n\n'],
-  ['header case and spaces', ' SKU , NAME ,Cost\n F1 ,Filter,12.5\nF2,"Belt, wide",3'],
+  ['header case and spaces', ' SKU , NAME ,Cost\n F1 , "Filter", 12.5\nF2,"Belt, wide",3'],
   ['Spanish headers', 'Código,Descripción,Costo\nF1,Filter,12.5\nF2,"Belt, wide",3'],
   ['a repeated header', 'sku,name,cost\nF1,Filter,12.5\nsku,name,cost\nF2,"Belt, wide",3'],
   [

@@ -30,3 +30,15 @@ export async function findImportRun(db, id) {
   );
   return rows[0] ?? null;
 }
+
+/**
+ * Analyzes the tables that are over four times as large as at their last analysis. Until autovacuum does so, the
+ * plans for a nearly empty table would scan all of the company's rows in every batch of an import.
+ */
+export async function analyzeGrownTables(pool) {
+  const { rows } = await pool.query(`
+    SELECT oid::regclass::text AS name FROM pg_class
+    WHERE relnamespace = 'public'::regnamespace AND relkind = 'r'
+      AND pg_relation_size(oid) / current_setting('block_size')::integer > 4 * greatest(relpages, 1)`);
+  if (rows.length > 0) await pool.query(`ANALYZE (SKIP_LOCKED) ${rows.map((row) => row.name).join(', ')}`);
+}

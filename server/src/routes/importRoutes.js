@@ -3,6 +3,7 @@ import { createRequiredError, createValidationError } from '@wrenchbook/domain/e
 import { IMPORT_COLLECTIONS, MAX_IMPORT_BYTES } from '@wrenchbook/domain/imports/importLimits.js';
 import * as types from '@wrenchbook/domain/schemas/fieldTypes.js';
 import { object } from 'yup';
+import { parseJsonField } from '../http/parseJsonField.js';
 import { withUploadForm } from '../http/withUploadForm.js';
 import { getImportRun } from '../services/imports/importRuns.js';
 import { assertImportAccess, importSpreadsheet } from '../services/imports/importSpreadsheet.js';
@@ -15,16 +16,6 @@ function assertKnownNames(values, knownNames) {
   const unknownName = Object.keys(values).find((name) => !knownNames.includes(name));
   if (!unknownName) return;
   throw createValidationError(unknownName.slice(0, 100), 'invalid', `is not one of ${knownNames.join(', ')}`);
-}
-
-/** A part of type application/json arrives parsed. */
-function parseJsonField(fields, name) {
-  if (typeof fields[name] !== 'string') return fields[name];
-  try {
-    return JSON.parse(fields[name] || 'null');
-  } catch {
-    throw createValidationError(name, 'invalid', 'must be JSON');
-  }
 }
 
 async function readImportForm({ fields, files: [file] }) {

@@ -18,23 +18,23 @@ const FINISHED_AT = 'coalesce(work_orders.completed_at, work_orders.updated_at)'
 const ITEMS = `(
   SELECT 'labor' AS kind, true AS is_labor, false AS is_billed, id, work_order_id, started_at AS occurred_at,
     description, NULL::uuid AS part_id, technician_id, hours_bank_id, billable_hours AS quantity, rate AS unit_price
-  FROM labor_entries WHERE ended_at IS NOT NULL
+  FROM labor_entries WHERE work_order_id = work_orders.id AND ended_at IS NOT NULL
   UNION ALL
   SELECT 'part', false, false, id, work_order_id, created_at,
     part_name, part_id, technician_id, NULL::uuid, quantity, unit_price
-  FROM part_usages
+  FROM part_usages WHERE work_order_id = work_orders.id
   UNION ALL
   SELECT 'charge', false, false, id, work_order_id, created_at,
     description, part_id, NULL::uuid, NULL::uuid, quantity, unit_price
-  FROM extra_charges
+  FROM extra_charges WHERE work_order_id = work_orders.id
   UNION ALL
   SELECT 'billedLabor', true, true, id, work_order_id, created_at,
     invoice_reference, NULL::uuid, NULL::uuid, NULL::uuid, 1::numeric, -labor_amount
-  FROM billing_records WHERE labor_amount <> 0
+  FROM billing_records WHERE work_order_id = work_orders.id AND labor_amount <> 0
   UNION ALL
   SELECT 'billedParts', false, true, id, work_order_id, created_at,
     invoice_reference, NULL::uuid, NULL::uuid, NULL::uuid, 1::numeric, -parts_amount
-  FROM billing_records WHERE parts_amount <> 0
+  FROM billing_records WHERE work_order_id = work_orders.id AND parts_amount <> 0
 ) AS items`;
 
 const BILLING_TYPE = `CASE
@@ -54,11 +54,11 @@ function selectFinishedOrders(scope) {
     .whereNotNull('work_orders.customer_id')
     .modify(addCommonFilters, scope, knex.raw(FINISHED_AT))
     .modify(addAssigneeFilter, scope.technicianId);
-  return scope.workOrderIds ? builder.whereIn('work_orders.id', scope.workOrderIds) : builder;
+  return scope.workOrderIds ? builder.whereRaw('work_orders.id = ANY(?)', [scope.workOrderIds]) : builder;
 }
 
 function selectItems(scope) {
-  return selectFinishedOrders(scope).joinRaw(`JOIN ${ITEMS} ON work_order_id = work_orders.id`);
+  return selectFinishedOrders(scope).joinRaw(`CROSS JOIN LATERAL ${ITEMS}`);
 }
 
 function selectDueOrders(scope) {
@@ -100,12 +100,15 @@ function selectLines(scope) {
     .orderByRaw(`${FINISHED_AT}, work_orders.id, is_billed, is_labor DESC, occurred_at, items.id`);
 }
 
-/** The lines of every work order in `scope` that has an amount due, each with its work order's columns. */
-export function selectDueLines(scope) {
+export async function filterDueOrderIds(db, workOrderIds) {
+  const rows = await runQuery(db, selectDueOrders({ workOrderIds }).select('id'));
+  return rows.map((row) => row.id);
+}
+
+/** The lines in `scope`, each with its work order's columns. */
+export function selectLinesWithOrders(scope) {
   const { workOrderNumber, title, customerName } = WORK_ORDER_COLUMNS;
-  return selectLines(scope)
-    .select({ workOrderNumber, title, customerName, customerReference: 'customer_reference' })
-    .whereIn('work_orders.id', selectDueOrders(scope).select('id'));
+  return selectLines(scope).select({ workOrderNumber, title, customerName, customerReference: 'customer_reference' });
 }
 
 export function listBillingLines(db, scope) {
@@ -160,11 +163,12 @@ export function listOverdrawnBanks(db, { customerId }) {
 export function listZeroRateOrders(db, scope) {
   const zeroRateEntries = knex('labor_entries')
     .select('work_order_id')
-    .whereRaw('rate = 0 AND billable_hours > 0 AND hours_bank_id IS NULL');
+    .whereRaw('rate = 0 AND billable_hours > 0 AND hours_bank_id IS NULL')
+    .whereNotExists(knex('billing_records').whereRaw('work_order_id = labor_entries.work_order_id'));
   const builder = selectFinishedOrders(scope)
     .select(WORK_ORDER_COLUMNS)
     .where('labor_billing_type', 'chargeable')
-    .whereIn('work_orders.id', zeroRateEntries)
-    .whereNotExists(knex('billing_records').whereRaw('work_order_id = work_orders.id'));
+    // The array makes PostgreSQL start from the few zero-rate entries, not from all work orders.
+    .whereRaw('work_orders.id = ANY(ARRAY ?)', [zeroRateEntries]);
   return runQuery(db, builder.orderBy('workOrderNumber', 'desc').limit(MAX_WARNING_ROWS));
 }

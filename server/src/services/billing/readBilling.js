@@ -3,17 +3,19 @@ import { summarizeBillingLines } from '@wrenchbook/domain/billing/summarizeBilli
 import { groupBy } from '@wrenchbook/domain/values/groupBy.js';
 import { streamQuery } from '../../repositories/exportQueries.js';
 import {
+  filterDueOrderIds,
   listBillingLines,
   listFinishedOrders,
   listOverdrawnBanks,
   listZeroRateOrders,
-  selectDueLines,
+  selectLinesWithOrders,
   summarizeDueOrders,
 } from '../../repositories/reports/billingQueries.js';
 import { withReadTransaction } from '../../repositories/transactions.js';
 import { openTranslatedCsv } from '../reports/openReportCsv.js';
 import { DEFAULT_PAGE_SIZE, readReportScope } from '../reports/readReportScope.js';
 import { encodePageCursor } from '../rows/parseListQuery.js';
+import { findDueOrders, saveCheckpoint } from './dueOrderCache.js';
 
 const FILTER_NAMES = ['workOrderId'];
 const CSV_COLUMNS = [
@@ -53,22 +55,34 @@ function combineTotals(totals, partsCurrency) {
   return { orderCount: totals.reduce((sum, { orderCount }) => sum + orderCount, 0), amounts: sumByCurrency(amounts) };
 }
 
+async function readBillingPage(db, scope, dueOrderIds) {
+  const limit = scope.limit ?? DEFAULT_PAGE_SIZE;
+  const dueScope = { ...scope, workOrderIds: dueOrderIds };
+  const { workOrderIds, totals } = await summarizeDueOrders(db, dueScope, { after: scope.after, limit: limit + 1 });
+  const rows = await listBillingRows(db, workOrderIds.slice(0, limit), scope.currency);
+  const hasMore = workOrderIds.length > limit;
+  return {
+    rows,
+    nextCursor: hasMore ? encodePageCursor({ createdAt: rows.at(-1).finishedAt, id: rows.at(-1).workOrderId }) : null,
+    totals: combineTotals(totals, scope.currency),
+    overdrawnBanks: await listOverdrawnBanks(db, scope),
+    zeroRateOrders: await listZeroRateOrders(db, scope),
+  };
+}
+
+async function findRequestedDueOrders(db, { workOrderIds }) {
+  return workOrderIds ? { dueOrderIds: await filterDueOrderIds(db, workOrderIds) } : findDueOrders(db);
+}
+
 /** Returns one page of the work orders that are ready to bill, oldest first, with the totals of all pages. */
 export async function getBillingReport(context, actor, query) {
   const scope = await readReportScope(context, actor, query, FILTER_NAMES);
-  const limit = scope.limit ?? DEFAULT_PAGE_SIZE;
-  return withReadTransaction(context.pool, actor, async (db) => {
-    const { workOrderIds, totals } = await summarizeDueOrders(db, scope, { after: scope.after, limit: limit + 1 });
-    const rows = await listBillingRows(db, workOrderIds.slice(0, limit), scope.currency);
-    const hasMore = workOrderIds.length > limit;
-    return {
-      rows,
-      nextCursor: hasMore ? encodePageCursor({ createdAt: rows.at(-1).finishedAt, id: rows.at(-1).workOrderId }) : null,
-      totals: combineTotals(totals, scope.currency),
-      overdrawnBanks: await listOverdrawnBanks(db, scope),
-      zeroRateOrders: await listZeroRateOrders(db, scope),
-    };
+  const { page, checkpoint } = await withReadTransaction(context.pool, actor, async (db) => {
+    const dueOrders = await findRequestedDueOrders(db, scope);
+    return { ...dueOrders, page: await readBillingPage(db, scope, dueOrders.dueOrderIds) };
   });
+  if (checkpoint) await saveCheckpoint(context, actor, checkpoint);
+  return page;
 }
 
 export async function openBillingCsv(context, actor, query) {
@@ -76,6 +90,9 @@ export async function openBillingCsv(context, actor, query) {
   return openTranslatedCsv(context, actor, scope, {
     fileNameKey: 'fileName.billing',
     csvColumns: CSV_COLUMNS,
-    readRows: (db) => streamQuery(db, selectDueLines(scope)),
+    async readRows(db) {
+      const { dueOrderIds } = await findRequestedDueOrders(db, scope);
+      return streamQuery(db, selectLinesWithOrders({ ...scope, workOrderIds: dueOrderIds }));
+    },
   });
 }

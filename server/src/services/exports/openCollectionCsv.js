@@ -1,13 +1,11 @@
-import { listActiveDefinitions } from '@wrenchbook/domain/customFields/customFieldValues.js';
 import { normalizeHeader } from '@wrenchbook/domain/imports/normalizeHeader.js';
 import { listVisibleFields } from '@wrenchbook/domain/mutations/serializeRow.js';
 import { getCalendarDate } from '@wrenchbook/domain/values/dates.js';
-import { createRowSource } from '../../repositories/createRowSource.js';
 import { selectExportRows, streamQuery } from '../../repositories/exportQueries.js';
-import { withReadTransaction } from '../../repositories/transactions.js';
 import { assertOffice, readOfficeSettings } from '../reports/readOfficeSettings.js';
 import { assertReadAccess } from '../rows/readRows.js';
 import { formatInstantCell, formatTextCell } from './csvCells.js';
+import { listCustomFieldDefinitions } from './listCustomFieldDefinitions.js';
 import { openCsvDownload } from './openCsvDownload.js';
 
 const OMITTED_FIELDS = ['companyId', 'version', 'serialKey', 'skuKey', 'customFields'];
@@ -28,8 +26,17 @@ const NAME_FIELDS = {
   workOrder: { Number: 'number' },
 };
 
+const CREATOR_NAME_COLUMN = {
+  name: 'createdByName',
+  kind: 'text',
+  field: 'createdBy',
+  references: 'user',
+  nameField: 'name',
+};
+
 /** `customerId` gives `customerName`, and `assigneeIds` gives `assigneeNames`. */
 function listNameColumns({ name, kind, references }) {
+  if (name === 'createdBy') return [CREATOR_NAME_COLUMN];
   return Object.entries(NAME_FIELDS[references] ?? {}).map(([suffix, nameField]) => ({
     name: name.replace(/Id(?=s?$)/, suffix),
     kind: 'text',
@@ -72,14 +79,6 @@ function listCustomColumns(definitions, queryColumns) {
 /** A stored value can be older than its definition, so its type is not taken on trust. */
 function formatCustomCell(value, type) {
   return formatCell(value, type === 'number' && Number.isFinite(Number(value)) ? 'decimal' : 'text');
-}
-
-/** Returns the custom field definitions of `entity`, the archived ones last. */
-export async function listCustomFieldDefinitions({ pool }, actor, entity) {
-  const definitions = await withReadTransaction(pool, actor, (db) =>
-    createRowSource(db).listRows('customFieldDef', { entity }),
-  );
-  return [...listActiveDefinitions(definitions), ...definitions.filter((definition) => definition.archivedAt)];
 }
 
 /** Opens all rows of `entity` as CSV: readable columns first, then custom fields, then ids and timestamps. */

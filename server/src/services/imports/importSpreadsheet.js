@@ -8,7 +8,8 @@ import { assertActionAccess } from '@wrenchbook/domain/mutations/writeAccess.js'
 import * as types from '@wrenchbook/domain/schemas/fieldTypes.js';
 import { validateValue } from '@wrenchbook/domain/schemas/validateValue.js';
 import { getTranslator } from '../../i18n/getTranslator.js';
-import { listCustomFieldDefinitions } from '../exports/openCollectionCsv.js';
+import { analyzeGrownTables } from '../../repositories/importQueries.js';
+import { listCustomFieldDefinitions } from '../exports/listCustomFieldDefinitions.js';
 import { assertOffice, readOfficeSettings } from '../reports/readOfficeSettings.js';
 import { assertKnownHeaders, listLayoutProblems, parseImportChoices } from './importChoices.js';
 import { customerImporter } from './importers/customerImporter.js';
@@ -77,6 +78,7 @@ async function importParsedRows(context, run, rows, { isDryRun, importId }) {
 
   for (let startIndex = 0; startIndex < validRows.length; startIndex += BATCH_SIZE) {
     await saveImportRun(context, run.actor, importId, { processedCount: outcomes.length, rowCount: rows.length });
+    if (!isDryRun && startIndex > 0) await analyzeGrownTables(context.pool);
     outcomes.push(...(await importBatch(context, run, validRows.slice(startIndex, startIndex + BATCH_SIZE))));
   }
   return outcomes;

@@ -6,6 +6,8 @@ import { createFileError } from './createFileError.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 64 * 1024;
+/** The most rows that a spreadsheet can write, counting empty ones. */
+const MAX_SHEET_ROWS = 2 ** 20 + 1;
 
 function decodeText(bytes) {
   try {
@@ -27,6 +29,11 @@ function findDelimiter(text, fields, mapping) {
   return candidates.sort(compareHeaderRows)[0]?.delimiter ?? DELIMITERS[0];
 }
 
+/** The parser keeps the quotes of a value that follows a space, as in `F1, "Filter"`. */
+function removePaddedQuotes(value) {
+  return value.match(/^ +"(.*)"$/)?.[1].replaceAll('""', '"') ?? value;
+}
+
 /** Returns the rows that are not empty, numbered as a spreadsheet shows them. */
 export function readCsvRows(bytes, fields, mapping) {
   const text = decodeText(bytes).replace(/\r\n?/g, '\n');
@@ -39,8 +46,9 @@ export function readCsvRows(bytes, fields, mapping) {
     fastMode: false,
     step({ data, errors }) {
       rowNumber += 1;
+      if (rowNumber > MAX_SHEET_ROWS) throw createFileError('tooManyRows');
       if (errors.length > 0) throw createFileError('unbalancedQuote', rowNumber);
-      appendRow(rows, rowNumber, data);
+      appendRow(rows, rowNumber, data.map(removePaddedQuotes));
     },
   });
   return rows;

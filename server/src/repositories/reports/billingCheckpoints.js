@@ -1,0 +1,34 @@
+/**
+ * Returns `{ sequence, workOrderIds }`, or null without a usable checkpoint. A deleted billing record leaves no
+ * sequence value behind, so a different count of the earlier records invalidates the checkpoint.
+ */
+export async function findBillingCheckpoint(db) {
+  const { rows } = await db.query(`
+    SELECT change_sequence AS sequence, work_order_ids AS "workOrderIds" FROM billing_checkpoints AS stored
+    WHERE billing_record_count = (SELECT count(*) FROM billing_records WHERE change_sequence <= stored.change_sequence)`);
+  return rows[0] ?? null;
+}
+
+export async function countBillingRecords(db) {
+  const { rows } = await db.query('SELECT count(*) FROM billing_records');
+  return rows[0].count;
+}
+
+/** A write to a work order's labor, parts or charges advances the work order's own sequence value. */
+export async function listChangedWorkOrderIds(db, afterSequence) {
+  const { rows } = await db.query(
+    `SELECT id FROM work_orders WHERE change_sequence > $1
+     UNION SELECT work_order_id FROM billing_records WHERE change_sequence > $1`,
+    [afterSequence],
+  );
+  return rows.map((row) => row.id);
+}
+
+export async function upsertBillingCheckpoint(db, { sequence, billingRecordCount, workOrderIds }) {
+  await db.query(
+    `INSERT INTO billing_checkpoints (company_id, change_sequence, billing_record_count, work_order_ids)
+     VALUES (actor_company_id(), $1, $2, $3)
+     ON CONFLICT (company_id) DO UPDATE SET change_sequence = $1, billing_record_count = $2, work_order_ids = $3`,
+    [sequence, billingRecordCount, workOrderIds],
+  );
+}
