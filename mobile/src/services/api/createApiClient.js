@@ -1,0 +1,73 @@
+import axios from 'axios';
+import { convertHttpError, createUnreachableError } from './apiErrors.js';
+
+const REQUEST_TIMEOUT_MS = 60_000;
+const UPLOAD_TIMEOUT_MS = 15 * 60_000;
+
+/**
+ * The app's only HTTP client. Its methods return the response body and throw DomainErrors.
+ * `token` goes only to `serverUrl`. `onUnauthenticated` is called when the server no longer accepts it.
+ */
+export function createApiClient({ serverUrl, token, timeoutMs = REQUEST_TIMEOUT_MS, onUnauthenticated }) {
+  const headers = token ? { Authorization: `Bearer ${token}` } : {};
+  const activeControllers = new Set();
+  let isClosed = false;
+  const http = axios.create({
+    baseURL: serverUrl,
+    allowAbsoluteUrls: false,
+    headers,
+    timeout: timeoutMs,
+    paramsSerializer: { indexes: null },
+  });
+
+  async function sendRequest({ signal, ...config }) {
+    const controller = new AbortController();
+    signal?.addEventListener('abort', () => controller.abort());
+    if (isClosed || signal?.aborted) controller.abort();
+    activeControllers.add(controller);
+    try {
+      return await http.request({ ...config, signal: controller.signal });
+    } catch (httpError) {
+      const error = convertHttpError(httpError);
+      if (error.code === 'unauthenticated') onUnauthenticated?.();
+      throw error;
+    } finally {
+      activeControllers.delete(controller);
+    }
+  }
+
+  async function request(config) {
+    const { status, data } = await sendRequest(config);
+    // A Wi-Fi sign-in page answers every request with 200 and HTML.
+    if (status === 200 && typeof data !== 'object') throw createUnreachableError(`${config.url} did not return JSON`);
+    return data;
+  }
+
+  return {
+    get: (url, params) => request({ url, params }),
+    post: (url, data) => request({ method: 'POST', url, data: data ?? {} }),
+    patch: (url, data) => request({ method: 'PATCH', url, data }),
+    delete: (url) => request({ method: 'DELETE', url }),
+
+    upload: (url, form, { params, signal, onProgress } = {}) =>
+      request({
+        method: 'POST',
+        url,
+        params,
+        signal,
+        data: form,
+        headers: { 'Content-Type': 'multipart/form-data' },
+        timeout: UPLOAD_TIMEOUT_MS,
+        onUploadProgress: (event) => onProgress?.(event.progress ?? 0),
+      }),
+
+    /** Returns `{ uri, headers }` for native code that fetches by itself: images and file downloads. */
+    getRemoteSource: (url, params) => ({ uri: http.getUri({ url, params }), headers }),
+
+    /** Aborts running and later requests, so that no response arrives after the account has changed. */
+    close() {
+      isClosed = true;
+      activeControllers.forEach((controller) => controller.abort());
+    },
+  };
+}

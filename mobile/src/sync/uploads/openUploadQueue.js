@@ -1,0 +1,64 @@
+import { MAX_ATTACHMENT_BYTES } from '@wrenchbook/domain/attachments/attachment.js';
+import { DomainError } from '@wrenchbook/domain/errors/DomainError.js';
+import { buildCreate } from '@wrenchbook/domain/mutations/buildMutations.js';
+import { validateMutation } from '@wrenchbook/domain/mutations/validateMutation.js';
+import { compareStrings } from '@wrenchbook/domain/values/sorting.js';
+import { createMutex } from '../createMutex.js';
+
+const UPLOAD_KEY_PREFIX = 'upload:';
+
+/**
+ * Stores the files that the user has attached. An upload is `{ id, fields, mime, sizeBytes, path, occurredAt, status,
+ * error }`, where `id` is the attachment's id and `fields` are its writable fields. `status` goes from `waiting` to
+ * `failed`, or to `uploaded` and, once a pull has brought the row, `confirmed`.
+ */
+export async function openUploadQueue({ storage, files, directory, onChange }) {
+  const runExclusive = createMutex();
+  let uploads = await storage.listJson(UPLOAD_KEY_PREFIX);
+  uploads.sort((first, second) => compareStrings(first.occurredAt, second.occurredAt));
+
+  const findUpload = (id) => uploads.find((upload) => upload.id === id);
+
+  function setUploads(nextUploads) {
+    uploads = nextUploads;
+    onChange(uploads);
+  }
+
+  /** Copies the file at `uri` to permanent storage, since pickers leave their results in a purgeable cache. */
+  async function addUpload({ uri, mime, sizeBytes }, inputFields, occurredAt) {
+    if (sizeBytes > MAX_ATTACHMENT_BYTES) {
+      throw new DomainError('file_too_large', `sizeBytes ${sizeBytes} exceeds ${MAX_ATTACHMENT_BYTES}`);
+    }
+    const { rowId: id, fields } = validateMutation(buildCreate('attachment', inputFields));
+    const upload = { id, fields, mime, sizeBytes, path: `${directory}/${id}`, occurredAt, status: 'waiting' };
+    await files.copyFile(uri, upload.path);
+    await storage.setJson(UPLOAD_KEY_PREFIX + id, upload);
+    setUploads([...uploads, upload]);
+    return upload;
+  }
+
+  /** Returns false when the upload has been removed. */
+  function updateUpload(id, changes) {
+    return runExclusive(async () => {
+      if (!findUpload(id)) return false;
+      const upload = { ...findUpload(id), error: undefined, ...changes };
+      await storage.setJson(UPLOAD_KEY_PREFIX + id, upload);
+      setUploads(uploads.map((other) => (other.id === id ? upload : other)));
+      return true;
+    });
+  }
+
+  function removeUpload(id) {
+    return runExclusive(async () => {
+      await storage.removeKeys([UPLOAD_KEY_PREFIX + id]);
+      setUploads(uploads.filter((upload) => upload.id !== id));
+      await files.deleteFile(`${directory}/${id}`);
+    });
+  }
+
+  function listUploads(status) {
+    return status ? uploads.filter((upload) => upload.status === status) : uploads;
+  }
+
+  return { listUploads, findUpload, addUpload, updateUpload, removeUpload };
+}
