@@ -1,0 +1,75 @@
+import { parseDecimal, serializeQuantity } from '@wrenchbook/domain/values/decimals.js';
+import Big from 'big.js';
+import * as Haptics from 'expo-haptics';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useDecimalInput } from '#hooks/forms/useDecimalInput.js';
+import { useStyles } from '#hooks/useTheme.js';
+import { radius, sizes } from '#themes/layout.js';
+import { fontFamilies } from '#themes/typography.js';
+import { IconButton } from '../atoms/IconButton.jsx';
+import { SheetAwareInput } from './SheetAwareInput.jsx';
+
+/** A quantity with minus and plus buttons. `value` is text, which may be an unfinished number while the user types. */
+export function Stepper({ label, value, onChange, step = 1, min = 0, max, hasError = false }) {
+  const { t } = useTranslation();
+  const styles = useStyles(buildStyles);
+  const decimalInput = useDecimalInput(value, onChange);
+  const current = parseDecimal(String(value ?? '')) ?? new Big(0);
+
+  function handleStep(difference) {
+    const next = current.plus(difference);
+    Haptics.selectionAsync();
+    if (next.lt(min)) onChange(serializeQuantity(min));
+    else onChange(serializeQuantity(max !== undefined && next.gt(max) ? max : next));
+  }
+
+  return (
+    <View style={[styles.stepper, hasError && styles.invalid]}>
+      <IconButton
+        icon="minus"
+        label={t('decrease', { label })}
+        disabled={current.lte(min)}
+        onPress={() => handleStep(-step)}
+      />
+      <SheetAwareInput
+        aria-label={label}
+        value={decimalInput.value}
+        onChangeText={decimalInput.onChange}
+        keyboardType="decimal-pad"
+        selectTextOnFocus
+        maxLength={12}
+        style={[styles.input, decimalInput.value.length > 4 && styles.wideInput]}
+      />
+      <IconButton
+        icon="plus"
+        label={t('increase', { label })}
+        disabled={max !== undefined && current.gte(max)}
+        onPress={() => handleStep(step)}
+      />
+    </View>
+  );
+}
+
+const buildStyles = (colors) => ({
+  stepper: {
+    flexDirection: 'row',
+    borderWidth: 1,
+    borderColor: `${colors.outline}99`,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+  },
+  invalid: { borderColor: colors.tones.error.text },
+  input: {
+    width: 48,
+    height: sizes.touchTarget,
+    marginHorizontal: -8,
+    padding: 0,
+    zIndex: 1,
+    textAlign: 'center',
+    fontFamily: fontFamilies.semibold,
+    fontSize: 16,
+    color: colors.text,
+  },
+  wideInput: { width: 80 },
+});

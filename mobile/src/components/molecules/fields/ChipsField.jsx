@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '#themes/layout.js';
+import { Chip } from '../../atoms/Chip.jsx';
+import { FieldFrame } from './FieldFrame.jsx';
+
+/**
+ * A choice among a few `options` (`[{ value, label }]`) in one tap. With `isMultiple` the value is an array;
+ * with `isClearable`, tapping the chosen option clears it.
+ */
+export function ChipsField({ label, hint, error, value, onChange, options, isMultiple = false, isClearable = false }) {
+  const isSelected = (option) => (isMultiple ? value.includes(option.value) : value === option.value);
+
+  function handlePress(option) {
+    if (!isMultiple) onChange(isClearable && isSelected(option) ? null : option.value);
+    else onChange(isSelected(option) ? value.filter((item) => item !== option.value) : [...value, option.value]);
+  }
+
+  return (
+    <FieldFrame label={label} hint={hint} error={error}>
+      <View style={styles.chips}>
+        {options.map((option) => (
+          <Chip
+            key={option.value}
+            role={isMultiple ? 'checkbox' : 'radio'}
+            aria-checked={isSelected(option)}
+            label={option.label}
+            isSelected={isSelected(option)}
+            onPress={() => handlePress(option)}
+          />
+        ))}
+      </View>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginVertical: -spacing.xs },
+});

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { CustomFieldInputs } from './CustomFieldInputs.jsx';
+import { DiscardGuard } from './DiscardGuard.jsx';
+import { Screen } from './Screen.jsx';
+import { ScrollContent } from './ScrollContent.jsx';
+
+/** A form, followed by its entity's custom fields, with a pinned Save button. It asks before edits are discarded. */
+export function FormScreen({ form, submitLabel, children, ...screenProps }) {
+  const { t } = useTranslation();
+  const primaryAction = { label: submitLabel ?? t('save'), isLoading: form.isSubmitting, onPress: form.submit };
+  return (
+    <Screen isModal hasBanner={false} primaryAction={primaryAction} {...screenProps}>
+      <DiscardGuard isDirty={form.isDirty} hasUnsavedChanges={form.hasUnsavedChanges} />
+      <ScrollContent gap="lg">
+        {children}
+        {form.customFieldDefinitions && <CustomFieldInputs form={form} />}
+      </ScrollContent>
+    </Screen>
+  );
+}

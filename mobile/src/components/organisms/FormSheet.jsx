@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { useOverlay } from '#hooks/useOverlay.js';
+import { CustomFieldInputs } from './CustomFieldInputs.jsx';
+import { DiscardSheet } from './DiscardSheet.jsx';
+import { Sheet } from './Sheet.jsx';
+
+/** A short form in a sheet, followed by its entity's custom fields, with a pinned Save. It asks before discarding edits. */
+export function FormSheet({ form, submitLabel, onClose, children, ...sheetProps }) {
+  const { t } = useTranslation();
+  const showOverlay = useOverlay();
+  const primaryAction = { label: submitLabel ?? t('save'), isLoading: form.isSubmitting, onPress: form.submit };
+
+  async function handleDismiss() {
+    if (!form.hasUnsavedChanges() || (await showOverlay(DiscardSheet))) onClose();
+  }
+
+  return (
+    <Sheet primaryAction={primaryAction} onDismiss={handleDismiss} canSwipeDown={!form.isDirty} {...sheetProps}>
+      {children}
+      {form.customFieldDefinitions && <CustomFieldInputs form={form} />}
+    </Sheet>
+  );
+}

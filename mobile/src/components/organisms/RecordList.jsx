@@ -1,0 +1,41 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+import { readableWidth, sizes, spacing } from '#themes/layout.js';
+import { SyncRefreshControl } from './SyncRefreshControl.jsx';
+
+// A row that is added at the top must come into view instead of being scrolled past.
+const CONTENT_POSITION = { disabled: true };
+
+const getId = (item) => item.id;
+
+function Slot({ children }) {
+  return children ? <View style={styles.slot}>{children}</View> : null;
+}
+
+/**
+ * A virtualized list of cards with pull to refresh and room for a floating button. Items need an `id`.
+ * `renderItem(item)` renders one; `header`, `footer` and `empty` are elements. Other props go to FlashList.
+ */
+export function RecordList({ items, renderItem, header, footer, empty, ...listProps }) {
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={getId}
+      renderItem={({ item }) => <Slot>{renderItem(item)}</Slot>}
+      ListHeaderComponent={<Slot>{header}</Slot>}
+      ListFooterComponent={<Slot>{footer}</Slot>}
+      ListEmptyComponent={<Slot>{empty}</Slot>}
+      refreshControl={<SyncRefreshControl />}
+      maintainVisibleContentPosition={CONTENT_POSITION}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.md, paddingBottom: sizes.floatingButtonClearance },
+  slot: { ...readableWidth, gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

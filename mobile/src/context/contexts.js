@@ -1,0 +1,19 @@
+import { createContext } from 'react';
+
+/** `{ adapters, sessionStore, preferencesStore, defaultServerUrl }` */
+export const EnvironmentContext = createContext(null);
+
+/** The result of `openSession`, or null while signed out. */
+export const SessionContext = createContext(null);
+
+/** The result of `createTheme`. */
+export const AppThemeContext = createContext(null);
+
+/** `showOverlay(Component, props)` */
+export const OverlayContext = createContext(null);
+
+/** True inside a bottom sheet. */
+export const SheetContext = createContext(false);
+
+/** True inside the detail pane of a split view. */
+export const DetailPaneContext = createContext(false);

@@ -1,0 +1,74 @@
+import { toCalendarDate } from '@wrenchbook/domain/values/dates.js';
+import { groupBy } from '@wrenchbook/domain/values/groupBy.js';
+import { compareStrings } from '@wrenchbook/domain/values/sorting.js';
+import { isOpen, PRIORITIES } from '@wrenchbook/domain/workOrders/workOrderValues.js';
+import { parseISO } from 'date-fns/parseISO';
+import { getSearchText } from './search.js';
+
+const SECTIONS = ['today', 'overdue', 'upcoming', 'unscheduled', 'on_hold', 'completed', 'closed', 'cancelled'];
+
+/** Returns the first of `visits` that ends today or later. */
+export function findNextVisit(visits, today) {
+  if (visits.length === 0) return undefined;
+  const startOfToday = parseISO(today).toISOString();
+  const nextVisits = visits.filter((visit) => visit.endsAt > startOfToday);
+  return nextVisits.sort((first, second) => compareStrings(first.startsAt, second.startsAt))[0];
+}
+
+function getOpenSection({ status, dueDate }, date, today) {
+  if (status === 'on_hold') return 'on_hold';
+  if (date === today) return 'today';
+  if (dueDate && dueDate < today) return 'overdue';
+  if (date) return 'upcoming';
+  return status === 'in_progress' ? 'today' : 'unscheduled';
+}
+
+/** Open work orders sort by day, visit time and priority; the others by when they were finished. */
+function buildEntry(workOrder, visits, today) {
+  const { id, dueDate } = workOrder;
+  if (!isOpen(workOrder))
+    return { id, workOrder, section: workOrder.status, sortKey: workOrder.completedAt ?? workOrder.updatedAt };
+
+  const visit = findNextVisit(visits, today);
+  const visitDate = visit && toCalendarDate(new Date(visit.startsAt));
+  const date = visit && visitDate < today ? today : (visitDate ?? dueDate);
+  const urgency = PRIORITIES.length - PRIORITIES.indexOf(workOrder.priority);
+  const sortKey = `${date} ${visit?.startsAt ?? '~'} ${urgency} ${workOrder.createdAt}`;
+  return { id, workOrder, section: getOpenSection(workOrder, date, today), sortKey };
+}
+
+/** Returns `[{ id, workOrder, section }]` for `workOrders`, in the order of the list. */
+export function buildWorkOrderEntries(workOrders, visits, today) {
+  const visitsByWorkOrder = groupBy(visits, (visit) => visit.workOrderId);
+  const entries = workOrders.map((workOrder) =>
+    buildEntry(workOrder, visitsByWorkOrder.get(workOrder.id) ?? [], today),
+  );
+  const entriesBySection = groupBy(entries, (entry) => entry.section);
+  return SECTIONS.flatMap((section) => {
+    const sortedEntries = (entriesBySection.get(section) ?? []).sort((first, second) =>
+      compareStrings(first.sortKey, second.sortKey),
+    );
+    return sortedEntries.length > 0 && !isOpen(sortedEntries[0].workOrder) ? sortedEntries.reverse() : sortedEntries;
+  });
+}
+
+/** Adds the text that finds each entry: its own, its customer's and its equipment's. */
+export function addSearchTexts(database, entries) {
+  const getRelatedText = (entity, id) => getSearchText(entity, database.getRow(entity, id));
+  return entries.map((entry) => {
+    const { workOrder } = entry;
+    const texts = [
+      getSearchText('workOrder', workOrder),
+      getRelatedText('customer', workOrder.customerId),
+      getRelatedText('equipment', workOrder.equipmentId),
+    ];
+    return { ...entry, searchText: texts.join(' ') };
+  });
+}
+
+/** Puts `{ id, section }` before the first entry of each section. */
+export function insertSectionHeaders(entries) {
+  return entries.flatMap((entry, index) =>
+    entry.section === entries[index - 1]?.section ? [entry] : [{ id: entry.section, section: entry.section }, entry],
+  );
+}
