@@ -1,0 +1,43 @@
+import { buildUpdate } from '@wrenchbook/domain/mutations/buildMutations.js';
+import { compareByCreation } from '@wrenchbook/domain/values/sorting.js';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '#components/molecules/EmptyState.jsx';
+import { SectionHeader } from '#components/molecules/SectionHeader.jsx';
+import { RecordList } from '#components/organisms/RecordList.jsx';
+import { Screen } from '#components/organisms/Screen.jsx';
+import { useOpenNotification } from '#hooks/useOpenNotification.js';
+import { useRows } from '#hooks/useRows.js';
+import { useSave } from '#hooks/useSave.js';
+import { NotificationCard } from './NotificationCard.jsx';
+
+export function InboxScreen() {
+  const { t } = useTranslation('inbox');
+  const save = useSave();
+  const openNotification = useOpenNotification();
+  const notifications = [...useRows('notification')].sort(compareByCreation).reverse();
+  const unreadNotifications = notifications.filter((notification) => !notification.read);
+
+  function handleMarkAllRead() {
+    save(unreadNotifications.map((notification) => buildUpdate('notification', notification, { read: true })));
+  }
+
+  return (
+    <Screen title={t('title')}>
+      <RecordList
+        items={notifications}
+        renderItem={(notification) => (
+          <NotificationCard notification={notification} onPress={() => openNotification(notification)} />
+        )}
+        header={
+          notifications.length > 0 && (
+            <SectionHeader
+              title={t('unread', { count: unreadNotifications.length })}
+              action={unreadNotifications.length > 0 && { label: t('markAllRead'), onPress: handleMarkAllRead }}
+            />
+          )
+        }
+        empty={<EmptyState icon="bell-outline" title={t('emptyTitle')} message={t('emptyMessage')} />}
+      />
+    </Screen>
+  );
+}

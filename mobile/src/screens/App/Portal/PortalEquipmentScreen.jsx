@@ -1,0 +1,3 @@
+export function PortalEquipmentScreen() {
+  return null;
+}

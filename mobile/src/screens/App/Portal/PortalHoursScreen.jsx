@@ -1,0 +1,3 @@
+export function PortalHoursScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SupplierList() {
+  return null;
+}

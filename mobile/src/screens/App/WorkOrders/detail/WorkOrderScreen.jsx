@@ -1,0 +1,17 @@
+import { WorkOrderLoadingScreen } from '#components/organisms/workOrders/WorkOrderLoadingScreen.jsx';
+import { useWorkOrder } from '#hooks/useWorkOrder.js';
+import { WorkOrderTabs } from './WorkOrderTabs.jsx';
+
+export function WorkOrderDetail({ workOrderId }) {
+  const { workOrder, error, refetch } = useWorkOrder(workOrderId);
+  return workOrder ? (
+    <WorkOrderTabs workOrder={workOrder} />
+  ) : (
+    <WorkOrderLoadingScreen error={error} onRetry={refetch} />
+  );
+}
+
+export function WorkOrderScreen({ route }) {
+  const { workOrderId } = route.params;
+  return <WorkOrderDetail key={workOrderId} workOrderId={workOrderId} />;
+}

@@ -1,0 +1,3 @@
+export function LaborBillingMessage() {
+  return null;
+}

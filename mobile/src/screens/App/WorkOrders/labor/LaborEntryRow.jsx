@@ -1,0 +1,60 @@
+import { hasOverlap } from '@wrenchbook/domain/labor/laborHours.js';
+import { isOffice } from '@wrenchbook/domain/users/roles.js';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '#components/atoms/AppText.jsx';
+import { Avatar } from '#components/atoms/Avatar.jsx';
+import { Badge } from '#components/atoms/Badge.jsx';
+import { Column } from '#components/atoms/Column.jsx';
+import { ListRow } from '#components/molecules/ListRow.jsx';
+import { LaborEntrySheet } from '#components/organisms/labor/LaborEntrySheet.jsx';
+import { useFormatters } from '#hooks/useFormatters.js';
+import { useOverlay } from '#hooks/useOverlay.js';
+import { useCurrentUser, useRow, useRows } from '#hooks/useRows.js';
+
+/** `currency` is null for roles that may not see rates. */
+export function LaborEntryRow({ entry, currency, canEdit }) {
+  const { t } = useTranslation('labor');
+  const { formatDayTimeRange, formatHours, formatInstant, formatMoney } = useFormatters();
+  const user = useCurrentUser();
+  const showOverlay = useOverlay();
+  const technician = useRow('user', entry.technicianId);
+  const isOverlapping = hasOverlap(entry, useRows('laborEntry', { technicianId: entry.technicianId }));
+  const { startedAt, endedAt, workedHours, billableHours } = entry;
+  const isEditable = canEdit && (isOffice(user.role) || entry.technicianId === user.id);
+
+  const hours = (
+    <Column style={styles.hours}>
+      <AppText weight="semibold">{formatHours(workedHours)}</AppText>
+      {billableHours !== workedHours && (
+        <AppText variant="small" color="textSecondary">
+          {t('bill', { hours: formatHours(billableHours) })}
+        </AppText>
+      )}
+      {Boolean(currency && entry.rate) && (
+        <AppText variant="caption" color="textSecondary">
+          {formatMoney(entry.rate, currency)}/h
+        </AppText>
+      )}
+    </Column>
+  );
+
+  return (
+    <ListRow
+      leading={technician && <Avatar name={technician.name} />}
+      title={entry.description ?? technician?.name}
+      subtitle={endedAt ? formatDayTimeRange(startedAt, endedAt) : t('startedAt', { time: formatInstant(startedAt) })}
+      trailing={endedAt ? hours : <Badge tone="warning" icon="timer-outline" label={t('running')} />}
+      onPress={
+        isEditable ? () => showOverlay(LaborEntrySheet, { mode: endedAt ? 'edit' : 'forgotten', entry }) : undefined
+      }
+    >
+      {isOverlapping && <Badge tone="warning" icon="alert-outline" label={t('overlaps')} style={styles.overlapBadge} />}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  hours: { alignItems: 'flex-end' },
+  overlapBadge: { alignSelf: 'flex-start', marginTop: 4 },
+});

@@ -1,0 +1,99 @@
+import { canWrite } from '@wrenchbook/domain/mutations/writeAccess.js';
+import { isOffice } from '@wrenchbook/domain/users/roles.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { EmptyState } from '#components/molecules/EmptyState.jsx';
+import { FloatingButton } from '#components/molecules/FloatingButton.jsx';
+import { NoMatches } from '#components/molecules/NoMatches.jsx';
+import { OnlinePagesFooter } from '#components/molecules/OnlinePagesFooter.jsx';
+import { SearchBar } from '#components/molecules/SearchBar.jsx';
+import { SectionHeader } from '#components/molecules/SectionHeader.jsx';
+import { RecordList } from '#components/organisms/RecordList.jsx';
+import { SplitView } from '#components/organisms/SplitView.jsx';
+import { TabScreen } from '#components/organisms/TabScreen.jsx';
+import { WorkOrderCard } from '#components/organisms/workOrders/WorkOrderCard.jsx';
+import { useListSelection } from '#hooks/useListSelection.js';
+import { useCompany, useCurrentUser } from '#hooks/useRows.js';
+import { useWorkOrderList } from '#hooks/useWorkOrderList.js';
+import { EMPTY_FILTER } from '#repositories/workOrderFilters.js';
+import { spacing } from '#themes/layout.js';
+import { WorkOrderDetail } from '../detail/WorkOrderScreen.jsx';
+import { FirstWorkOrderPrompt } from './FirstWorkOrderPrompt.jsx';
+import { ViewChips } from './ViewChips.jsx';
+
+const getItemType = (item) => (item.workOrder ? 'card' : 'header');
+
+export function WorkOrdersScreen({ navigation }) {
+  const { t } = useTranslation('workOrders');
+  const { role } = useCurrentUser();
+  const company = useCompany();
+  const [view, setView] = useState(isOffice(role) ? 'open' : 'mine');
+  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const [query, setQuery] = useState('');
+  const { items, workOrders, isSearching, olderPages } = useWorkOrderList({ view, filter, query });
+  const { selectedId, openRow } = useListSelection('WorkOrder', 'workOrderId');
+
+  if (isOffice(role) && workOrders.length === 0 && company.nextWoNumber === 1) {
+    return (
+      <TabScreen title={t('title')}>
+        <FirstWorkOrderPrompt />
+      </TabScreen>
+    );
+  }
+
+  function handleViewChange(nextView) {
+    setView(nextView);
+    setFilter(EMPTY_FILTER);
+    setQuery('');
+  }
+
+  function renderItem({ workOrder, section }) {
+    if (!workOrder) return <SectionHeader title={t(`section.${section}`)} style={styles.sectionHeader} />;
+    return <WorkOrderCard workOrder={workOrder} isSelected={workOrder.id === selectedId} onOpen={openRow} />;
+  }
+
+  const emptyState = isSearching ? (
+    !olderPages.isPending && (
+      <NoMatches action={{ label: t('filter.reset'), variant: 'outlined', onPress: () => handleViewChange(view) }} />
+    )
+  ) : (
+    <EmptyState icon="clipboard-check-outline" title={t(`empty.${view}.title`)} message={t(`empty.${view}.message`)} />
+  );
+
+  return (
+    <SplitView
+      detail={selectedId && <WorkOrderDetail key={selectedId} workOrderId={selectedId} />}
+      placeholder={{ icon: 'clipboard-text-outline', title: t('selectTitle'), message: t('selectMessage') }}
+    >
+      <TabScreen
+        title={t('title')}
+        toolbarContent={<SearchBar value={query} onChange={setQuery} placeholder={t('searchPlaceholder')} canScan />}
+      >
+        <ViewChips
+          workOrders={workOrders}
+          view={isSearching ? null : view}
+          filter={filter}
+          onViewChange={handleViewChange}
+          onFilterChange={setFilter}
+        />
+        <RecordList
+          items={items}
+          renderItem={renderItem}
+          getItemType={getItemType}
+          empty={emptyState}
+          footer={isSearching && <OnlinePagesFooter query={olderPages} offlineMessage={t('olderNeedConnection')} />}
+        />
+        {canWrite(role, 'workOrder', 'create') && (
+          <FloatingButton
+            label={t('new')}
+            aria-label={t('form.newTitle')}
+            onPress={() => navigation.navigate('WorkOrderForm')}
+          />
+        )}
+      </TabScreen>
+    </SplitView>
+  );
+}
+
+const styles = StyleSheet.create({ sectionHeader: { marginBottom: -spacing.xs } });

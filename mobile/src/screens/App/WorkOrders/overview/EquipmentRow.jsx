@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import { findCoverage } from '@wrenchbook/domain/equipment/coverage.js';
+import { getEquipmentTitle } from '@wrenchbook/domain/equipment/getEquipmentTitle.js';
+import { getCalendarDate } from '@wrenchbook/domain/values/dates.js';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '#components/atoms/Badge.jsx';
+import { DetailRow } from '#components/molecules/DetailRow.jsx';
+import { useCompany } from '#hooks/useRows.js';
+
+/** The work order's unit, with what covered it on the day the work order was opened. */
+export function EquipmentRow({ equipment, workOrder }) {
+  const { t } = useTranslation('workOrders');
+  const { timeZone } = useCompany();
+  const navigation = useNavigation();
+  const coverage = findCoverage(equipment, getCalendarDate(workOrder.createdAt, timeZone));
+
+  return (
+    <DetailRow
+      icon="fridge-industrial-outline"
+      label={t('serial', { serial: equipment.serial })}
+      value={getEquipmentTitle(equipment)}
+      badge={coverage && <Badge tone="success" icon="shield-check" label={t(`coverage.${coverage}`)} />}
+      onPress={() => navigation.push('Equipment', { equipmentId: equipment.id })}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export function SignatureWarning() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function VisitsSection() {
+  return null;
+}
