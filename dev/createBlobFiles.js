@@ -1,0 +1,33 @@
+async function fetchBlob(uri, headers) {
+  const response = await fetch(uri, { headers });
+  if (!response.ok) throw new Error(`GET ${uri} returned ${response.status}`);
+  return response.blob();
+}
+
+/** A stand-in for the `files` adapter that keeps files as object URLs. `onChange(path, blob)` may persist them. */
+export function createBlobFiles({ storedBlobs = [], onChange, createUri = URL.createObjectURL } = {}) {
+  const urisByPath = new Map(storedBlobs.map(([path, blob]) => [path, createUri(blob)]));
+
+  async function storeBlob(path, blob) {
+    await onChange?.(path, blob);
+    urisByPath.set(path, createUri(blob));
+    return urisByPath.get(path);
+  }
+
+  async function deleteFile(path) {
+    await onChange?.(path, null);
+    urisByPath.delete(path);
+  }
+
+  return {
+    findFileUri: (path) => urisByPath.get(path) ?? null,
+    copyFile: async (sourceUri, path) => storeBlob(path, await fetchBlob(sourceUri)),
+    writeTemporaryFile: async (bytes) => createUri(await new Response(bytes).blob()),
+    downloadFile: async ({ uri, headers }, path) => storeBlob(path, await fetchBlob(uri, headers)),
+    appendFile: async (form, { uri, name }) => form.append('file', await fetchBlob(uri), name),
+    deleteFile,
+    async deleteDirectory(directory) {
+      await Promise.all([...urisByPath.keys()].filter((path) => path.startsWith(`${directory}/`)).map(deleteFile));
+    },
+  };
+}

@@ -1,0 +1,26 @@
+const PRESSABLE_ROLES = ['button', 'tab', 'radio', 'checkbox', 'switch'];
+
+/** The steps that scenarios are written in. A `name` is an exact accessible name, or a RegExp. */
+export function createDriver(page) {
+  function findControl(name) {
+    const locators = PRESSABLE_ROLES.map((role) => page.getByRole(role, { name, exact: true }));
+    return locators.reduce((all, locator) => all.or(locator)).first();
+  }
+
+  async function press(...names) {
+    for (const name of names) await findControl(name).click();
+  }
+
+  function type(name, text) {
+    const options = { name, exact: true };
+    return page.getByRole('textbox', options).or(page.getByRole('searchbox', options)).first().fill(text);
+  }
+
+  return {
+    page,
+    press,
+    type,
+    waitForText: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
+    goOffline: () => page.context().setOffline(true),
+  };
+}
