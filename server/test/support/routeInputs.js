@@ -55,9 +55,11 @@ async function buildBody(company, route) {
 }
 
 function listQueryNames(route) {
+  if (route.url === '/sync') return ['since'];
   if (route.method !== 'GET' || !isCollectionRoute(route)) {
     const schemaNames = Object.keys(route.schema?.querystring?.fields ?? {});
-    return route.url.startsWith('/portal') ? [...schemaNames, 'token'] : schemaNames;
+    // Only the link page reads `token`; for the other routes it is an unknown parameter.
+    return route.method === 'GET' ? [...schemaNames, 'token'] : schemaNames;
   }
   const { fields } = getEntityDefinition(findCollection(route.url).entity);
   return ['limit', 'cursor', 'q', 'createdAtFrom', ...Object.keys(fields)];
