@@ -1,16 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { setUpAssignedWorkOrder } from '../support/app/setUpAssignedWorkOrder.js';
 import { launchSignedIn, server, waitUntilSynced } from '../support/app/testDevice.jsx';
 import { pickDate, press, setDeviceTime, type } from '../support/app/userActions.js';
 import { addUser, createWorkOrder, signUpCompany } from '../support/testClients.js';
 
 const ONE_HOUR = { startedAt: '2025-01-13T09:00:00Z', endedAt: '2025-01-13T10:00:00Z' };
-
-async function setUpAssignedWorkOrder() {
-  const admin = await signUpCompany(server);
-  const technician = await addUser(admin, 'technician');
-  const workOrder = await createWorkOrder(admin, { assigneeIds: [technician.user.id] });
-  return { admin, technician, workOrder };
-}
 
 describe('labor', () => {
   test('acceptance check 2: six minutes on the timer give 0.10 hours, and billable hours can be edited', async () => {
