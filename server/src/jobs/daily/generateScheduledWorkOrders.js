@@ -8,7 +8,7 @@ import { buildScheduleMutations } from './buildScheduleMutations.js';
 import { processInBatches } from './processInBatches.js';
 
 /** Bounds how long a transaction holds the lock when checklists are long or many dates are due. */
-const MAX_MUTATIONS_PER_TRANSACTION = 250;
+const MAX_MUTATIONS_PER_TRANSACTION = 150;
 
 async function isArchived({ unitOfWork }, schedule) {
   const equipment = await unitOfWork.getRow('equipment', schedule.equipmentId);
