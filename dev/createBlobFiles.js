@@ -1,4 +1,4 @@
-async function fetchBlob(uri, headers) {
+export async function fetchBlob(uri, headers) {
   const response = await fetch(uri, { headers });
   if (!response.ok) throw new Error(`GET ${uri} returned ${response.status}`);
   return response.blob();

@@ -1,6 +1,9 @@
+async function saveFile(uri, { fileName }) {
+  Object.assign(document.createElement('a'), { href: uri, download: fileName }).click();
+}
+
 export const browserSharing = {
-  async shareFile(uri, { fileName }) {
-    Object.assign(document.createElement('a'), { href: uri, download: fileName }).click();
-  },
+  shareFile: saveFile,
+  openFile: saveFile,
   copyText: (text) => navigator.clipboard.writeText(text),
 };

@@ -1,1 +1,4 @@
-export const signatureRoutes = [];
+import { WORKER_ROLES } from '@wrenchbook/domain/users/roles.js';
+import { SignatureScreen } from './SignatureScreen.jsx';
+
+export const signatureRoutes = [{ name: 'Signature', component: SignatureScreen, roles: WORKER_ROLES, isModal: true }];

@@ -1,3 +1,24 @@
-export function SignatureWarning() {
-  return null;
+import { findChangesAfterSigning } from '@wrenchbook/domain/attachments/findChangesAfterSigning.js';
+import { useTranslation } from 'react-i18next';
+import { InlineMessage } from '#components/molecules/InlineMessage.jsx';
+import { useAttachments } from '#hooks/useAttachments.js';
+import { useRows } from '#hooks/useRows.js';
+import { useSignAction } from '../files/useSignAction.js';
+
+/** Says when hours or parts changed after the last signature, which may still be waiting to upload. */
+export function SignatureWarning({ workOrder }) {
+  const { t } = useTranslation('signature');
+  const openSignature = useSignAction(workOrder);
+  const signature = useAttachments(workOrder.id).signatures.at(-1);
+  const events = useRows('workOrderEvent', { workOrderId: workOrder.id });
+  const changes = signature && findChangesAfterSigning(events, signature.createdAt);
+  if (!changes) return null;
+
+  return (
+    <InlineMessage
+      tone="warning"
+      message={t(`changed.${changes}`, { name: signature.signerName })}
+      action={openSignature && { label: t('signAgain'), onPress: openSignature }}
+    />
+  );
 }

@@ -1,0 +1,138 @@
+import { getDemoId } from '../../demo/getDemoId.js';
+
+const SHOWCASE = /Walk-in cooler not holding temp/;
+const PERMIT = { name: 'Roof access permit.pdf', mimeType: 'application/pdf', buffer: Buffer.alloc(1_260_000, 1) };
+
+/** Drags the mouse over the area `name`. `getPoint(fraction)` returns the offset from the center of that area. */
+async function drawStroke({ page }, name, getPoint) {
+  const area = page.getByRole('img', { name });
+  await area.hover();
+  const { x, y, width, height } = await area.boundingBox();
+  for (let step = 0; step <= 40; step += 1) {
+    const [offsetX, offsetY] = getPoint(step / 40);
+    await page.mouse.move(x + width / 2 + offsetX, y + height / 2 + offsetY);
+    if (step === 0) await page.mouse.down();
+  }
+  await page.mouse.up();
+}
+
+async function drawSignature(app) {
+  await app.press(SHOWCASE, 'Sign');
+  await drawStroke(app, 'Signature pad', (fraction) => [
+    -130 + 220 * fraction + 20 * Math.cos(fraction * 30),
+    Math.sin(fraction * 30) * (55 - 45 * fraction),
+  ]);
+}
+
+async function addPermit(app) {
+  const fileChooser = app.page.waitForEvent('filechooser');
+  await app.press('Add file');
+  await (await fileChooser).setFiles(PERMIT);
+}
+
+async function takePhoto(app) {
+  await app.page.context().grantPermissions(['camera']);
+  await app.press('Open camera');
+  await app.page.waitForFunction(() => globalThis.document.querySelector('video')?.readyState === 4);
+  await app.press('Take photo');
+  await app.page.getByRole('img', { name: '1 photo taken' }).waitFor();
+}
+
+function rejectUploads({ page }) {
+  const details = { workOrderId: getDemoId('workOrder', 'past25') };
+  const json = { error: { code: 'work_order_closed', message: 'work order is closed', details } };
+  return page.route('**/attachments', (route) => route.fulfill({ status: 409, json }));
+}
+
+export const scenarios = [
+  {
+    name: 'files-waiting',
+    login: 'technician',
+    height: 1000,
+    async run(app) {
+      await app.press(SHOWCASE, 'Files');
+      await app.page.locator('img').nth(2).waitFor();
+      await app.goOffline();
+      await takePhoto(app);
+      await app.press('Done');
+      await addPermit(app);
+    },
+  },
+  {
+    name: 'files-closed',
+    login: 'admin',
+    run: (app) => app.press('Filter', 'Closed', 'Show results', /WO-\d+.*Closed/, 'Files'),
+  },
+  { name: 'files-tablet', login: 'technician', device: 'tablet', run: (app) => app.press(SHOWCASE, 'Files') },
+  { name: 'photo-source', login: 'technician', run: (app) => app.press(SHOWCASE, 'Files', 'Add photo') },
+  {
+    name: 'document-failed',
+    login: 'technician',
+    async run(app) {
+      await rejectUploads(app);
+      await app.press(SHOWCASE, 'Files');
+      await addPermit(app);
+      await app.press(/^Options for/);
+      await app.waitForText('Not uploaded.');
+    },
+  },
+  {
+    name: 'camera-shot',
+    login: 'technician',
+    async run(app) {
+      await app.goOffline();
+      await app.press(SHOWCASE);
+      await takePhoto(app);
+    },
+  },
+  {
+    name: 'camera-denied',
+    login: 'technician',
+    async run(app) {
+      await app.press(SHOWCASE, 'Open camera');
+      await app.waitForText('The camera is turned off');
+    },
+  },
+  { name: 'viewer', login: 'admin', run: (app) => app.press(SHOWCASE, 'Files', /^Photo 2/) },
+  {
+    name: 'drawing',
+    login: 'technician',
+    async run(app) {
+      await app.press(SHOWCASE, 'Files', /^Photo 1/, 'Draw on photo');
+      await drawStroke(app, 'Drawing area', (fraction) => [
+        70 * Math.cos(fraction * 6.5),
+        60 * Math.sin(fraction * 6.5),
+      ]);
+    },
+  },
+  { name: 'signature-drawn', login: 'admin', run: drawSignature },
+  {
+    name: 'signature-blank-details',
+    login: 'admin',
+    height: 1500,
+    run: (app) => app.press(SHOWCASE, 'Sign', 'Show all details', 'Save signature'),
+  },
+  {
+    name: 'signature-outdated',
+    login: 'admin',
+    height: 1100,
+    async run(app) {
+      await app.goOffline();
+      await drawSignature(app);
+      await app.press('Save signature', 'Labor', 'Add time by hand', 'Save', 'Files', /^Signed by/);
+    },
+  },
+  {
+    name: 'report-email',
+    login: 'technician',
+    run: (app) => app.press(SHOWCASE, 'More actions', 'Email service report'),
+  },
+  {
+    name: 'report-unsent-work',
+    login: 'admin',
+    async run(app) {
+      await app.goOffline();
+      await app.press(SHOWCASE, 'Labor', 'Add time by hand', 'Save', 'More actions', /^Share service report/);
+    },
+  },
+];
