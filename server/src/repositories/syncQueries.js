@@ -1,5 +1,4 @@
 import { ENTITY_DEFINITIONS } from '@wrenchbook/domain/entities.js';
-import { isOffice } from '@wrenchbook/domain/users/roles.js';
 import { runPrepared } from './queryBuilder.js';
 import { ASSIGNED_IDS_QUERY, OWN_CUSTOMER_CONDITION, OWN_USER_CONDITION } from './readConditions.js';
 import { buildVisibleSelectList, getColumnName, getTableName } from './tables.js';
@@ -17,23 +16,25 @@ function listRecencyConditions(cutoffParameter) {
   ];
 }
 
-function buildWorkOrderScope(role, cutoffParameter, assignedCondition) {
+function buildWorkOrderScope(role, cutoffParameter) {
   const isRecent = `(${listRecencyConditions(cutoffParameter).join(' OR ')})`;
-  if (ASSIGNEE_ROLES.includes(role)) return `${isRecent} AND ${assignedCondition}`;
+  if (ASSIGNEE_ROLES.includes(role)) {
+    return `${isRecent} AND (${ASSIGNED_IDS_QUERY} AND work_order_id = work_orders.id) IS NOT NULL`;
+  }
   return role === 'portal' ? `${isRecent} AND ${OWN_CUSTOMER_CONDITION}` : isRecent;
 }
 
 /** Returns the condition, checked row by row, that a changed row is in a device's scope. $3 is the cutoff. */
 export function buildSyncScope(entity, role) {
-  if (entity !== 'workOrder') return ENTITY_CONDITIONS[entity] ?? 'true';
-  return buildWorkOrderScope(role, '$3', `(${ASSIGNED_IDS_QUERY} AND work_order_id = work_orders.id) IS NOT NULL`);
+  return entity === 'workOrder' ? buildWorkOrderScope(role, '$3') : (ENTITY_CONDITIONS[entity] ?? 'true');
 }
 
+/** Selects the ids that `buildWorkOrderScope` accepts, without visiting the company's old work orders. */
 function buildScopeIdsQuery(role) {
-  const conditions = isOffice(role)
-    ? listRecencyConditions('$1')
-    : [buildWorkOrderScope(role, '$1', `id IN (${ASSIGNED_IDS_QUERY})`)];
-  return conditions.map((condition) => `SELECT id FROM work_orders WHERE ${condition}`).join(' UNION ALL ');
+  const selectIds = (condition) => `SELECT id FROM work_orders WHERE ${condition}`;
+  if (role === 'portal') return selectIds(buildWorkOrderScope(role, '$1'));
+  const recentIdsQuery = listRecencyConditions('$1').map(selectIds).join(' UNION ALL ');
+  return ASSIGNEE_ROLES.includes(role) ? `(${recentIdsQuery}) INTERSECT ${ASSIGNED_IDS_QUERY}` : recentIdsQuery;
 }
 
 /** The entities that sync row by row. Attachments do unless a work order owns them. */

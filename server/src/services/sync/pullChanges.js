@@ -9,10 +9,15 @@ import { listChangedRows, listWholeWorkOrderRows } from '../../repositories/sync
 import { withPullTransaction } from '../../repositories/transactions.js';
 import { readRow } from '../rows/readRows.js';
 import { parseRows, serializeChanges, serializePage } from './changeTexts.js';
+import { createConcurrencyLimit } from './createConcurrencyLimit.js';
 import { assertKnownCursor, decodeCursor, encodeCursor } from './cursor.js';
 
 /** The number of changed rows in a page, not counting the children of work orders. */
 export const PAGE_SIZE = 2000;
+
+// One change makes all of a company's devices pull at once. The limit leaves the rest of the pool to other requests.
+const MAX_CONCURRENT_PULLS = 6;
+const runLimited = createConcurrencyLimit(MAX_CONCURRENT_PULLS);
 
 /** Finished work orders leave a device's scope at the start of a UTC day. */
 function getScopeWindow(now) {
@@ -85,7 +90,7 @@ export async function pullChangesAsJson(context, actor, since) {
     const page = { cursor: since, hasMore: false, scopeKey: getScopeKey(actor), workOrderCount, deletions: {} };
     return serializePage(page, []);
   }
-  return withPullTransaction(context.pool, actor, (db) => readPage(db, actor, cursor, scopeWindow));
+  return runLimited(() => withPullTransaction(context.pool, actor, (db) => readPage(db, actor, cursor, scopeWindow)));
 }
 
 export function listScopeWorkOrderIds(context, actor) {
