@@ -1,0 +1,78 @@
+import { MS_PER_HOUR } from '../values/dates.js';
+import { compareStrings } from '../values/sorting.js';
+
+// An interval is any `{ startsAt, endsAt }` of ISO instants in UTC, such as a visit or a workday.
+
+/** A shorter gap between visits is travel time. */
+const MIN_FREE_DURATION_MS = MS_PER_HOUR / 2;
+
+export function getDurationMs({ startsAt, endsAt }) {
+  return Date.parse(endsAt) - Date.parse(startsAt);
+}
+
+/** Intervals that only touch do not overlap. */
+export function isOverlapping(first, second) {
+  return first.startsAt < second.endsAt && second.startsAt < first.endsAt;
+}
+
+export function sortByStart(intervals) {
+  return [...intervals].sort((first, second) => compareStrings(first.startsAt, second.startsAt));
+}
+
+/** Returns the part of `interval` that lies within `bounds`. */
+export function clipInterval(interval, bounds) {
+  return {
+    startsAt: interval.startsAt > bounds.startsAt ? interval.startsAt : bounds.startsAt,
+    endsAt: interval.endsAt < bounds.endsAt ? interval.endsAt : bounds.endsAt,
+  };
+}
+
+export function listOverlappingVisits(visit, visits) {
+  return visits.filter((other) => other.id !== visit.id && isOverlapping(visit, other));
+}
+
+/** Returns the intervals of `workday`, from `now` on, that none of `visits` covers. */
+export function listFreeIntervals(visits, workday, now) {
+  const intervals = [];
+  let startsAt = now > workday.startsAt ? now : workday.startsAt;
+  for (const visit of sortByStart(visits.filter((other) => isOverlapping(other, workday)))) {
+    intervals.push({ startsAt, endsAt: visit.startsAt });
+    if (visit.endsAt > startsAt) startsAt = visit.endsAt;
+  }
+  intervals.push({ startsAt, endsAt: workday.endsAt });
+  return intervals.filter((interval) => getDurationMs(interval) >= MIN_FREE_DURATION_MS);
+}
+
+function classifyFreeInterval({ startsAt, endsAt }, workday, now) {
+  const isFromStart = startsAt === workday.startsAt || startsAt === now;
+  if (endsAt === workday.endsAt) return isFromStart ? 'freeAllDay' : 'freeFrom';
+  return isFromStart ? 'freeUntil' : 'freeBetween';
+}
+
+/** Returns `{ kind, interval }` for the longest free interval that is left of `workday`; of equal ones, the last. */
+export function summarizeAvailability(visits, workday, now) {
+  if (now >= workday.endsAt) return { kind: 'ended' };
+  const intervals = listFreeIntervals(visits, workday, now);
+  if (intervals.length === 0) return { kind: 'fullyBooked' };
+  const interval = intervals.reduce((longest, next) =>
+    getDurationMs(next) >= getDurationMs(longest) ? next : longest,
+  );
+  return { kind: classifyFreeInterval(interval, workday, now), interval };
+}
+
+/** Returns the share of the whole `workday`, from 0 to 1, that is not free. */
+export function calculateBookedFraction(visits, workday) {
+  const freeIntervals = listFreeIntervals(visits, workday, workday.startsAt);
+  return 1 - freeIntervals.reduce((total, interval) => total + getDurationMs(interval), 0) / getDurationMs(workday);
+}
+
+/** Splits `visits` into as few lists as possible that have no overlap within them. */
+export function partitionByOverlap(visits) {
+  const partitions = [];
+  for (const visit of sortByStart(visits)) {
+    const partition = partitions.find((others) => !isOverlapping(others.at(-1), visit));
+    if (partition) partition.push(visit);
+    else partitions.push([visit]);
+  }
+  return partitions;
+}

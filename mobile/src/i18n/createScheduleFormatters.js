@@ -1,0 +1,38 @@
+import { toCalendarDate } from '@wrenchbook/domain/values/dates.js';
+import { parseISO } from 'date-fns';
+
+const ZERO_MINUTES_BEFORE_DAY_PERIOD = /:00(?=\s)/;
+
+const capitalizeText = (text) => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** Builds on the result of `createFormatters`. `t` translates the namespace `schedule`. */
+export function createScheduleFormatters({ locale, formatTime, formatTimeRange, formatDayTimeRange }, t) {
+  const weekdayFormat = new Intl.DateTimeFormat(locale, { weekday: 'short' });
+  const monthFormat = new Intl.DateTimeFormat(locale, { month: 'short', year: 'numeric' });
+  const longDayFormat = new Intl.DateTimeFormat(locale, { weekday: 'long', month: 'short', day: 'numeric' });
+
+  /** `3 PM`, `3:30 PM` or `15:00` */
+  const formatShortTime = (instant) => formatTime(instant).replace(ZERO_MINUTES_BEFORE_DAY_PERIOD, '');
+
+  /** The times alone, unless the interval ends on another day. */
+  function formatInterval({ startsAt, endsAt }) {
+    const isOneDay = toCalendarDate(new Date(startsAt)) === toCalendarDate(new Date(endsAt));
+    return (isOneDay ? formatTimeRange : formatDayTimeRange)(startsAt, endsAt);
+  }
+
+  /** Says when the technician of a `buildTechnicianDay` result is free. */
+  function formatAvailability({ availability: { kind, interval }, visits }) {
+    if (kind === 'ended') return t('visitCount', { count: visits.length });
+    const times = interval && { start: formatShortTime(interval.startsAt), end: formatShortTime(interval.endsAt) };
+    return t(`availability.${kind === 'freeAllDay' && visits.length > 0 ? 'freeBetween' : kind}`, times);
+  }
+
+  return {
+    formatWeekday: (date) => capitalizeText(weekdayFormat.format(parseISO(date))),
+    formatLongDay: (date) => capitalizeText(longDayFormat.format(parseISO(date))),
+    formatMonth: (date) => capitalizeText(monthFormat.format(parseISO(date))),
+    formatShortTime,
+    formatInterval,
+    formatAvailability,
+  };
+}

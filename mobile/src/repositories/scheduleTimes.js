@@ -1,0 +1,52 @@
+import { toCalendarDate } from '@wrenchbook/domain/values/dates.js';
+import { compareStrings } from '@wrenchbook/domain/values/sorting.js';
+import { clipInterval } from '@wrenchbook/domain/visits/availability.js';
+import {
+  addDays,
+  addMinutes,
+  parseISO,
+  roundToNearestHours,
+  roundToNearestMinutes,
+  setHours,
+  startOfHour,
+  startOfWeek,
+} from 'date-fns';
+
+// Visits are shown in the device's time zone, so the schedule's days and hours are local too.
+
+export const WEEK_OPTIONS = { weekStartsOn: 1 };
+export const DAYS_PER_WEEK = 7;
+const WORKDAY_START_HOUR = 8;
+const WORKDAY_END_HOUR = 17;
+
+function toInterval(start, end) {
+  return { startsAt: start.toISOString(), endsAt: end.toISOString() };
+}
+
+export function buildInterval(startsAt, durationMinutes) {
+  return toInterval(new Date(startsAt), addMinutes(startsAt, durationMinutes));
+}
+
+export function getDayInterval(date) {
+  return toInterval(parseISO(date), addDays(parseISO(date), 1));
+}
+
+export function getWorkday(date) {
+  return toInterval(setHours(parseISO(date), WORKDAY_START_HOUR), setHours(parseISO(date), WORKDAY_END_HOUR));
+}
+
+export function listWeekDates(date) {
+  const firstDay = startOfWeek(parseISO(date), WEEK_OPTIONS);
+  return Array.from({ length: DAYS_PER_WEEK }, (_, index) => toCalendarDate(addDays(firstDay, index)));
+}
+
+export function roundUpToHalfHour(instant) {
+  return roundToNearestMinutes(instant, { nearestTo: 30, roundingMethod: 'ceil' }).toISOString();
+}
+
+/** Returns the workday of `date`, widened by whole hours to cover that day's part of each of `visits`. */
+export function getTimelineInterval(date, visits) {
+  const intervals = [getWorkday(date), ...visits.map((visit) => clipInterval(visit, getDayInterval(date)))];
+  const instants = intervals.flatMap(({ startsAt, endsAt }) => [startsAt, endsAt]).sort(compareStrings);
+  return toInterval(startOfHour(instants[0]), roundToNearestHours(instants.at(-1), { roundingMethod: 'ceil' }));
+}
