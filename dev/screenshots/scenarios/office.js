@@ -1,0 +1,104 @@
+const PARTS_CSV = `Part Number,Name,Cost,Quantity,Location,Shelf
+TXV-410,Expansion valve R-410A,48.20,6,North depot,A4
+BLT-A42,V-belt A42,7.15,24,North depot,B1
+1.23E+17,Pressure switch,19.90,3,North depot,A2
+IGN-120,Hot surface igniter,call,5,North depot,C3
+CAP-035,Run capacitor 35 µF,9.80,,,B2
+`;
+
+const EQUIPMENT_CSV = `Sticker,Model,Customer,Purchase Date
+KC-7001,Koldline WC-800,Harbor Market,01/02/2025
+KC-7002,Koldline WC-900,Linden Clinic,03/04/2025
+`;
+
+async function chooseFile(app, collectionName, text) {
+  await app.press('More', /^Import/);
+  await app.page.getByRole('radio', { name: collectionName }).click();
+  const [fileChooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.press('Choose file')]);
+  await fileChooser.setFiles({ name: 'Old system 2026.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
+}
+
+async function openReports(app, ...names) {
+  await app.press('More', /^Reports/, 'Last week');
+  await app.waitForText('Parts usage');
+  await app.press(...names);
+}
+
+async function openDetails(app, ...names) {
+  await openReports(app, ...names);
+  await app.waitForText(/^WO-\d+ · /);
+}
+
+const OFFICE_SCENARIOS = [
+  { name: 'reports', height: 1080, run: (app) => openReports(app) },
+  { name: 'reports-new-company', login: 'newCompany', run: (app) => openReports(app) },
+  { name: 'reports-filter', run: (app) => openReports(app, 'Custom') },
+  {
+    name: 'report-customers-offline',
+    async run(app) {
+      await openReports(app);
+      await app.goOffline();
+      await app.press(/^Billable vs worked/);
+    },
+  },
+  { name: 'report-parts-export', run: (app) => openReports(app, /^Parts usage/, 'Export CSV') },
+  { name: 'report-open-orders', run: (app) => openReports(app, /open orders/) },
+  { name: 'details-hours', run: (app) => openDetails(app, /^Hours per technician/, /^Marco Ortiz/) },
+  { name: 'details-open-orders', run: (app) => openDetails(app, /open orders/, /^Assigned/) },
+  {
+    name: 'billing-lines',
+    height: 1200,
+    run: (app) => app.press('More', /^Ready to bill/, /^\d+ lines/, /WO-\d+/),
+  },
+  { name: 'billing-record', run: (app) => app.press('More', /^Ready to bill/, 'Select all', 'Record billing') },
+  { name: 'billing-empty', login: 'newCompany', run: (app) => app.press('More', /^Ready to bill/) },
+  { name: 'export', run: (app) => app.press('More', /^Export/) },
+  {
+    name: 'import-file-error',
+    async run(app) {
+      await chooseFile(app, /^Customers/, Buffer.from('Name\nKälte Süd\n', 'latin1'));
+      await app.waitForText('not UTF-8');
+    },
+  },
+  {
+    name: 'import-columns',
+    height: 1000,
+    async run(app) {
+      await chooseFile(app, /^Equipment/, EQUIPMENT_CSV);
+      await app.waitForText('Match your columns');
+    },
+  },
+  {
+    name: 'import-preview',
+    height: 1000,
+    async run(app) {
+      await chooseFile(app, /^Parts/, PARTS_CSV);
+      await app.waitForText('Refused rows');
+    },
+  },
+  {
+    name: 'import-result',
+    login: 'newCompany',
+    async run(app) {
+      await chooseFile(app, /^Parts/, PARTS_CSV);
+      await app.press('Import 3 rows');
+      await app.waitForText('3 rows imported');
+    },
+  },
+  {
+    name: 'import-progress',
+    async run(app) {
+      await chooseFile(app, /^Parts/, PARTS_CSV);
+      await app.waitForText('Refused rows');
+      // The upload is held back, so that the screen stays in this state.
+      await app.page.route('**/api/v1/imports/**', () => {});
+      const json = { processedCount: 4200, rowCount: 10_000, result: null };
+      await app.page.route('**/api/v1/import-runs/*', (route) => route.fulfill({ json }));
+      await app.press('Import 3 rows');
+      await app.waitForText('4,200 of 10,000 rows');
+    },
+  },
+  { name: 'tablet-reports', device: 'tablet', run: (app) => openReports(app) },
+];
+
+export const scenarios = OFFICE_SCENARIOS.map((scenario) => ({ login: 'admin', ...scenario }));

@@ -1,0 +1,6 @@
+import { COLLECTIONS } from '@wrenchbook/server/routes/collections.js';
+import { EXPORT_SECTIONS } from './exportSections.js';
+
+test('the export screen lists each collection of the API once', () => {
+  expect(Object.values(EXPORT_SECTIONS).flat().sort()).toEqual([...COLLECTIONS.keys()].sort());
+});
