@@ -1,3 +1,6 @@
+/** A server that accepts a socket and closes it sooner than this, as it does without its database, has failed. */
+const STABLE_CONNECTION_MS = 30_000;
+
 /** Calls `onChange` when the server announces a change, and after each connect, since changes may have been missed. */
 export function openChangeSocket({ serverUrl, token, calculateBackoffMs, onChange }) {
   let socket;
@@ -13,19 +16,18 @@ export function openChangeSocket({ serverUrl, token, calculateBackoffMs, onChang
 
   function reconnect() {
     close();
+    const startTime = Date.now();
     socket = new WebSocket(`${serverUrl.replace(/^http/, 'ws')}/sync/events`);
     socket.onopen = () => {
-      failureCount = 0;
       socket.send(JSON.stringify({ token }));
       onChange();
     };
     socket.onmessage = () => onChange();
     // An error is always followed by a close event.
-    socket.onerror = () => {
-      failureCount += 1;
-    };
+    socket.onerror = () => undefined;
     socket.onclose = () => {
-      reconnectTimer = setTimeout(reconnect, calculateBackoffMs(failureCount + 1));
+      failureCount = Date.now() - startTime < STABLE_CONNECTION_MS ? failureCount + 1 : 1;
+      reconnectTimer = setTimeout(reconnect, calculateBackoffMs(failureCount));
     };
   }
 

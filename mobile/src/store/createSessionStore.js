@@ -45,6 +45,7 @@ export function createSessionStore(adapters) {
 
     /** Works offline too: a token that the server is not told about is gone from the device and expires unused. */
     async function signOut(options) {
+      if (!getState().session) return;
       const { serverUrl, token } = getState().session;
       await runExclusive(() => endSession(options));
       await Promise.allSettled([

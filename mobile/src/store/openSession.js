@@ -22,6 +22,7 @@ export async function openSession({ serverUrl, token, user }, adapters, onUnauth
   async function close() {
     api.close();
     await backgroundSync.stop();
+    await syncClient.close();
   }
 
   /** Call after `close`. Removes what came from the server, and unsent work only when `isUnsentWorkDiscarded`. */

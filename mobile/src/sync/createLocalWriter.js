@@ -1,3 +1,4 @@
+import { DomainError } from '@wrenchbook/domain/errors/DomainError.js';
 import { isEmptyUpdate } from '@wrenchbook/domain/mutations/buildMutations.js';
 import { validateMutation } from '@wrenchbook/domain/mutations/validateMutation.js';
 import { createMutex } from './createMutex.js';
@@ -5,14 +6,27 @@ import { buildRetry, isCauseResolved, listDependentEntries, omitSupersededFields
 
 /** Makes every change to the mutation queue and the local rows, one at a time, and calls `onChange` after each. */
 export function createLocalWriter({ database, queue, getNow, onChange }) {
-  const runExclusive = createMutex();
+  const runInOrder = createMutex();
+  let isClosed = false;
   const findRejectedEntry = (mutationId) =>
     queue.listRejectedEntries().find((entry) => entry.mutation.id === mutationId);
 
+  /** A closed writer refuses, since its save could overwrite one that the account's next session has stored. */
+  async function runExclusive(task) {
+    if (isClosed) throw new DomainError('unauthenticated', 'the session is closed');
+    return runInOrder(task);
+  }
+
+  /** Resolves once the changes that were requested before have ended. */
+  function close() {
+    isClosed = true;
+    return runInOrder(() => undefined);
+  }
+
   /** The rows change only after the save is stored, so screens never show work that a restart would lose. */
-  async function appendSave(mutations, { replacedIds, isRejectionIgnored = false } = {}) {
+  async function appendSave(mutations, { replacedEntry, isRejectionIgnored = false } = {}) {
     const changes = await database.predictChanges(mutations, { isRejectionIgnored });
-    await queue.appendSave(mutations, getNow(), replacedIds);
+    await queue.appendSave(mutations, replacedEntry);
     database.addPendingChanges(changes);
     onChange();
   }
@@ -27,29 +41,29 @@ export function createLocalWriter({ database, queue, getNow, onChange }) {
     });
   }
 
-  function appendRetry(mutation, fields, options) {
-    const retries = [buildRetry(mutation, fields)].filter((retry) => !isEmptyUpdate(retry));
-    return appendSave(retries, { replacedIds: [mutation.id], ...options });
+  function appendRetry(entry, fields, options) {
+    const retries = [buildRetry(entry.mutation, fields)].filter((retry) => !isEmptyUpdate(retry));
+    return appendSave(retries, { replacedEntry: entry, ...options });
   }
 
-  function retryUnchanged(mutation) {
-    const fields = omitSupersededFields(mutation, queue.listMutationsAfter(mutation.id));
-    return appendRetry(mutation, fields, { isRejectionIgnored: true });
+  function retryUnchanged(entry) {
+    const fields = omitSupersededFields(entry.mutation, queue.listMutationsAfter(entry));
+    return appendRetry(entry, fields, { isRejectionIgnored: true });
   }
 
   /** Entries are checked in order, so the retry of a create also releases the entries that needed its row. */
   async function retryResolvedEntries() {
-    for (const { mutation, error } of queue.listRejectedEntries()) {
-      if (isCauseResolved(error, database)) await retryUnchanged(mutation);
+    for (const entry of queue.listRejectedEntries()) {
+      if (isCauseResolved(entry.error, database)) await retryUnchanged(entry);
     }
   }
 
   /** With `editedFields`, the retry must pass the rules on the device, so that the user sees a remaining error. */
   async function retryEntry(mutationId, editedFields) {
-    const mutation = findRejectedEntry(mutationId)?.mutation;
-    if (!mutation) return;
-    if (editedFields) await appendRetry(mutation, validateMutation({ ...mutation, fields: editedFields }).fields);
-    else await retryUnchanged(mutation);
+    const entry = findRejectedEntry(mutationId);
+    if (!entry) return;
+    if (editedFields) await appendRetry(entry, validateMutation({ ...entry.mutation, fields: editedFields }).fields);
+    else await retryUnchanged(entry);
     await retryResolvedEntries();
   }
 
@@ -85,5 +99,7 @@ export function createLocalWriter({ database, queue, getNow, onChange }) {
     retryResolvedEntries: () => runExclusive(retryResolvedEntries),
     retryEntry: (mutationId, editedFields) => runExclusive(() => retryEntry(mutationId, editedFields)),
     discardEntry: (mutationId) => runExclusive(() => discardEntry(mutationId)),
+    removeSavesUpTo: (saveNumber) => runExclusive(() => queue.removeSavesUpTo(saveNumber)),
+    close,
   };
 }

@@ -1,3 +1,5 @@
+import { createMutex } from './createMutex.js';
+
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
 const POLL_INTERVAL_MS = 60_000;
@@ -12,41 +14,37 @@ export function calculateBackoffMs(failureCount) {
  * `onRunEnd(error)` receives the error of a failed run, or null.
  */
 export function createRunScheduler(run, onRunEnd) {
-  let activeRuns = null;
-  let isRunRequested = false;
+  const runExclusive = createMutex();
+  let lastRun = Promise.resolve();
+  let isRunQueued = false;
   let isStopped = false;
   let failureCount = 0;
   let timer;
 
-  async function runUntilIdle() {
-    while (isRunRequested && !isStopped) {
-      isRunRequested = false;
-      try {
-        await run();
-        failureCount = 0;
-        onRunEnd(null);
-      } catch (error) {
-        failureCount += 1;
-        onRunEnd(error);
-      }
-    }
-    activeRuns = null;
-    if (!isStopped) timer = setTimeout(trigger, failureCount > 0 ? calculateBackoffMs(failureCount) : POLL_INTERVAL_MS);
+  async function runOnce() {
+    isRunQueued = false;
+    if (isStopped) return;
+    const [{ reason: error = null }] = await Promise.allSettled([run()]);
+    if (isStopped) return;
+
+    failureCount = error ? failureCount + 1 : 0;
+    if (!isRunQueued) timer = setTimeout(trigger, error ? calculateBackoffMs(failureCount) : POLL_INTERVAL_MS);
+    onRunEnd(error);
   }
 
   /** Resolves once a run that began after this call has ended. */
-  async function trigger() {
-    if (isStopped) return;
+  function trigger() {
     clearTimeout(timer);
-    isRunRequested = true;
-    activeRuns ??= Promise.resolve().then(runUntilIdle);
-    await activeRuns;
+    if (!isRunQueued) lastRun = runExclusive(runOnce);
+    isRunQueued = true;
+    return lastRun;
   }
 
-  async function stop() {
+  /** Resolves once the active run has ended. */
+  function stop() {
     isStopped = true;
     clearTimeout(timer);
-    await activeRuns;
+    return lastRun;
   }
 
   return { trigger, stop };

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { listChunkRows } from './cache/chunks.js';
 import { createLocalDatabase } from './cache/createLocalDatabase.js';
 import { openCacheStorage } from './cache/openCacheStorage.js';
 import { createLocalWriter } from './createLocalWriter.js';
@@ -22,8 +23,9 @@ export async function openLocalData({ user, storage, files, uploadDirectory, get
     syncedAt: null,
   }));
 
-  const database = createLocalDatabase(user);
   const cacheStorage = await openCacheStorage(storage);
+  const storedChunks = cacheStorage.getChunks();
+  const database = createLocalDatabase(user, (entity) => listChunkRows(storedChunks, entity));
   const queue = await openMutationQueue(storage, () => cacheStorage.getManifest().dequeuedSaveNumber);
   const uploadQueue = await openUploadQueue({
     storage,
@@ -42,10 +44,7 @@ export async function openLocalData({ user, storage, files, uploadDirectory, get
   }
   const writer = createLocalWriter({ database, queue, getNow, onChange: publishState });
 
-  const storedRows = cacheStorage
-    .getChunks()
-    .flatMap(({ entity, rows }) => rows.map((row) => ({ entity, id: row.id, row })));
-  await writer.rebase({ pulledChanges: storedRows, isRebuild: true });
+  await writer.rebase();
   store.setState({ uploads: uploadQueue.listUploads(), syncedAt: cacheStorage.getManifest().syncedAt });
 
   return { store, database, cacheStorage, queue, uploadQueue, writer };

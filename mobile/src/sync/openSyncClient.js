@@ -27,10 +27,9 @@ export async function openSyncClient({ api, files, getNow = () => new Date().toI
     onProgress: (uploadProgress) => store.setState({ uploadProgress }),
   });
 
-  async function cancelUpload(id) {
+  function cancelUpload(id) {
     uploader.abortUpload(id);
-    if (uploadQueue.findUpload(id)?.wasSent) await uploadQueue.updateUpload(id, { status: 'cancelled' });
-    else await uploadQueue.removeUpload(id);
+    return uploadQueue.cancelUpload(id);
   }
 
   /** Discards a rejected mutation with the mutations and files that depend on it. */
@@ -51,12 +50,6 @@ export async function openSyncClient({ api, files, getNow = () => new Date().toI
     store.setState({});
   }
 
-  /** Removes the stored rows and keeps unsent work. The cursor stays, to detect a restore after the next sign-in. */
-  async function clearCache() {
-    await cacheStorage.writeChanges([], { isRebuild: true, needsRebuild: true, syncedAt: null });
-    await cacheStorage.removeUnusedChunks();
-  }
-
   return {
     store,
     database,
@@ -65,11 +58,14 @@ export async function openSyncClient({ api, files, getNow = () => new Date().toI
     discardRejected,
     /** `file` is `{ uri, mime, sizeBytes }`; `fields` are the attachment's. */
     addUpload: (file, fields) => uploadQueue.addUpload(file, fields, getNow()),
-    retryUpload: (id) => uploadQueue.updateUpload(id, { status: 'waiting' }),
+    retryUpload: (id) => uploadQueue.updateUpload({ id, status: 'failed' }, { status: 'waiting' }),
     cancelUpload,
     fetchWorkOrder,
     runSync: () => runSyncCycle({ ...localData, api, getNow }),
     runUploads: uploader.runUploads,
-    clearCache,
+    /** Waits for running saves and refuses later ones. */
+    close: writer.close,
+    /** Removes the stored rows and keeps unsent work. The cursor stays, to detect a restore after the next sign-in. */
+    clearCache: cacheStorage.removeAllChunks,
   };
 }

@@ -1,5 +1,6 @@
 import { fetchChanges } from './pull/fetchChanges.js';
-import { pushMutations } from './queue/pushMutations.js';
+import { pushBatch, pushMutations } from './queue/pushMutations.js';
+import { extendDequeueLog, findLastExpiredSaveNumber } from './queue/resendWindow.js';
 import { reconcileUploads, requeueSentUploads } from './uploads/reconcileUploads.js';
 
 /** Returns the number of the last save that the server has now answered. */
@@ -9,10 +10,9 @@ async function pushQueue({ api, cacheStorage, queue, writer }) {
   const mutations = [...(needsResend ? queue.listAppliedMutations() : []), ...queue.listPendingMutations()];
 
   // A rebuild pulls without the cursor, so only a push can find out whether the server still knows it.
-  if (mutations.length > 0 || (needsRebuild && cursor)) {
-    const errorsById = await pushMutations(api, mutations, cursor ?? undefined);
-    if (errorsById.size > 0) await writer.recordRejections(errorsById);
-  }
+  if (needsRebuild && cursor) await pushBatch(api, [], cursor);
+  const errorsById = await pushMutations(api, mutations, cursor);
+  if (errorsById.size > 0) await writer.recordRejections(errorsById);
   return lastSaveNumber;
 }
 
@@ -25,28 +25,34 @@ async function pullRows({ api, cacheStorage, database, writer, getNow }, dequeue
     database.getConfirmedRows(),
     database.getActor().id,
   );
-  if (!pull.isRebuild && pull.cursor === manifest.cursor && dequeuedSaveNumber === manifest.dequeuedSaveNumber) return;
+  const isUnchanged = pulledChanges.length === 0 && pull.cursor === manifest.cursor;
+  if (isUnchanged && dequeuedSaveNumber === manifest.dequeuedSaveNumber) return;
 
-  await cacheStorage.writeChanges(pulledChanges, {
-    ...pull,
-    dequeuedSaveNumber,
-    needsRebuild: false,
-    needsResend: false,
-    syncedAt: getNow(),
-  });
-  await writer.rebase({ pulledChanges, isRebuild: pull.isRebuild });
-  await cacheStorage.removeUnusedChunks();
+  try {
+    await cacheStorage.writeChanges(pulledChanges, {
+      ...pull,
+      dequeuedSaveNumber,
+      dequeueLog: extendDequeueLog(manifest.dequeueLog, dequeuedSaveNumber, getNow()),
+      needsRebuild: false,
+      needsResend: false,
+      syncedAt: getNow(),
+    });
+    await writer.rebase({ pulledChanges, isRebuild: pull.isRebuild });
+  } finally {
+    // After a failed write too: on a full phone its chunks would take the space that saves need.
+    await cacheStorage.removeUnusedChunks();
+  }
 }
 
 async function pushAndPull(parts) {
-  const { queue, uploadQueue, writer, getNow } = parts;
+  const { cacheStorage, uploadQueue, writer, getNow } = parts;
   const pushedSaveNumber = await pushQueue(parts);
   const uploads = uploadQueue.listUploads();
   await pullRows(parts, pushedSaveNumber);
 
   await writer.retryResolvedEntries();
   await reconcileUploads(parts, uploads);
-  await queue.removeExpiredSaves(getNow());
+  await writer.removeSavesUpTo(findLastExpiredSaveNumber(cacheStorage.getManifest().dequeueLog, getNow()));
 }
 
 /** One sync run: push, then pull. It can fail at any step and be repeated. */

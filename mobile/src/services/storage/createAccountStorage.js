@@ -1,5 +1,13 @@
 import { DomainError } from '@wrenchbook/domain/errors/DomainError.js';
 
+async function runWrite(description, write) {
+  try {
+    await write();
+  } catch (error) {
+    throw new DomainError('storage_failed', `${description} failed: ${error.message}`);
+  }
+}
+
 /** The part of `keyValueStorage`, which has AsyncStorage's interface, that belongs to one account. */
 export function createAccountStorage(keyValueStorage, accountKey) {
   const accountPrefix = `account:${accountKey}:`;
@@ -17,16 +25,13 @@ export function createAccountStorage(keyValueStorage, accountKey) {
     return keys.map((key) => textsByKey.get(addPrefix(key)) ?? null);
   }
 
-  async function setJson(key, value) {
-    try {
-      await keyValueStorage.setItem(addPrefix(key), JSON.stringify(value));
-    } catch (error) {
-      throw new DomainError('storage_failed', `writing ${key} failed: ${error.message}`);
-    }
+  function setJson(key, value) {
+    return runWrite(`writing ${key}`, () => keyValueStorage.setItem(addPrefix(key), JSON.stringify(value)));
   }
 
   async function removeKeys(keys) {
-    if (keys.length > 0) await keyValueStorage.multiRemove(keys.map(addPrefix));
+    if (keys.length === 0) return;
+    await runWrite(`removing ${keys.length} keys`, () => keyValueStorage.multiRemove(keys.map(addPrefix)));
   }
 
   return {

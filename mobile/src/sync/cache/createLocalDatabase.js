@@ -1,16 +1,16 @@
-import { DomainError } from '@wrenchbook/domain/errors/DomainError.js';
 import { applyMutation } from '@wrenchbook/domain/mutations/applyMutation.js';
 import { createChangeBuffer } from '@wrenchbook/domain/mutations/createChangeBuffer.js';
 import { createUnitOfWork } from '@wrenchbook/domain/mutations/createUnitOfWork.js';
 import { createRowCache } from './createRowCache.js';
+import { deleteChildren } from './deleteChildren.js';
 
 /**
  * The rows that screens see, in three layers: the effects of pending mutations, over the rows that the server
  * confirmed, over rows fetched for viewing only. Reads are synchronous, and a list keeps its identity until a row of
  * its entity changes.
  */
-export function createLocalDatabase(sessionUser) {
-  let confirmedRows = createRowCache();
+export function createLocalDatabase(sessionUser, loadStoredRows) {
+  let confirmedRows = createRowCache(loadStoredRows);
   let fetchedRows = createRowCache();
   let pendingChanges = createChangeBuffer();
   const listsByEntity = new Map();
@@ -24,6 +24,7 @@ export function createLocalDatabase(sessionUser) {
   };
 
   function getRow(entity, id) {
+    if (!id) return null;
     return pendingChanges.hasRow(entity, id) ? pendingChanges.getRow(entity, id) : serverRows.getRow(entity, id);
   }
 
@@ -48,19 +49,30 @@ export function createLocalDatabase(sessionUser) {
   }
 
   /**
-   * Runs `mutations` over `source` and returns their changes. With `isRejectionIgnored`, a mutation that the rules
-   * refuse has no effect here and is left for the server to decide.
+   * Runs `mutations` over `source` and returns their changes. With `isRejectionIgnored`, a mutation that fails has no
+   * effect here and is left for the server to decide. That covers any error, since a queued mutation must never keep
+   * the device from opening or syncing.
    */
-  async function runMutations(source, mutations, { isRejectionIgnored }) {
+  async function runMutations(source, mutations, { actor = getActor(), isRejectionIgnored }) {
     const unitOfWork = createUnitOfWork(source);
     for (const mutation of mutations) {
       try {
-        await applyMutation(unitOfWork, mutation, { actor: getActor(), now: mutation.occurredAt });
+        await applyMutation(unitOfWork, mutation, { actor, now: mutation.occurredAt });
       } catch (error) {
-        if (!isRejectionIgnored || !(error instanceof DomainError)) throw error;
+        if (!isRejectionIgnored) throw error;
       }
     }
     return unitOfWork.changes.listChanges();
+  }
+
+  /** A fetched row would otherwise show through wherever a pull has deleted the confirmed one. */
+  function dropFetchedRows(pulledChanges) {
+    const deletions = createChangeBuffer();
+    for (const { entity, id } of pulledChanges.filter((change) => fetchedRows.getRow(change.entity, change.id))) {
+      deletions.setRow(entity, id, null);
+      if (entity === 'workOrder') deleteChildren(deletions, fetchedRows, id);
+    }
+    writeRows(fetchedRows, deletions.listChanges());
   }
 
   /** Applies `pendingMutations` again over the confirmed rows with `pulledChanges`, then switches both at once. */
@@ -68,16 +80,19 @@ export function createLocalDatabase(sessionUser) {
     const nextConfirmedRows = isRebuild ? createRowCache() : confirmedRows;
     const stagedRows = createUnitOfWork(isRebuild ? nextConfirmedRows : serverRows);
     if (pendingMutations.length > 0) writeRows(stagedRows.changes, pulledChanges);
-    // Rules need the company's settings, so nothing is predicted before the first pull.
-    const runnableMutations = (await stagedRows.getRow('company', sessionUser.companyId)) ? pendingMutations : [];
-    const nextPendingChanges = await runMutations(stagedRows, runnableMutations, { isRejectionIgnored: true });
+    // Rules need the user's and the company's rows, so nothing is predicted before the first pull.
+    const actor = await stagedRows.getRow('user', sessionUser.id);
+    const nextPendingChanges = actor
+      ? await runMutations(stagedRows, pendingMutations, { actor, isRejectionIgnored: true })
+      : [];
 
     if (isRebuild) {
       fetchedRows = createRowCache();
       listsByEntity.clear();
+    } else {
+      dropFetchedRows(pulledChanges);
     }
     for (const { entity } of pendingChanges.listChanges()) listsByEntity.delete(entity);
-    for (const { entity, id } of isRebuild ? [] : pulledChanges) fetchedRows.setRow(entity, id, null);
     confirmedRows = nextConfirmedRows;
     pendingChanges = createChangeBuffer();
     writeRows(confirmedRows, pulledChanges);

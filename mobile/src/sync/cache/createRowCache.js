@@ -5,12 +5,19 @@ function addToIndex(index, value, row) {
   index.get(value).set(row.id, row);
 }
 
-/** Holds rows in memory. The first field of a filter gets an index on its first use. */
-export function createRowCache() {
+/**
+ * Holds rows in memory. An entity starts with `loadRows(entity)` when it is first used, and the first field of a
+ * filter gets an index on its first use.
+ */
+export function createRowCache(loadRows = () => []) {
   const tables = new Map();
 
   function getTable(entity) {
-    if (!tables.has(entity)) tables.set(entity, { rowsById: new Map(), indexes: new Map() });
+    if (!tables.has(entity)) {
+      const rowsById = new Map();
+      for (const row of loadRows(entity)) rowsById.set(row.id, row);
+      tables.set(entity, { rowsById, indexes: new Map() });
+    }
     return tables.get(entity);
   }
 

@@ -1,15 +1,17 @@
-import { CHUNK_KEY_PREFIX, packChunks } from './packChunks.js';
+import { CHUNK_KEY_PREFIX, createStoredChunk, packChunks } from './chunks.js';
 
 const MANIFEST_KEY = 'manifest';
+/** The version of everything that an account stores: manifest, chunks, saves and uploads. */
+const FORMAT_VERSION = 1;
 
 const INITIAL_MANIFEST = {
-  // The version of everything that an account stores: manifest, chunks, saves and uploads.
-  formatVersion: 1,
+  formatVersion: FORMAT_VERSION,
   chunks: [],
   cursor: null,
   scopeKey: null,
   // The saves up to this number are reflected in the stored rows.
   dequeuedSaveNumber: 0,
+  dequeueLog: [],
   // The next pull starts from nothing and replaces every row.
   needsRebuild: true,
   // The server was restored from a backup, so the next push repeats recent saves.
@@ -17,15 +19,17 @@ const INITIAL_MANIFEST = {
   syncedAt: null,
 };
 
-/** Returns null when a chunk is missing. */
-async function loadChunks(storage, manifest) {
-  const texts = await storage.getTexts(manifest.chunks.map((chunk) => chunk.key));
-  if (texts.includes(null)) return null;
-  return manifest.chunks.map((chunk, index) => ({
-    ...chunk,
-    rows: JSON.parse(texts[index]),
-    length: texts[index].length,
-  }));
+async function loadManifest(storage) {
+  const manifest = (await storage.getJson(MANIFEST_KEY)) ?? INITIAL_MANIFEST;
+  if (manifest.formatVersion === FORMAT_VERSION) return manifest;
+  throw new Error(`stored formatVersion ${manifest.formatVersion} is not the supported version ${FORMAT_VERSION}`);
+}
+
+/** Returns null when a chunk is missing or truncated. */
+async function loadChunks(storage, { chunks }) {
+  const texts = await storage.getTexts(chunks.map((chunk) => chunk.key));
+  if (chunks.some((chunk, index) => texts[index]?.length !== chunk.length)) return null;
+  return chunks.map((chunk, index) => createStoredChunk(chunk, texts[index]));
 }
 
 /**
@@ -33,12 +37,8 @@ async function loadChunks(storage, manifest) {
  * rows, cursor and dequeued saves together, so an interruption at any point leaves a consistent state.
  */
 export async function openCacheStorage(storage) {
-  let manifest = (await storage.getJson(MANIFEST_KEY)) ?? INITIAL_MANIFEST;
+  let manifest = await loadManifest(storage);
   let chunks = await loadChunks(storage, manifest);
-  if (!chunks) {
-    chunks = [];
-    manifest = { ...manifest, chunks, needsRebuild: true };
-  }
 
   async function updateManifest(fields) {
     const nextManifest = { ...manifest, ...fields };
@@ -50,8 +50,11 @@ export async function openCacheStorage(storage) {
   async function writeChanges(changes, { isRebuild, ...manifestFields }) {
     const { keptChunks, newChunks } = packChunks(isRebuild ? [] : chunks, changes);
     const nextChunks = [...keptChunks, ...newChunks];
-    for (const chunk of newChunks) await storage.setJson(chunk.key, chunk.rows);
-    await updateManifest({ ...manifestFields, chunks: nextChunks.map(({ key, entity }) => ({ key, entity })) });
+    for (const chunk of newChunks) await storage.setJson(chunk.key, chunk.getRows());
+    await updateManifest({
+      ...manifestFields,
+      chunks: nextChunks.map(({ key, entity, length }) => ({ key, entity, length })),
+    });
     chunks = nextChunks;
   }
 
@@ -61,5 +64,20 @@ export async function openCacheStorage(storage) {
     await storage.removeKeys(storedKeys.filter((key) => !usedKeys.has(key)));
   }
 
-  return { getManifest: () => manifest, getChunks: () => chunks, updateManifest, writeChanges, removeUnusedChunks };
+  /** Needs no free space. The manifest stays, and its missing chunks cause a rebuild after the next launch. */
+  async function removeAllChunks() {
+    chunks = [];
+    manifest = { ...manifest, chunks, needsRebuild: true, syncedAt: null };
+    await removeUnusedChunks();
+  }
+
+  if (!chunks) await removeAllChunks();
+  return {
+    getManifest: () => manifest,
+    getChunks: () => chunks,
+    updateManifest,
+    writeChanges,
+    removeUnusedChunks,
+    removeAllChunks,
+  };
 }

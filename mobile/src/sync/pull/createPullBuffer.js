@@ -1,11 +1,6 @@
 import { WORK_ORDER_CHILD_ENTITIES } from '@wrenchbook/domain/entities.js';
 import { createChangeBuffer } from '@wrenchbook/domain/mutations/createChangeBuffer.js';
-
-export function deleteChildren(changes, rowCache, workOrderId) {
-  for (const entity of WORK_ORDER_CHILD_ENTITIES) {
-    for (const row of rowCache.listRows(entity, { workOrderId })) changes.setRow(entity, row.id, null);
-  }
-}
+import { deleteChildren } from '../cache/deleteChildren.js';
 
 /** Collects the pages of one pull. A work order arrives whole, so its latest page replaces all of its children. */
 export function createPullBuffer() {

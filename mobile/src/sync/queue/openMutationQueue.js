@@ -1,15 +1,16 @@
-import { MS_PER_DAY } from '@wrenchbook/domain/values/dates.js';
-
 const SAVE_KEY_PREFIX = 'save:';
-/** How long applied work is kept, to be sent again if the server is restored from a backup. */
-export const RESEND_WINDOW_MS = 7 * MS_PER_DAY;
 
 const getKey = (save) => SAVE_KEY_PREFIX + save.number;
 
+function compareEntries({ origin: first }, { origin: second }) {
+  return first.saveNumber - second.saveNumber || first.index - second.index;
+}
+
 /**
- * Stores the user's saves in order. A save is `{ number, savedAt, entries, replacedIds }` under one key, so its
- * mutations are stored all or not at all. An entry is `{ mutation, error }`; it has an error once it is rejected.
- * `replacedIds` are the rejected mutations that the save retries.
+ * Stores the user's saves in order. A save is `{ number, entries, replacedId }` under one key, so its mutations are
+ * stored all or not at all. `replacedId` is the rejected mutation that the save retries.
+ * An entry is `{ mutation, origin, error }`; it has an error once it is rejected. `origin`, `{ saveNumber, index }`,
+ * orders the user's edits without a clock: a retry is queued last, but keeps the origin of the edit that it repeats.
  */
 export async function openMutationQueue(storage, getDequeuedSaveNumber) {
   let saves = (await storage.listJson(SAVE_KEY_PREFIX)).sort((first, second) => first.number - second.number);
@@ -17,26 +18,27 @@ export async function openMutationQueue(storage, getDequeuedSaveNumber) {
   const isDequeued = (save) => save.number <= getDequeuedSaveNumber();
   const getLastSaveNumber = () => Math.max(getDequeuedSaveNumber(), saves.at(-1)?.number ?? 0);
   const listEntries = (someSaves) => someSaves.flatMap((save) => save.entries);
-  const listMutations = (someSaves) =>
-    listEntries(someSaves)
-      .filter((entry) => !entry.error)
-      .map((entry) => entry.mutation);
+  const listMutations = (entries) => entries.filter((entry) => !entry.error).map((entry) => entry.mutation);
 
   function listRejectedEntries() {
-    const replacedIds = new Set(saves.flatMap((save) => save.replacedIds));
-    return listEntries(saves).filter((entry) => entry.error && !replacedIds.has(entry.mutation.id));
+    const replacedIds = new Set(saves.map((save) => save.replacedId));
+    return listEntries(saves)
+      .filter((entry) => entry.error && !replacedIds.has(entry.mutation.id))
+      .sort(compareEntries);
   }
 
-  /** Returns the pending and applied mutations that were saved after the one with `mutationId`. */
-  function listMutationsAfter(mutationId) {
-    const entries = listEntries(saves);
-    const index = entries.findIndex((entry) => entry.mutation.id === mutationId);
-    return listMutations([{ entries: entries.slice(index + 1) }]);
+  /** Returns the pending and applied mutations of the edits that the user made after `entry`. */
+  function listMutationsAfter(entry) {
+    return listMutations(listEntries(saves).filter((other) => compareEntries(other, entry) > 0));
   }
 
-  async function appendSave(mutations, savedAt, replacedIds = []) {
-    const entries = mutations.map((mutation) => ({ mutation }));
-    const save = { number: getLastSaveNumber() + 1, savedAt, entries, replacedIds };
+  async function appendSave(mutations, replacedEntry) {
+    const number = getLastSaveNumber() + 1;
+    const entries = mutations.map((mutation, index) => ({
+      mutation,
+      origin: replacedEntry?.origin ?? { saveNumber: number, index },
+    }));
+    const save = { number, entries, replacedId: replacedEntry?.mutation.id };
     await storage.setJson(getKey(save), save);
     saves = [...saves, save];
   }
@@ -61,15 +63,14 @@ export async function openMutationQueue(storage, getDequeuedSaveNumber) {
   }
 
   /**
-   * Removes dequeued saves that are too old to resend, but none about a row with a rejected entry. They go oldest
-   * first, one by one, so that a retried entry never outlives the save that replaced it.
+   * Removes the saves up to `lastSaveNumber`, but none about a row with a rejected entry. They go oldest first, one by
+   * one, so that a retried entry never outlives the save that replaced it.
    */
-  async function removeExpiredSaves(now) {
+  async function removeSavesUpTo(lastSaveNumber) {
     const rejectedRowIds = new Set(listRejectedEntries().map((entry) => entry.mutation.rowId));
-    for (const save of saves.filter(isDequeued)) {
-      if (Date.parse(now) - Date.parse(save.savedAt) <= RESEND_WINDOW_MS) return;
+    for (const save of saves.filter(({ number }) => number <= lastSaveNumber)) {
       if (save.entries.some((entry) => rejectedRowIds.has(entry.mutation.rowId))) continue;
-      await removeEntries(new Set(save.replacedIds));
+      if (save.replacedId) await removeEntries(new Set([save.replacedId]));
       await storage.removeKeys([getKey(save)]);
       saves = saves.filter((other) => other.number !== save.number);
     }
@@ -77,13 +78,13 @@ export async function openMutationQueue(storage, getDequeuedSaveNumber) {
 
   return {
     getLastSaveNumber,
-    listPendingMutations: () => listMutations(saves.filter((save) => !isDequeued(save))),
-    listAppliedMutations: () => listMutations(saves.filter(isDequeued)),
+    listPendingMutations: () => listMutations(listEntries(saves.filter((save) => !isDequeued(save)))),
+    listAppliedMutations: () => listMutations(listEntries(saves.filter(isDequeued))),
     listRejectedEntries,
     listMutationsAfter,
     appendSave,
     markRejected,
     removeEntries,
-    removeExpiredSaves,
+    removeSavesUpTo,
   };
 }

@@ -1,32 +1,25 @@
 import { MAX_PUSH_MUTATIONS } from '@wrenchbook/domain/sync/syncScope.js';
+import { createUnreachableError } from '#services/api/apiErrors.js';
+import { splitByJsonLength } from '../splitByJsonLength.js';
 
-// Keeps a request under the 1 MB that reverse proxies accept by default, at 3 bytes a character.
-const MAX_BATCH_LENGTH = 300_000;
+// `maxLength` keeps a request under the 1 MB that reverse proxies accept by default, at 3 bytes a character.
+const BATCH_LIMITS = { maxLength: 300_000, maxCount: MAX_PUSH_MUTATIONS };
 
-function splitIntoBatches(mutations) {
-  const batches = [[]];
-  let batchLength = 0;
-  for (const mutation of mutations) {
-    const { length } = JSON.stringify(mutation);
-    if (batches.at(-1).length === MAX_PUSH_MUTATIONS || batchLength + length > MAX_BATCH_LENGTH) {
-      batches.push([]);
-      batchLength = 0;
-    }
-    batches.at(-1).push(mutation);
-    batchLength += length;
-  }
-  return batches;
+/** Returns one result per mutation. A success response without them did not come from the server. */
+export async function pushBatch(api, mutations, cursor) {
+  const body = await api.post('/sync', { cursor: cursor ?? undefined, mutations });
+  if (body?.results?.length === mutations.length) return body.results;
+  throw createUnreachableError(`POST /sync did not return ${mutations.length} results`);
 }
 
 /**
- * Sends `mutations` in order, in at least one request, and returns a Map from each rejected id to its error.
+ * Sends `mutations` in order, and returns a Map from each rejected id to its error.
  * Any failure of a request throws: the server records results, so sending the same mutations again is safe.
  */
 export async function pushMutations(api, mutations, cursor) {
   const errorsById = new Map();
-  for (const batch of splitIntoBatches(mutations)) {
-    const { results } = await api.post('/sync', { cursor, mutations: batch });
-    for (const { id, status, error } of results) {
+  for (const { items } of splitByJsonLength(mutations, BATCH_LIMITS)) {
+    for (const { id, status, error } of await pushBatch(api, items, cursor)) {
       if (status === 'rejected') errorsById.set(id, error);
     }
   }

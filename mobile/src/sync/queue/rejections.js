@@ -38,11 +38,12 @@ function omitKeys(values, ...overridingValues) {
 /** Returns the fields of a rejected update that `laterMutations` have not changed again. */
 export function omitSupersededFields(mutation, laterMutations) {
   if (mutation.action !== 'update') return mutation.fields;
-  const laterFields = laterMutations
-    .filter((later) => later.action === 'update' && later.rowId === mutation.rowId && !isEarlierRetry(later, mutation))
-    .map((later) => later.fields);
+  const rowMutations = laterMutations.filter((later) => later.rowId === mutation.rowId);
+  if (rowMutations.some((later) => later.action === 'delete')) return {};
+  const laterFields = rowMutations.map((later) => later.fields);
 
   const fields = omitKeys(mutation.fields, ...laterFields);
+  if (laterFields.some((later) => later.status)) delete fields.statusReason;
   for (const name of getEntityDefinition(mutation.entity).mergedFields) {
     const values = omitKeys(mutation.fields[name] ?? {}, ...laterFields.map((later) => later[name]));
     if (Object.keys(values).length > 0) fields[name] = values;
@@ -50,12 +51,7 @@ export function omitSupersededFields(mutation, laterMutations) {
   return fields;
 }
 
-/** A retry is queued last but keeps the time of the edit that it repeats. */
-function isEarlierRetry(later, mutation) {
-  return later.isRetry && later.occurredAt <= mutation.occurredAt;
-}
-
 /** A retry has a new id, because the server answers a known id with its recorded rejection. */
 export function buildRetry(mutation, fields) {
-  return { ...mutation, id: createId(), fields, isRetry: true };
+  return { ...mutation, id: createId(), fields };
 }

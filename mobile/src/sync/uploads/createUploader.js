@@ -1,4 +1,4 @@
-import { isRejection } from '#services/api/apiErrors.js';
+import { createUnreachableError, isRejection } from '#services/api/apiErrors.js';
 
 /** Sends waiting uploads one at a time. `isOwnerReady(ownerId)` holds back files whose owner is not on the server yet. */
 export function createUploader({ api, files, uploadQueue, isOwnerReady, onProgress }) {
@@ -12,7 +12,11 @@ export function createUploader({ api, files, uploadQueue, isOwnerReady, onProgre
     for (const [name, value] of Object.entries({ id, ...fields, occurredAt })) form.append(name, String(value ?? ''));
     await files.appendFile(form, { uri, name: id, type: mime });
     try {
-      await api.upload('/attachments', form, { signal, onProgress: (fraction) => onProgress({ id, fraction }) });
+      const body = await api.upload('/attachments', form, {
+        signal,
+        onProgress: (fraction) => onProgress({ id, fraction }),
+      });
+      if (body?.id !== id) throw createUnreachableError(`POST /attachments did not return id ${id}`);
       return { status: 'uploaded' };
     } catch (error) {
       if (isRejection(error)) return { status: 'failed', error: error.toJSON() };
@@ -23,10 +27,13 @@ export function createUploader({ api, files, uploadQueue, isOwnerReady, onProgre
   async function runUpload(upload) {
     const controller = new AbortController();
     activeUpload = { id: upload.id, controller };
-    // From here on the server may have the file, even if no response ever arrives.
-    if (!(await uploadQueue.updateUpload(upload.id, { wasSent: true }))) return;
     try {
-      await uploadQueue.updateUpload(upload.id, await sendUpload(upload, controller.signal));
+      // From here on the server may have the file, even if no response ever arrives.
+      if (!(await uploadQueue.updateUpload(upload, { wasSent: true }))) return;
+      const result = await sendUpload(upload, controller.signal);
+      // An earlier request stored the file, and someone has since deleted it.
+      if (result.error?.code === 'already_exists') await uploadQueue.removeUpload(upload);
+      else await uploadQueue.updateUpload(upload, result);
     } catch (error) {
       if (!controller.signal.aborted) throw error;
     } finally {
@@ -38,9 +45,8 @@ export function createUploader({ api, files, uploadQueue, isOwnerReady, onProgre
   /** Tries each waiting upload once, so that one file that keeps failing does not hold back the others. */
   async function runUploads() {
     let firstError;
-    for (const { id } of uploadQueue.listUploads('waiting')) {
-      const upload = uploadQueue.findUpload(id);
-      if (upload?.status !== 'waiting' || !isOwnerReady(upload.fields.ownerId)) continue;
+    for (const upload of uploadQueue.listUploads('waiting')) {
+      if (!isOwnerReady(upload.fields.ownerId)) continue;
       try {
         await runUpload(upload);
       } catch (error) {

@@ -10,7 +10,7 @@ const UPLOAD_KEY_PREFIX = 'upload:';
 /**
  * Stores the files that the user has attached. An upload is `{ id, fields, mime, sizeBytes, path, occurredAt, status,
  * error }`, where `id` is the attachment's id and `fields` are its writable fields. `status` goes from `waiting` to
- * `failed`, or to `uploaded` and, once a pull has brought the row, `confirmed`.
+ * `failed`, or to `uploaded` and, once a pull has brought the row, `confirmed`. A `cancelled` upload has no file.
  */
 export async function openUploadQueue({ storage, files, directory, onChange }) {
   const runExclusive = createMutex();
@@ -31,28 +31,45 @@ export async function openUploadQueue({ storage, files, directory, onChange }) {
     }
     const { rowId: id, fields } = validateMutation(buildCreate('attachment', inputFields));
     const upload = { id, fields, mime, sizeBytes, path: `${directory}/${id}`, occurredAt, status: 'waiting' };
-    await files.copyFile(uri, upload.path);
-    await storage.setJson(UPLOAD_KEY_PREFIX + id, upload);
+    try {
+      await files.copyFile(uri, upload.path);
+      await storage.setJson(UPLOAD_KEY_PREFIX + id, upload);
+    } catch (error) {
+      await files.deleteFile(upload.path);
+      throw new DomainError('storage_failed', `storing upload ${id} failed: ${error.message}`);
+    }
     setUploads([...uploads, upload]);
     return upload;
   }
 
-  /** Returns false when the upload has been removed. */
-  function updateUpload(id, changes) {
+  async function replaceUpload(upload) {
+    await storage.setJson(UPLOAD_KEY_PREFIX + upload.id, upload);
+    setUploads(uploads.map((other) => (other.id === upload.id ? upload : other)));
+  }
+
+  async function deleteUpload({ id, path }) {
+    await storage.removeKeys([UPLOAD_KEY_PREFIX + id]);
+    setUploads(uploads.filter((upload) => upload.id !== id));
+    await files.deleteFile(path);
+  }
+
+  /** Runs `task(currentUpload)` only while the upload still has `status`, so a late result never undoes a cancellation. */
+  function runIfUnchanged({ id, status }, task) {
     return runExclusive(async () => {
-      if (!findUpload(id)) return false;
-      const upload = { ...findUpload(id), error: undefined, ...changes };
-      await storage.setJson(UPLOAD_KEY_PREFIX + id, upload);
-      setUploads(uploads.map((other) => (other.id === id ? upload : other)));
+      if (findUpload(id)?.status !== status) return false;
+      await task(findUpload(id));
       return true;
     });
   }
 
-  function removeUpload(id) {
+  /** Once a request has begun, the server may store the file at any time, so the record stays to delete that row. */
+  function cancelUpload(id) {
     return runExclusive(async () => {
-      await storage.removeKeys([UPLOAD_KEY_PREFIX + id]);
-      setUploads(uploads.filter((upload) => upload.id !== id));
-      await files.deleteFile(`${directory}/${id}`);
+      const upload = findUpload(id);
+      if (!upload) return;
+      if (!upload.wasSent) return deleteUpload(upload);
+      await replaceUpload({ ...upload, status: 'cancelled', error: undefined, confirmedAt: undefined });
+      await files.deleteFile(upload.path);
     });
   }
 
@@ -60,5 +77,12 @@ export async function openUploadQueue({ storage, files, directory, onChange }) {
     return status ? uploads.filter((upload) => upload.status === status) : uploads;
   }
 
-  return { listUploads, findUpload, addUpload, updateUpload, removeUpload };
+  return {
+    listUploads,
+    addUpload,
+    cancelUpload,
+    updateUpload: (upload, changes) =>
+      runIfUnchanged(upload, (current) => replaceUpload({ ...current, error: undefined, ...changes })),
+    removeUpload: (upload) => runIfUnchanged(upload, deleteUpload),
+  };
 }
