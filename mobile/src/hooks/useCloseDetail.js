@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useContext } from 'react';
-
 import { DetailPaneContext } from '#context/contexts.js';
 
 /** Returns `closeDetail()`, which leaves a pushed detail screen. The detail pane of a split view has nothing to leave. */

@@ -1,7 +1,6 @@
 import { buildUpdate } from '@wrenchbook/domain/mutations/buildMutations.js';
 import { canWrite } from '@wrenchbook/domain/mutations/writeAccess.js';
 import { useTranslation } from 'react-i18next';
-
 import { InlineMessage } from '#components/molecules/InlineMessage.jsx';
 import { useCurrentUser } from '#hooks/useRows.js';
 import { useSave } from '#hooks/useSave.js';

@@ -2,7 +2,6 @@ import { getEntityDefinition } from '@wrenchbook/domain/entities.js';
 import { buildDelete, buildUpdate } from '@wrenchbook/domain/mutations/buildMutations.js';
 import { canWrite } from '@wrenchbook/domain/mutations/writeAccess.js';
 import { useTranslation } from 'react-i18next';
-
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useCurrentUser } from '#hooks/useRows.js';
 import { useSave } from '#hooks/useSave.js';

@@ -1,3 +1,60 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '#components/molecules/EmptyState.jsx';
+import { FloatingButton } from '#components/molecules/FloatingButton.jsx';
+import { NoMatches } from '#components/molecules/NoMatches.jsx';
+import { SearchBar } from '#components/molecules/SearchBar.jsx';
+import { RecordList } from '#components/organisms/RecordList.jsx';
+import { TabScreen } from '#components/organisms/TabScreen.jsx';
+import { useEquipmentList } from '#hooks/useEquipmentList.js';
+import { useListSelection } from '#hooks/useListSelection.js';
+import { useNewWorkAction } from '#hooks/useNewWorkAction.js';
+import { useToday } from '#hooks/useNow.js';
+import { useCompany } from '#hooks/useRows.js';
+import { EquipmentCard } from '../Equipment/list/EquipmentCard.jsx';
+import { EquipmentSplitView } from '../Equipment/list/EquipmentSplitView.jsx';
+
 export function PortalEquipmentScreen() {
-  return null;
+  const { t } = useTranslation('equipment');
+  const company = useCompany();
+  const today = useToday();
+  const [query, setQuery] = useState('');
+  const { items, hasQuery } = useEquipmentList({ query });
+  const { selectedId, openRow } = useListSelection('Equipment', 'equipmentId');
+  const newRequestAction = useNewWorkAction();
+
+  const emptyState = hasQuery ? (
+    <NoMatches />
+  ) : (
+    <EmptyState
+      icon="fridge-industrial-outline"
+      title={t('emptyTitle')}
+      message={t('emptyPortalMessage', { company: company.name })}
+    />
+  );
+
+  return (
+    <EquipmentSplitView selectedId={selectedId}>
+      <TabScreen
+        title={t('title')}
+        toolbarContent={
+          <SearchBar value={query} onChange={setQuery} placeholder={t('portalSearchPlaceholder')} canScan />
+        }
+      >
+        <RecordList
+          items={items}
+          renderItem={(equipment) => (
+            <EquipmentCard
+              equipment={equipment}
+              today={today}
+              isSelected={equipment.id === selectedId}
+              onOpen={openRow}
+            />
+          )}
+          empty={emptyState}
+        />
+        {!selectedId && <FloatingButton {...newRequestAction} />}
+      </TabScreen>
+    </EquipmentSplitView>
+  );
 }

@@ -1,0 +1,62 @@
+import { canWrite } from '@wrenchbook/domain/mutations/writeAccess.js';
+import { useTranslation } from 'react-i18next';
+import { BadgeRow } from '#components/molecules/BadgeRow.jsx';
+import { ContactButtons } from '#components/molecules/ContactButtons.jsx';
+import { DetailRow } from '#components/molecules/DetailRow.jsx';
+import { ListRow } from '#components/molecules/ListRow.jsx';
+import { CustomFieldValues } from '#components/organisms/CustomFieldValues.jsx';
+import { MenuSheet } from '#components/organisms/MenuSheet.jsx';
+import { useRemovalActions } from '#components/organisms/useRemovalActions.js';
+import { useOverlay } from '#hooks/useOverlay.js';
+import { useCurrentUser, useRow } from '#hooks/useRows.js';
+import { joinDetails } from '#i18n/joinDetails.js';
+import { ContactFacts } from './ContactFacts.jsx';
+import { ContactSheet } from './ContactSheet.jsx';
+import { usePortalAccess } from './usePortalAccess.js';
+
+/** Calls or emails the contact, and opens its details and actions, portal access among them. */
+export function ContactRow({ contact }) {
+  const { t } = useTranslation('customers');
+  const { role } = useCurrentUser();
+  const showOverlay = useOverlay();
+  const branch = useRow('branch', contact.branchId);
+  const { portalUser, actions: portalActions } = usePortalAccess(contact);
+  const removalActions = useRemovalActions('contact', contact);
+  const editAction = canWrite(role, 'contact', 'update') && {
+    icon: 'pencil-outline',
+    label: t('contact.edit'),
+    onPress: () => showOverlay(ContactSheet, { customerId: contact.customerId, contact }),
+  };
+  const position = joinDetails(contact.isPrimary && t('contact.primary'), branch?.name);
+  const portalBadge = portalUser?.firstSignedInAt
+    ? { tone: 'success', label: t('portal.active') }
+    : { tone: 'warning', label: t('portal.invited') };
+
+  function handlePress() {
+    showOverlay(MenuSheet, {
+      title: contact.name,
+      message: position,
+      // Access is managed from this row, so the row stays while the access is active.
+      actions: [editAction, ...portalActions, ...(portalUser ? [] : removalActions)],
+      children: (
+        <>
+          <ContactFacts contact={contact}>
+            {portalUser && <DetailRow label={t('portal.signsInAs')} value={portalUser.email} />}
+          </ContactFacts>
+          <CustomFieldValues entity="contact" row={contact} />
+        </>
+      ),
+    });
+  }
+
+  return (
+    <ListRow
+      title={contact.name}
+      subtitle={position || (contact.phone ?? contact.email)}
+      accessory={<ContactButtons contact={contact} />}
+      onPress={handlePress}
+    >
+      <BadgeRow badges={[portalUser && portalBadge, contact.archivedAt && { label: t('common:archived') }]} />
+    </ListRow>
+  );
+}

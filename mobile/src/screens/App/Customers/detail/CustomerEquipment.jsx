@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { canWrite } from '@wrenchbook/domain/mutations/writeAccess.js';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '#components/molecules/EmptyState.jsx';
+import { SectionHeader } from '#components/molecules/SectionHeader.jsx';
+import { RecordList } from '#components/organisms/RecordList.jsx';
+import { useEquipmentList } from '#hooks/useEquipmentList.js';
+import { useToday } from '#hooks/useNow.js';
+import { useOpenRecord } from '#hooks/useOpenRecord.js';
+import { useCurrentUser } from '#hooks/useRows.js';
+import { EquipmentCard } from '../../Equipment/list/EquipmentCard.jsx';
+
+export function CustomerEquipment({ customerId }) {
+  const { t } = useTranslation('equipment');
+  const { role } = useCurrentUser();
+  const navigation = useNavigation();
+  const today = useToday();
+  const openEquipment = useOpenRecord('Equipment', 'equipmentId');
+  const { items } = useEquipmentList({ customerId });
+  const addAction = canWrite(role, 'equipment', 'create') && {
+    label: t('add'),
+    onPress: () => navigation.navigate('EquipmentForm', { customerId }),
+  };
+
+  return (
+    <RecordList
+      items={items}
+      renderItem={(equipment) => <EquipmentCard equipment={equipment} today={today} onOpen={openEquipment} />}
+      header={items.length > 0 && <SectionHeader title={t('unitCount', { count: items.length })} action={addAction} />}
+      empty={
+        <EmptyState
+          icon="fridge-industrial-outline"
+          title={t('emptyTitle')}
+          message={addAction && t('emptyMessage')}
+          action={addAction && { ...addAction, icon: 'plus', variant: 'outlined' }}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { DecimalField } from '#components/molecules/fields/DecimalField.jsx';
+import { InlineMessage } from '#components/molecules/InlineMessage.jsx';
+import { FormSheet } from '#components/organisms/FormSheet.jsx';
+import { useConfirmedDelete } from '#components/organisms/useConfirmedDelete.js';
+import { useEntityForm } from '#hooks/forms/useEntityForm.js';
+import { useToday } from '#hooks/useNow.js';
+import { isBankExpired } from '#repositories/hoursBanks.js';
+
+/** Adds hours to `bank`, or corrects its `topUp`. */
+export function TopUpSheet({ bank, topUp, onClose }) {
+  const { t } = useTranslation('customers');
+  const today = useToday();
+  const deleteConfirmed = useConfirmedDelete();
+  const form = useEntityForm({
+    entity: 'hoursBankTopUp',
+    row: topUp,
+    fieldNames: ['hoursBankId', 'hours'],
+    initialValues: { hoursBankId: bank.id },
+    onSaved: onClose,
+  });
+
+  async function handleDelete() {
+    const sheetProps = { title: t('bank.deleteTopUp'), message: t('bank.deleteTopUpMessage') };
+    if (await deleteConfirmed('hoursBankTopUp', topUp.id, sheetProps)) onClose();
+  }
+
+  return (
+    <FormSheet
+      form={form}
+      title={t(topUp ? 'bank.editTopUp' : 'bank.topUp')}
+      secondaryAction={topUp && { label: t('common:delete'), variant: 'danger', onPress: handleDelete }}
+      onClose={onClose}
+    >
+      {isBankExpired(bank, today) && <InlineMessage tone="warning" message={t('bank.expiredWarning')} />}
+      <DecimalField suffix="h" {...form.getField('hours')} />
+    </FormSheet>
+  );
+}
