@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { useOnHand } from '#hooks/useInventory.js';
+import { usePartFormatters } from '#hooks/usePartFormatters.js';
+import { joinDetails } from '#i18n/joinDetails.js';
+import { QuantityRow } from './QuantityRow.jsx';
+
+/** A row of the PartPicker, with the stock of `part` in `warehouse`, or in all warehouses without one. */
+export function PartPickerRow({ form, part, warehouse, initialQuantity, children }) {
+  const { t } = useTranslation('inventory');
+  const { formatPartQuantity } = usePartFormatters();
+  const quantity = formatPartQuantity(useOnHand(part.id, warehouse?.id), part.unit);
+
+  return (
+    <QuantityRow
+      title={part.name}
+      subtitle={joinDetails(part.sku, t(`onHand.${warehouse?.kind ?? 'site'}`, { quantity }))}
+      field={form.getQuantityField(part.id)}
+      initialQuantity={initialQuantity}
+    >
+      {children}
+    </QuantityRow>
+  );
+}

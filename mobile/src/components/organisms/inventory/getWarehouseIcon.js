@@ -1,0 +1,3 @@
+export function getWarehouseIcon(warehouse) {
+  return warehouse?.kind === 'truck' ? 'truck-outline' : 'warehouse';
+}

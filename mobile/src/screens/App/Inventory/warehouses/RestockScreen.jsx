@@ -1,0 +1,72 @@
+import { buildCreate } from '@wrenchbook/domain/mutations/buildMutations.js';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PartPicker } from '#components/organisms/inventory/PartPicker.jsx';
+import { PartPickerRow } from '#components/organisms/inventory/PartPickerRow.jsx';
+import { ShortageWarning } from '#components/organisms/inventory/ShortageWarning.jsx';
+import { WarehouseSelector } from '#components/organisms/inventory/WarehouseSelector.jsx';
+import { parseTypedQuantity, useQuantitiesForm } from '#hooks/forms/useQuantitiesForm.js';
+import { useRow, useRows } from '#hooks/useRows.js';
+import { useSession } from '#hooks/useSession.js';
+import { useToast } from '#hooks/useToast.js';
+import { selectCounterpartWarehouse } from '#repositories/warehouseDefaults.js';
+
+/** Transfers any number of parts into `warehouseId`. Those that it has run out of are suggested first. */
+export function RestockScreen({ navigation, route }) {
+  const { warehouseId: destinationWarehouseId } = route.params;
+  const { t } = useTranslation('inventory');
+  const { syncClient } = useSession();
+  const { showSuccess } = useToast();
+  const warehouses = useRows('warehouse');
+  const destination = useRow('warehouse', destinationWarehouseId);
+  const destinationStocks = useRows('stock', { warehouseId: destinationWarehouseId });
+  const [chosenSourceId, setChosenSourceId] = useState(null);
+  const source = useRow('warehouse', chosenSourceId) ?? selectCounterpartWarehouse(warehouses, destinationWarehouseId);
+  const suggestedIds = useMemo(
+    () => destinationStocks.filter(({ onHand }) => Number(onHand) <= 0).map(({ partId }) => partId),
+    [destinationStocks],
+  );
+
+  async function handleSubmit(rows) {
+    const transfer = { kind: 'transfer', warehouseId: source?.id, destinationWarehouseId };
+    await syncClient.save(
+      rows.map(({ id, quantity }) => buildCreate('stockMovement', { ...transfer, partId: id, quantity })),
+    );
+    showSuccess(t('movement.saved'));
+    navigation.goBack();
+  }
+
+  const form = useQuantitiesForm({ onSubmit: handleSubmit });
+  const renderPart = (part) => (
+    <PartPickerRow form={form} part={part} warehouse={source}>
+      {source && (
+        <ShortageWarning
+          part={part}
+          warehouse={source}
+          quantity={parseTypedQuantity(form.values.quantities[part.id])}
+        />
+      )}
+    </PartPickerRow>
+  );
+
+  return (
+    <PartPicker
+      form={form}
+      title={t('restock.action')}
+      subtitle={destination?.name}
+      submitLabel={t('restock.submit', { count: form.enteredIds.length })}
+      warehouse={source}
+      suggestedIds={suggestedIds}
+      suggestedTitle={t('restock.suggested', { name: destination?.name })}
+      header={
+        <WarehouseSelector
+          label={t('takeFrom')}
+          warehouse={source}
+          isSelectable={({ id }) => id !== destinationWarehouseId}
+          onChange={setChosenSourceId}
+        />
+      }
+      renderPart={renderPart}
+    />
+  );
+}

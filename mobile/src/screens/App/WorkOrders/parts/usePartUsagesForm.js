@@ -1,0 +1,48 @@
+import { getTypedValueSchema } from '@wrenchbook/domain/customFields/typedValues.js';
+import { createRequiredError } from '@wrenchbook/domain/errors/DomainError.js';
+import { buildCreate } from '@wrenchbook/domain/mutations/buildMutations.js';
+import { useTranslation } from 'react-i18next';
+import { useCustomFieldDefinitions } from '#hooks/forms/useCustomFieldDefinitions.js';
+import { useQuantitiesForm } from '#hooks/forms/useQuantitiesForm.js';
+import { useRow } from '#hooks/useRows.js';
+import { useSession } from '#hooks/useSession.js';
+import { useToast } from '#hooks/useToast.js';
+
+const getUsagePath = (partId, path) => `usages.${partId}.${path}`;
+
+/** A `useQuantitiesForm` that saves one usage per part. `getUsageForm(partId)` binds that usage's custom fields. */
+export function usePartUsagesForm({ workOrderId, plannedPartId, warehouse, onSaved }) {
+  const { t } = useTranslation('inventory');
+  const { syncClient } = useSession();
+  const { showSuccess } = useToast();
+  const plannedPart = useRow('plannedPart', plannedPartId);
+  const customFieldDefinitions = useCustomFieldDefinitions('partUsage');
+
+  function getRowSchemas(partId) {
+    const entries = customFieldDefinitions.map((definition) => {
+      const schema = getTypedValueSchema(definition);
+      return [getUsagePath(partId, `customFields.${definition.key}`), definition.required ? schema.required() : schema];
+    });
+    return Object.fromEntries(entries);
+  }
+
+  async function handleSubmit(rows, { usages }) {
+    if (!warehouse) throw createRequiredError('warehouseId');
+    const buildUsage = ({ id, quantity }) =>
+      buildCreate('partUsage', { workOrderId, warehouseId: warehouse.id, partId: id, quantity, ...usages?.[id] });
+    await syncClient.save(rows.map(buildUsage));
+    showSuccess(t('usage.added', { count: rows.length }));
+    onSaved();
+  }
+
+  const form = useQuantitiesForm({
+    initialQuantities: plannedPart ? { [plannedPart.partId]: plannedPart.remainingQty } : {},
+    getRowSchemas,
+    onSubmit: handleSubmit,
+  });
+  const getUsageForm = (partId) => ({
+    customFieldDefinitions,
+    getField: (path) => form.getField(getUsagePath(partId, path)),
+  });
+  return { ...form, getUsageForm };
+}
