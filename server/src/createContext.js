@@ -3,6 +3,7 @@ import { createFileStore } from './adapters/createFileStore.js';
 import { createMailer } from './adapters/createMailer.js';
 import { createWorkerThread } from './adapters/createWorkerThread.js';
 import { createPool } from './repositories/createPool.js';
+import { createSessionLoader } from './repositories/sessions.js';
 
 const PDF_THREAD_URL = new URL('services/documents/pdfThread.js', import.meta.url);
 
@@ -17,11 +18,14 @@ export function createContext(config, { getNow = () => new Date().toISOString() 
     },
   });
 
+  const pool = createPool(config.databaseUrl, logger);
+
   return {
     config,
     logger,
     getNow,
-    pool: createPool(config.databaseUrl, logger),
+    pool,
+    sessionLoader: createSessionLoader(pool),
     mailer: createMailer(config),
     fileStore: createFileStore(config),
     pdfThread: createWorkerThread(PDF_THREAD_URL, { timeoutMs: 30_000 }),

@@ -1,20 +1,34 @@
+import DataLoader from 'dataloader';
+
 const buildLatestChangeSelect = (table) => `
   (SELECT json_build_object('sequence', change_sequence, 'token', token) FROM change_log
    WHERE company_id = ${table}.company_id ORDER BY change_sequence DESC LIMIT 1) AS "latestChange"`;
 
 // Both lookups include the company's latest change, so that a pull without changes needs no second query.
 
-export async function findSessionActor(pool, tokenHash) {
+async function findSessionActors(pool, tokenHashes) {
   const { rows } = await pool.query({
-    name: 'findSessionActor',
-    text: `SELECT users.id, users.company_id AS "companyId", role, customer_id AS "customerId",
-             default_warehouse_id AS "defaultWarehouseId", last_used_at AS "lastUsedAt",
+    name: 'findSessionActors',
+    text: `SELECT token_hash AS "tokenHash", users.id, users.company_id AS "companyId", role,
+             customer_id AS "customerId", default_warehouse_id AS "defaultWarehouseId", last_used_at AS "lastUsedAt",
              password_reset_until AS "passwordResetUntil", ${buildLatestChangeSelect('users')}
            FROM sessions JOIN users ON users.company_id = sessions.company_id AND users.id = user_id
-           WHERE token_hash = $1 AND active`,
-    values: [tokenHash],
+           WHERE token_hash = ANY((SELECT $1::text[])::text[]) AND active`,
+    values: [tokenHashes],
   });
-  return rows[0] ?? null;
+  const actorsByHash = new Map(rows.map((row) => [row.tokenHash, row]));
+  return tokenHashes.map((tokenHash) => actorsByHash.get(tokenHash) ?? null);
+}
+
+/**
+ * Returns a loader of session actors by token hash. Requests that arrive together share one query, and nothing is
+ * cached, so an ended session is refused at once. The subselect keeps PostgreSQL from planning each batch size anew.
+ */
+export function createSessionLoader(pool) {
+  return new DataLoader((tokenHashes) => findSessionActors(pool, tokenHashes), {
+    cache: false,
+    batchScheduleFn: (runBatch) => setImmediate(runBatch),
+  });
 }
 
 export async function findApiKeyActor(pool, tokenHash) {
