@@ -5,7 +5,7 @@ export function Touchable({ style, onPress, disabled, role = 'button', ...props 
   return (
     <Pressable
       role={role}
-      disabled={disabled}
+      disabled={Boolean(disabled)}
       onPress={() => onPress()}
       style={({ pressed }) => [style, pressed && styles.pressed]}
       {...props}

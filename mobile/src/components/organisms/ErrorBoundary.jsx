@@ -22,7 +22,7 @@ function CrashScreen({ onRestart }) {
   );
 }
 
-/** Offers to rebuild the screens after a rendering error. The session and its queues live above it, and keep syncing. */
+/** Offers a restart after a rendering error. The restart opens the stored session again, with its queues. */
 export class ErrorBoundary extends Component {
   state = { hasError: false };
 

@@ -3,7 +3,7 @@ import { RowGroup } from '../molecules/RowGroup.jsx';
 import { Sheet } from './Sheet.jsx';
 
 /** `actions` is `[{ icon, label, hint, isDestructive, onPress }]`, where falsy items are skipped. */
-export function MenuSheet({ title, message, actions, onClose }) {
+export function MenuSheet({ title, message, actions, onClose, children }) {
   function handlePress(action) {
     onClose();
     action.onPress();
@@ -11,6 +11,7 @@ export function MenuSheet({ title, message, actions, onClose }) {
 
   return (
     <Sheet title={title} message={message} onDismiss={onClose}>
+      {children}
       <RowGroup>
         {actions.filter(Boolean).map((action) => {
           const tone = action.isDestructive ? 'error' : undefined;

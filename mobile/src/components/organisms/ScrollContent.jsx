@@ -5,9 +5,10 @@ import { ACTION_BAR_HEIGHT } from '../molecules/ActionBar.jsx';
 import { SyncRefreshControl } from './SyncRefreshControl.jsx';
 
 /** A screen's scrolling content, at a readable width, which keeps the focused input above the keyboard. */
-export function ScrollContent({ isRefreshable = false, hasFloatingButton = false, gap = 'md', children }) {
+export function ScrollContent({ ref, isRefreshable = false, hasFloatingButton = false, gap = 'md', children }) {
   return (
     <KeyboardAwareScrollView
+      ref={ref}
       keyboardShouldPersistTaps="handled"
       bottomOffset={ACTION_BAR_HEIGHT + spacing.xxl}
       extraKeyboardSpace={ACTION_BAR_HEIGHT}

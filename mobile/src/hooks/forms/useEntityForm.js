@@ -9,7 +9,7 @@ import { useSession } from '../useSession.js';
 import { useCustomFieldDefinitions } from './useCustomFieldDefinitions.js';
 import { useForm } from './useForm.js';
 
-function buildCustomFieldSchemas(definitions) {
+export function buildCustomFieldSchemas(definitions) {
   const entries = definitions.map((definition) => {
     const schema = getTypedValueSchema(definition);
     return [`customFields.${definition.key}`, definition.required ? schema.required() : schema];

@@ -27,12 +27,19 @@ export function WorkOrderFrame({ workOrder, activeTab, openTab, children }) {
   const title = workOrder.number ?? t('pendingNumber');
   const availableNames = listAvailableActions(user, workOrder);
   const secondaryName = ['sign', 'reopen'].find((name) => availableNames.includes(name));
-  const menuNames = availableNames.filter((name) => name !== 'startTimer' && name !== secondaryName);
+  const menuNames = availableNames.filter((name) => !['startTimer', 'cancel', secondaryName].includes(name));
   const menuAction = {
     icon: 'dots-vertical',
     label: t('common:moreActions'),
     onPress: () =>
-      showOverlay(MenuSheet, { title, actions: [...reportActions, ...menuNames.map((name) => actions[name])] }),
+      showOverlay(MenuSheet, {
+        title,
+        actions: [
+          ...menuNames.map((name) => actions[name]),
+          ...reportActions,
+          availableNames.includes('cancel') && actions.cancel,
+        ],
+      }),
   };
   const isTimerShownElsewhere = isDetailPane || (activeTab === 'Labor' && runningEntry?.workOrderId === workOrder.id);
 
