@@ -1,4 +1,3 @@
-import { TZDate } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
@@ -10,6 +9,8 @@ export const MS_PER_DAY = 24 * MS_PER_HOUR;
 
 const CALENDAR_DATE_PATTERN = /^(19|2\d)\d{2}-\d{2}-\d{2}$/;
 const INSTANT_PATTERN = /^(19|2\d)\d{2}-\d{2}-\d{2}T\d{2}:\d{2}(:\d{2}(\.\d{1,9})?)?(Z|[+-]\d{2}:\d{2})$/;
+
+const dateFormatsByTimeZone = new Map();
 
 export function isCalendarDate(text) {
   return CALENDAR_DATE_PATTERN.test(text) && isValid(parseISO(text));
@@ -24,9 +25,21 @@ export function toCalendarDate(date) {
   return formatISO(date, { representation: 'date' });
 }
 
-/** Returns the `YYYY-MM-DD` day on which `instant` falls in `timeZone`. */
+function getDateFormat(timeZone) {
+  if (!dateFormatsByTimeZone.has(timeZone)) {
+    const options = { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' };
+    dateFormatsByTimeZone.set(timeZone, new Intl.DateTimeFormat('en-US', options));
+  }
+  return dateFormatsByTimeZone.get(timeZone);
+}
+
+/**
+ * Returns the `YYYY-MM-DD` day on which `instant` falls in `timeZone`.
+ * It formats the date directly, because Hermes lacks the offset formats that @date-fns/tz needs.
+ */
 export function getCalendarDate(instant, timeZone) {
-  return toCalendarDate(new TZDate(instant, timeZone));
+  const [month, day, year] = getDateFormat(timeZone).format(new Date(instant)).match(/\d+/g);
+  return `${year}-${month}-${day}`;
 }
 
 export function addCalendarDays(calendarDate, dayCount) {
