@@ -54,21 +54,22 @@ export function buildWorkOrderEntries(workOrders, visits, today) {
 
 /** Adds the text that finds each entry: its own, its customer's and its equipment's. */
 export function addSearchTexts(database, entries) {
-  const getRelatedText = (entity, id) => getSearchText(entity, database.getRow(entity, id));
-  return entries.map((entry) => {
-    const { workOrder } = entry;
-    const texts = [
-      getSearchText('workOrder', workOrder),
-      getRelatedText('customer', workOrder.customerId),
-      getRelatedText('equipment', workOrder.equipmentId),
-    ];
-    return { ...entry, searchText: texts.join(' ') };
+  return entries.map(({ id, workOrder, section }) => {
+    const ownText = getSearchText('workOrder', workOrder);
+    const customerText = getSearchText('customer', database.getRow('customer', workOrder.customerId));
+    const equipmentText = getSearchText('equipment', database.getRow('equipment', workOrder.equipmentId));
+    return { id, workOrder, section, searchText: `${ownText} ${customerText} ${equipmentText}` };
   });
 }
 
 /** Puts `{ id, section }` before the first entry of each section. */
 export function insertSectionHeaders(entries) {
-  return entries.flatMap((entry, index) =>
-    entry.section === entries[index - 1]?.section ? [entry] : [{ id: entry.section, section: entry.section }, entry],
-  );
+  const items = [];
+  let section;
+  for (const entry of entries) {
+    if (entry.section !== section) items.push({ id: entry.section, section: entry.section });
+    items.push(entry);
+    section = entry.section;
+  }
+  return items;
 }

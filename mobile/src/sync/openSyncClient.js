@@ -59,6 +59,7 @@ export async function openSyncClient({ api, files, getNow = () => new Date().toI
     /** `file` is `{ uri, mime, sizeBytes }`; `fields` are the attachment's. */
     addUpload: (file, fields) => uploadQueue.addUpload(file, fields, getNow()),
     retryUpload: (id) => uploadQueue.updateUpload({ id, status: 'failed' }, { status: 'waiting' }),
+    updateUploadFields: uploadQueue.updateUploadFields,
     cancelUpload,
     fetchWorkOrder,
     runSync: () => runSyncCycle({ ...localData, api, getNow }),

@@ -8,7 +8,7 @@ const UPLOAD_TIMEOUT_MS = 15 * 60_000;
  * The app's only HTTP client. Its methods return the response body and throw DomainErrors.
  * `token` goes only to `serverUrl`. `onUnauthenticated` is called when the server no longer accepts it.
  */
-export function createApiClient({ serverUrl, token, timeoutMs = REQUEST_TIMEOUT_MS, onUnauthenticated }) {
+export function createApiClient({ serverUrl, token, timeoutMs, onUnauthenticated }) {
   const headers = token ? { Authorization: `Bearer ${token}` } : {};
   const activeControllers = new Set();
   let isClosed = false;
@@ -16,7 +16,7 @@ export function createApiClient({ serverUrl, token, timeoutMs = REQUEST_TIMEOUT_
     baseURL: serverUrl,
     allowAbsoluteUrls: false,
     headers,
-    timeout: timeoutMs,
+    timeout: timeoutMs ?? REQUEST_TIMEOUT_MS,
     paramsSerializer: { indexes: null },
   });
 
@@ -57,7 +57,7 @@ export function createApiClient({ serverUrl, token, timeoutMs = REQUEST_TIMEOUT_
         signal,
         data: form,
         headers: { 'Content-Type': 'multipart/form-data' },
-        timeout: UPLOAD_TIMEOUT_MS,
+        timeout: timeoutMs ?? UPLOAD_TIMEOUT_MS,
         onUploadProgress: (event) => onProgress?.(event.progress ?? 0),
       }),
 

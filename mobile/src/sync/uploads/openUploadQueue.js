@@ -2,10 +2,13 @@ import { MAX_ATTACHMENT_BYTES } from '@wrenchbook/domain/attachments/attachment.
 import { DomainError } from '@wrenchbook/domain/errors/DomainError.js';
 import { buildCreate } from '@wrenchbook/domain/mutations/buildMutations.js';
 import { validateMutation } from '@wrenchbook/domain/mutations/validateMutation.js';
+import { createId } from '@wrenchbook/domain/values/ids.js';
 import { compareStrings } from '@wrenchbook/domain/values/sorting.js';
 import { createMutex } from '../createMutex.js';
 
 const UPLOAD_KEY_PREFIX = 'upload:';
+
+const validateFields = (fields) => validateMutation(buildCreate('attachment', fields)).fields;
 
 /**
  * Stores the files that the user has attached. An upload is `{ id, fields, mime, sizeBytes, path, occurredAt, status,
@@ -29,7 +32,8 @@ export async function openUploadQueue({ storage, files, directory, onChange }) {
     if (sizeBytes > MAX_ATTACHMENT_BYTES) {
       throw new DomainError('file_too_large', `sizeBytes ${sizeBytes} exceeds ${MAX_ATTACHMENT_BYTES}`);
     }
-    const { rowId: id, fields } = validateMutation(buildCreate('attachment', inputFields));
+    const id = createId();
+    const fields = validateFields(inputFields);
     const upload = { id, fields, mime, sizeBytes, path: `${directory}/${id}`, occurredAt, status: 'waiting' };
     try {
       await files.copyFile(uri, upload.path);
@@ -73,6 +77,23 @@ export async function openUploadQueue({ storage, files, directory, onChange }) {
     });
   }
 
+  /** The server may already have the old values, so `editedFields` stay until `flushEditedFields` has saved them. */
+  function updateUploadFields(id, values) {
+    return runExclusive(async () => {
+      const upload = findUpload(id);
+      if (!upload) return;
+      const editedFields = { ...upload.editedFields, ...values };
+      await replaceUpload({ ...upload, fields: validateFields({ ...upload.fields, ...values }), editedFields });
+    });
+  }
+
+  function flushEditedFields(upload, saveFields) {
+    return runIfUnchanged(upload, async ({ editedFields, ...currentUpload }) => {
+      await saveFields(editedFields);
+      await replaceUpload(currentUpload);
+    });
+  }
+
   function listUploads(status) {
     return status ? uploads.filter((upload) => upload.status === status) : uploads;
   }
@@ -81,6 +102,8 @@ export async function openUploadQueue({ storage, files, directory, onChange }) {
     listUploads,
     addUpload,
     cancelUpload,
+    updateUploadFields,
+    flushEditedFields,
     updateUpload: (upload, changes) =>
       runIfUnchanged(upload, (current) => replaceUpload({ ...current, error: undefined, ...changes })),
     removeUpload: (upload) => runIfUnchanged(upload, deleteUpload),

@@ -1,34 +1,45 @@
-import { buildDelete } from '@wrenchbook/domain/mutations/buildMutations.js';
+import { buildDelete, buildUpdate } from '@wrenchbook/domain/mutations/buildMutations.js';
 import { isCauseResolved } from '../queue/rejections.js';
 import { isPastResendWindow } from '../queue/resendWindow.js';
 
-async function reconcileUpload({ uploadQueue, database, writer, getNow }, upload) {
-  const { id, status, error, confirmedAt, wasRepeated } = upload;
-  const hasRow = database.getRow('attachment', id) !== null;
+async function saveEditedFields({ uploadQueue, writer }, upload, row) {
+  await uploadQueue.flushEditedFields(upload, (fields) =>
+    writer.saveUnchecked([buildUpdate('attachment', row, fields)]),
+  );
+}
 
-  if (status === 'failed') {
-    if (isCauseResolved(error, database)) await uploadQueue.updateUpload(upload, { status: 'waiting' });
-  } else if (status === 'uploaded') {
-    // A row can be missing because the server was restored to a backup that still knows the cursor.
-    const isConfirmed = hasRow || wasRepeated;
-    const changes = isConfirmed
-      ? { status: 'confirmed', confirmedAt: getNow() }
-      : { status: 'waiting', wasRepeated: true };
-    await uploadQueue.updateUpload(upload, changes);
-  } else if (status === 'cancelled' && hasRow) {
-    await writer.saveUnchecked([buildDelete('attachment', id)]);
+/** A file without a row is sent once more: the server may have been restored to a backup that knows the cursor. */
+async function confirmUpload({ uploadQueue, getNow }, upload, row) {
+  if (row || upload.wasRepeated) await uploadQueue.updateUpload(upload, { status: 'confirmed', confirmedAt: getNow() });
+  else await uploadQueue.updateUpload(upload, { status: 'waiting', wasRepeated: true });
+}
+
+async function confirmCancellation({ uploadQueue, writer, getNow }, upload, row) {
+  if (row) {
+    await writer.saveUnchecked([buildDelete('attachment', row.id)]);
     await uploadQueue.removeUpload(upload);
-  } else if (!confirmedAt) {
+  } else if (!upload.confirmedAt) {
     await uploadQueue.updateUpload(upload, { confirmedAt: getNow() });
-  } else if (isPastResendWindow(confirmedAt, getNow())) {
-    await uploadQueue.removeUpload(upload);
   }
 }
 
 /** Advances `uploads`, as they were when a pull began, now that the pull is complete. */
 export async function reconcileUploads(parts, uploads) {
+  const { uploadQueue, database, getNow } = parts;
   for (const upload of uploads) {
-    if (upload.status !== 'waiting') await reconcileUpload(parts, upload);
+    const { id, status, error, editedFields, confirmedAt } = upload;
+    const row = database.getRow('attachment', id);
+    if (status === 'waiting') continue;
+    if (status === 'failed') {
+      if (isCauseResolved(error, database)) await uploadQueue.updateUpload(upload, { status: 'waiting' });
+      continue;
+    }
+
+    if (status === 'cancelled') await confirmCancellation(parts, upload, row);
+    else if (row && editedFields) await saveEditedFields(parts, upload, row);
+
+    if (status === 'uploaded') await confirmUpload(parts, upload, row);
+    else if (confirmedAt && isPastResendWindow(confirmedAt, getNow())) await uploadQueue.removeUpload(upload);
   }
 }
 
