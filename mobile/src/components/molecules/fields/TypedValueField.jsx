@@ -8,7 +8,7 @@ import { TextField } from './TextField.jsx';
 const MAX_CHIP_COUNT = 4;
 
 /** The input for a custom field or a question, by the `type` and `options` of its `descriptor`. */
-export function TypedValueField({ descriptor, ...fieldProps }) {
+export function TypedValueField({ descriptor, isMultiline = false, ...fieldProps }) {
   const { t } = useTranslation('terms');
 
   switch (descriptor.type) {
@@ -31,6 +31,6 @@ export function TypedValueField({ descriptor, ...fieldProps }) {
       return <ChoiceField options={choices.map((value) => ({ value, label: value }))} isClearable {...fieldProps} />;
     }
     default:
-      return <TextField {...fieldProps} />;
+      return <TextField kind={isMultiline ? 'multiline' : 'text'} {...fieldProps} />;
   }
 }

@@ -1,7 +1,9 @@
+import { canWrite } from '@wrenchbook/domain/mutations/writeAccess.js';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '#components/molecules/ListRow.jsx';
 import { RowGroup } from '#components/molecules/RowGroup.jsx';
 import { Sheet } from '#components/organisms/Sheet.jsx';
+import { useCurrentUser } from '#hooks/useRows.js';
 
 const BLOCKER_TABS = {
   labor: { tab: 'Labor', icon: 'timer-outline' },
@@ -13,6 +15,9 @@ const BLOCKER_TABS = {
 /** Lists what blocks completion, and closes with the `{ tab, blockerId }` that the user wants to go to. */
 export function BlockersSheet({ blockers, number, onClose }) {
   const { t } = useTranslation('workOrders');
+  const canWriteFields = canWrite(useCurrentUser().role, 'workOrder', 'update', 'customFields');
+  const describeKind = (kind) =>
+    t(kind === 'customField' && !canWriteFields ? 'checklists:fields.askOfficeShort' : `blocked.kind.${kind}`);
   const openBlocker = ({ kind, id }) => onClose({ tab: BLOCKER_TABS[kind].tab, blockerId: id });
 
   return (
@@ -31,7 +36,7 @@ export function BlockersSheet({ blockers, number, onClose }) {
             key={blocker.id}
             icon={BLOCKER_TABS[blocker.kind].icon}
             title={blocker.label ?? t('blocked.recordTime')}
-            subtitle={t(`blocked.kind.${blocker.kind}`)}
+            subtitle={describeKind(blocker.kind)}
             onPress={() => openBlocker(blocker)}
           />
         ))}

@@ -1,0 +1,64 @@
+import { ARTICLE_AUDIENCES } from '@wrenchbook/domain/articles/article.js';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CheckRow } from '#components/molecules/CheckRow.jsx';
+import { FieldFrame } from '#components/molecules/fields/FieldFrame.jsx';
+import { TextField } from '#components/molecules/fields/TextField.jsx';
+import { TextListField } from '#components/molecules/fields/TextListField.jsx';
+import { InlineMessage } from '#components/molecules/InlineMessage.jsx';
+import { RowGroup } from '#components/molecules/RowGroup.jsx';
+import { FormScreen } from '#components/organisms/FormScreen.jsx';
+import { useEntityForm } from '#hooks/forms/useEntityForm.js';
+import { useEnumOptions } from '#hooks/forms/useEnumOptions.js';
+import { useRow, useRows } from '#hooks/useRows.js';
+import { includesTag, listTags } from '#repositories/articleSearch.js';
+
+const MAX_SUGGESTED_TAGS = 6;
+
+function AudienceField({ label, value, onChange }) {
+  const options = useEnumOptions(ARTICLE_AUDIENCES);
+  return (
+    <FieldFrame label={label}>
+      <RowGroup>
+        {options.map((option) => (
+          <CheckRow
+            key={option.value}
+            role="radio"
+            title={option.label}
+            isChecked={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </RowGroup>
+    </FieldFrame>
+  );
+}
+
+export function ArticleFormScreen({ navigation, route }) {
+  const { t } = useTranslation('articles');
+  const article = useRow('article', route.params?.articleId);
+  const articles = useRows('article');
+  const existingTags = useMemo(() => listTags(articles), [articles]);
+  const form = useEntityForm({
+    entity: 'article',
+    row: article,
+    fieldNames: ['title', 'body', 'tags', 'audience'],
+    onSaved: (articleId) => (article ? navigation.goBack() : navigation.replace('Article', { articleId })),
+  });
+  const suggestedTags = existingTags.filter((tag) => !includesTag(form.values.tags, tag)).slice(0, MAX_SUGGESTED_TAGS);
+
+  return (
+    <FormScreen form={form} title={t(article ? 'edit' : 'new')}>
+      <TextField {...form.getField('title')} />
+      <TextField kind="multiline" scrollEnabled={false} hint={t('form.bodyHint')} {...form.getField('body')} />
+      <TextListField
+        hint={t('form.tagsHint')}
+        autoCapitalize="none"
+        suggestions={suggestedTags}
+        {...form.getField('tags')}
+      />
+      <AudienceField {...form.getField('audience')} />
+      {!article && <InlineMessage icon="paperclip" message={t('form.filesHint')} />}
+    </FormScreen>
+  );
+}
