@@ -1,0 +1,55 @@
+import { sortVisits } from '@wrenchbook/domain/workOrders/customerProgress.js';
+import { useTranslation } from 'react-i18next';
+import { DetailRow } from '#components/molecules/DetailRow.jsx';
+import { RowGroup } from '#components/molecules/RowGroup.jsx';
+import { Section } from '#components/molecules/Section.jsx';
+import { useFormatters } from '#hooks/useFormatters.js';
+import { useRow, useRows, useRowsByIds } from '#hooks/useRows.js';
+import { joinDetails } from '#i18n/joinDetails.js';
+import { EquipmentRow } from '../../WorkOrders/overview/EquipmentRow.jsx';
+
+function RequestVisitRow({ visit: { technicianId, startsAt, endsAt } }) {
+  const { formatDayTimeRange } = useFormatters();
+  const technician = useRow('user', technicianId);
+  return (
+    <DetailRow icon="calendar-clock-outline" label={technician?.name} value={formatDayTimeRange(startsAt, endsAt)} />
+  );
+}
+
+/** Where the work is, who does it, and when. */
+export function RequestFacts({ workOrder }) {
+  const { t } = useTranslation('portal');
+  const branch = useRow('branch', workOrder.branchId);
+  const equipment = useRow('equipment', workOrder.equipmentId);
+  const assigneeNames = useRowsByIds('user', workOrder.assigneeIds).map((user) => user.name);
+  const visits = sortVisits(useRows('visit', { workOrderId: workOrder.id }));
+  const { customerReference } = workOrder;
+
+  return (
+    <>
+      <RowGroup>
+        {branch && (
+          <DetailRow
+            icon="map-marker-outline"
+            label={t('terms:field.branchId')}
+            value={joinDetails(branch.name, branch.address)}
+          />
+        )}
+        {equipment && <EquipmentRow equipment={equipment} workOrder={workOrder} />}
+        {assigneeNames.length > 0 && (
+          <DetailRow
+            icon="account-hard-hat-outline"
+            label={t('terms:field.assigneeIds')}
+            value={assigneeNames.join(', ')}
+          />
+        )}
+        {Boolean(customerReference) && <DetailRow icon="pound" label={t('form.reference')} value={customerReference} />}
+      </RowGroup>
+      <Section title={t('detail.visits')}>
+        {visits.map((visit) => (
+          <RequestVisitRow key={visit.id} visit={visit} />
+        ))}
+      </Section>
+    </>
+  );
+}

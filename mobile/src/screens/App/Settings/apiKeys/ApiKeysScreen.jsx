@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '#components/atoms/IconButton.jsx';
+import { DetailRow } from '#components/molecules/DetailRow.jsx';
+import { EmptyState } from '#components/molecules/EmptyState.jsx';
+import { FloatingButton } from '#components/molecules/FloatingButton.jsx';
+import { OnlinePagesFooter } from '#components/molecules/OnlinePagesFooter.jsx';
+import { RowGroup } from '#components/molecules/RowGroup.jsx';
+import { RecordList } from '#components/organisms/RecordList.jsx';
+import { Screen } from '#components/organisms/Screen.jsx';
+import { useApiKeys } from '#hooks/useApiKeys.js';
+import { useCopyText } from '#hooks/useCopyText.js';
+import { useOverlay } from '#hooks/useOverlay.js';
+import { useSession } from '#hooks/useSession.js';
+import { QueryPlaceholder } from '../../Office/QueryPlaceholder.jsx';
+import { ApiKeyCard } from './ApiKeyCard.jsx';
+import { NewApiKeySheet } from './NewApiKeySheet.jsx';
+
+function ApiReferenceCard() {
+  const { t } = useTranslation('settings');
+  const copyText = useCopyText();
+  const url = `${useSession().serverUrl}/api/docs`;
+  return (
+    <RowGroup>
+      <DetailRow
+        label={t('apiKeys.reference')}
+        value={url}
+        accessory={
+          <IconButton isTinted icon="content-copy" label={t('invitation.copy')} onPress={() => copyText(url)} />
+        }
+      />
+    </RowGroup>
+  );
+}
+
+export function ApiKeysScreen() {
+  const { t } = useTranslation('settings');
+  const showOverlay = useOverlay();
+  const { query, createApiKey, revokeApiKey } = useApiKeys();
+  const isLoaded = Boolean(query.data);
+  const emptyState = (
+    <EmptyState icon="key-outline" title={t('apiKeys.emptyTitle')} message={t('apiKeys.emptyMessage')} />
+  );
+
+  return (
+    <Screen title={t('account:more.ApiKeys.title')}>
+      <RecordList
+        items={query.items}
+        renderItem={(apiKey) => <ApiKeyCard key={apiKey.id} apiKey={apiKey} onRevoke={revokeApiKey} />}
+        header={<ApiReferenceCard />}
+        empty={isLoaded ? emptyState : <QueryPlaceholder query={query} />}
+        footer={isLoaded && <OnlinePagesFooter query={query} offlineMessage={t('apiKeys.outdated')} />}
+      />
+      {isLoaded && (
+        <FloatingButton label={t('apiKeys.new')} onPress={() => showOverlay(NewApiKeySheet, { createApiKey })} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import { NOTIFICATION_EVENTS, RECIPIENT_KINDS } from '@wrenchbook/domain/notifications/notificationRule.js';
+import { useTranslation } from 'react-i18next';
+import { ChipsField } from '#components/molecules/fields/ChipsField.jsx';
+import { SelectField } from '#components/molecules/fields/SelectField.jsx';
+import { SwitchField } from '#components/molecules/fields/SwitchField.jsx';
+import { TextField } from '#components/molecules/fields/TextField.jsx';
+import { FormSheet } from '#components/organisms/FormSheet.jsx';
+import { useConfirmedDelete } from '#components/organisms/useConfirmedDelete.js';
+import { useEntityForm } from '#hooks/forms/useEntityForm.js';
+import { useEnumOptions } from '#hooks/forms/useEnumOptions.js';
+import { getValuesForEvent, isExpiryEvent } from './ruleEvents.js';
+
+/** Edits `rule`, or creates one that starts with `event`. */
+export function NotificationRuleSheet({ rule, event = NOTIFICATION_EVENTS[0], onClose }) {
+  const { t } = useTranslation('settings');
+  const deleteConfirmed = useConfirmedDelete();
+  const eventOptions = useEnumOptions(NOTIFICATION_EVENTS);
+  const recipientOptions = useEnumOptions(RECIPIENT_KINDS);
+  const form = useEntityForm({
+    entity: 'notificationRule',
+    row: rule,
+    fieldNames: ['event', 'leadDays', 'recipients', 'active'],
+    initialValues: rule ? {} : { ...getValuesForEvent(event), recipients: ['technician'] },
+    onSaved: onClose,
+  });
+  const isExpiry = isExpiryEvent(form.values.event);
+
+  async function handleDelete() {
+    if (await deleteConfirmed('notificationRule', rule.id, { title: t('rules.deleteTitle') })) onClose();
+  }
+
+  return (
+    <FormSheet
+      form={form}
+      title={t(rule ? 'rules.edit' : 'rules.new')}
+      secondaryAction={rule && { label: t('common:delete'), variant: 'danger', onPress: handleDelete }}
+      onClose={onClose}
+    >
+      <SelectField
+        options={eventOptions}
+        {...form.getField('event')}
+        onChange={(nextEvent) => form.setValues(getValuesForEvent(nextEvent, form.values.leadDays))}
+      />
+      {isExpiry && (
+        <TextField kind="integer" selectTextOnFocus hint={t('rules.leadDaysHint')} {...form.getField('leadDays')} />
+      )}
+      <ChipsField
+        isMultiple
+        options={recipientOptions}
+        hint={t(isExpiry ? 'rules.expiryRecipientsHint' : 'rules.workOrderRecipientsHint')}
+        {...form.getField('recipients')}
+      />
+      {rule && <SwitchField hint={t('rules.activeHint')} {...form.getField('active')} label={t('rules.active')} />}
+    </FormSheet>
+  );
+}
