@@ -26,11 +26,15 @@ export const scenarios = [
       await app.type(SEARCH_LABEL, 'zzz');
     },
   },
-  { name: 'detail-overview', login: 'admin', height: 1750, run: openHarbor() },
+  { name: 'detail-overview', login: 'admin', height: 1620, run: openHarbor() },
   { name: 'detail-equipment', login: 'admin', run: openHarbor('Equipment') },
   { name: 'detail-orders', login: 'technician', run: openHarbor('Orders') },
   { name: 'detail-files', login: 'admin', run: openHarbor('Files') },
-  { name: 'detail-subcontractor', login: 'subcontractor', run: (app) => app.press(/WO-\d+/, /Portland/) },
+  {
+    name: 'detail-subcontractor',
+    login: 'subcontractor',
+    run: (app) => app.press(/Gym air handler squeals/, /^Fernwood School/),
+  },
   { name: 'delete-blocked', login: 'admin', run: openHarbor('More actions', 'Delete') },
   { name: 'archived', login: 'admin', run: runOffline(openHarbor('More actions', /^Archive/)) },
   { name: 'form', login: 'admin', height: 1200, run: openHarbor('Edit', 'Use my current location') },

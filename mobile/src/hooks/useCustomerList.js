@@ -22,7 +22,7 @@ export function useCustomerList({ query, isArchiveView }) {
     [hasQuery, active, archived, contacts, branches],
   );
   const matches = useMemo(() => searchIndex && searchCustomers(searchIndex, query), [searchIndex, query]);
-  const viewItems = isArchiveView && archived.length > 0 ? archived : active;
+  const viewItems = isArchiveView ? archived : active;
 
   return { items: matches ?? viewItems, hasQuery, activeCount: active.length, archivedCount: archived.length };
 }

@@ -25,6 +25,8 @@ export function CustomersScreen({ navigation }) {
   const selectedCustomer = useRow('customer', selectedId);
   const newLabel = t('common:createRecord.customer');
   const openForm = () => navigation.navigate('CustomerForm');
+  // The chips disappear with the last archived customer.
+  if (isArchiveView && archivedCount === 0) setIsArchiveView(false);
 
   function renderViewChip(label, isArchiveChip) {
     function handlePress() {
@@ -43,7 +45,7 @@ export function CustomersScreen({ navigation }) {
       message={t('emptyMessage')}
       action={{ icon: 'plus', label: newLabel, onPress: openForm }}
     >
-      <ImportButton />
+      <ImportButton collection="customers" />
     </EmptyState>
   );
 

@@ -1,5 +1,8 @@
 import { canWrite } from '@wrenchbook/domain/mutations/writeAccess.js';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { IconButton } from '#components/atoms/IconButton.jsx';
+import { Row } from '#components/atoms/Row.jsx';
 import { BadgeRow } from '#components/molecules/BadgeRow.jsx';
 import { ContactButtons } from '#components/molecules/ContactButtons.jsx';
 import { DetailRow } from '#components/molecules/DetailRow.jsx';
@@ -10,11 +13,12 @@ import { useRemovalActions } from '#components/organisms/useRemovalActions.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useCurrentUser, useRow } from '#hooks/useRows.js';
 import { joinDetails } from '#i18n/joinDetails.js';
+import { spacing } from '#themes/layout.js';
 import { ContactFacts } from './ContactFacts.jsx';
 import { ContactSheet } from './ContactSheet.jsx';
 import { usePortalAccess } from './usePortalAccess.js';
 
-/** Calls or emails the contact, and opens its details and actions, portal access among them. */
+/** Calls the contact (emails one without a phone), and opens its details and actions, portal access among them. */
 export function ContactRow({ contact }) {
   const { t } = useTranslation('customers');
   const { role } = useCurrentUser();
@@ -53,10 +57,22 @@ export function ContactRow({ contact }) {
     <ListRow
       title={contact.name}
       subtitle={position || (contact.phone ?? contact.email)}
-      accessory={<ContactButtons contact={contact} />}
+      accessory={
+        <Row gap="xs" style={styles.buttons}>
+          <ContactButtons contact={contact.phone ? { ...contact, email: null } : contact} />
+          <IconButton
+            icon="dots-vertical"
+            color="textSecondary"
+            label={t('contact.moreActions', { name: contact.name })}
+            onPress={handlePress}
+          />
+        </Row>
+      }
       onPress={handlePress}
     >
       <BadgeRow badges={[portalUser && portalBadge, contact.archivedAt && { label: t('common:archived') }]} />
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { marginRight: -spacing.md } });

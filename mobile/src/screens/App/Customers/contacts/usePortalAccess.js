@@ -2,6 +2,7 @@ import { buildUpdate } from '@wrenchbook/domain/mutations/buildMutations.js';
 import { isOffice } from '@wrenchbook/domain/users/roles.js';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '#components/organisms/ConfirmSheet.jsx';
+import { InvitationSheet } from '#components/organisms/InvitationSheet.jsx';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useCurrentUser, useRow } from '#hooks/useRows.js';
 import { useSave } from '#hooks/useSave.js';

@@ -41,7 +41,7 @@ export function EquipmentListScreen({ navigation }) {
       <Screen title={t('title')}>
         <ScrollContent isRefreshable>
           <EmptyState icon="fridge-industrial-outline" title={t('emptyTitle')} message={message} action={newAction}>
-            <ImportButton />
+            <ImportButton collection="equipment" />
           </EmptyState>
         </ScrollContent>
       </Screen>
