@@ -21,7 +21,7 @@ import { VisitTechnicianField } from './VisitTechnicianField.jsx';
 import { VisitWorkOrderField } from './VisitWorkOrderField.jsx';
 
 const MINUTES_PER_HOUR = 60;
-const DURATION_MINUTES = [30, 60, 120, 240, 480];
+const DURATION_MINUTES = [30, 60, 120, 240];
 
 /**
  * Books a visit on `date` with `initialValues`, or moves, reassigns and removes `visit`.

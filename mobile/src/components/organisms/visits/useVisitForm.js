@@ -1,4 +1,5 @@
 import { isAssignable, isOffice } from '@wrenchbook/domain/users/roles.js';
+import { toCalendarDate } from '@wrenchbook/domain/values/dates.js';
 import { listOverlappingVisits } from '@wrenchbook/domain/visits/availability.js';
 import { differenceInMinutes } from 'date-fns';
 import { useState } from 'react';
@@ -14,14 +15,15 @@ const FIELD_NAMES = ['workOrderId', 'technicianId', 'startsAt', 'endsAt'];
 export const DEFAULT_VISIT_MINUTES = 60;
 
 /**
- * The form of `VisitSheet`. A new visit follows its technician's first free time on `date`, until the user or
- * `initialValues` choose a start.
+ * The form of `VisitSheet`. A new visit follows its technician's first free time of the day, until the user or
+ * `initialValues` choose a time.
  */
 export function useVisitForm({ visit, date, initialValues = {}, onSaved }) {
   const { database } = useSession().syncClient;
   const user = useCurrentUser();
   const today = useToday();
-  const schedule = { visits: useVisits(), date: date ?? today, now: useNow() };
+  const [suggestionDate, setSuggestionDate] = useState(date ?? today);
+  const schedule = { visits: useVisits(), date: suggestionDate, now: useNow() };
   const [isStartChosen, setIsStartChosen] = useState(Boolean(visit ?? initialValues.startsAt));
 
   function getDefaultTechnicianId(workOrderId) {
@@ -78,6 +80,16 @@ export function useVisitForm({ visit, date, initialValues = {}, onSaved }) {
     form.setValues(times);
   }
 
+  function setStart(startsAt) {
+    const startDate = toCalendarDate(new Date(startsAt));
+    if (isStartChosen || startDate === suggestionDate) {
+      setTimes(buildInterval(startsAt, validDurationMinutes));
+    } else {
+      setSuggestionDate(startDate);
+      form.setValues(suggestVisitTimes(values.technicianId, validDurationMinutes, { ...schedule, date: startDate }));
+    }
+  }
+
   function setDuration(minutes) {
     form.setValues(
       isStartChosen
@@ -97,7 +109,7 @@ export function useVisitForm({ visit, date, initialValues = {}, onSaved }) {
     setWorkOrder: (workOrderId) =>
       setTechnician(values.technicianId ?? getDefaultTechnicianId(workOrderId), { workOrderId }),
     setTechnician,
-    setStart: (startsAt) => setTimes(buildInterval(startsAt, validDurationMinutes)),
+    setStart,
     setEnd: (endsAt) => setTimes({ endsAt }),
     setDuration,
   };

@@ -15,7 +15,8 @@ import { radius, spacing } from '#themes/layout.js';
 import { AvailabilityLabel } from './AvailabilityLabel.jsx';
 
 export const NAME_COLUMN_WIDTH = 132;
-const BLOCK_HEIGHT = 60;
+const BLOCK_HEIGHT = 66;
+const MAX_BLOCK_FONT_SCALE = 1.2;
 
 /** Returns the position of `interval` on a track that spans `timeline`. */
 function getBlockPosition(interval, timeline, partitionIndex = 0) {
@@ -47,10 +48,10 @@ function VisitBlock({ visit, position, onPress }) {
       <View
         style={[styles.block, { backgroundColor: colors.tones[tone].fill }, visit.hasOverlap && styles.overlapping]}
       >
-        <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <AppText variant="caption" weight="semibold" numberOfLines={2} maxFontSizeMultiplier={MAX_BLOCK_FONT_SCALE}>
           {title}
         </AppText>
-        <AppText variant="caption" color={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <AppText variant="caption" color={tone} numberOfLines={1} maxFontSizeMultiplier={MAX_BLOCK_FONT_SCALE}>
           {details}
         </AppText>
       </View>
@@ -109,14 +110,15 @@ const buildStyles = (colors) => ({
   block: {
     flex: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingLeft: 6,
+    paddingRight: 2,
     borderRadius: radius.field,
     overflow: 'hidden',
   },
   overlapping: { borderWidth: 1, borderColor: colors.tones.error.text },
   free: {
     alignItems: 'center',
-    paddingHorizontal: 0,
+    paddingLeft: 2,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: `${colors.outline}99`,
