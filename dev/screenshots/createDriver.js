@@ -3,12 +3,13 @@ const PRESSABLE_ROLES = ['button', 'tab', 'radio', 'checkbox', 'switch'];
 /** The steps that scenarios are written in. A `name` is an exact accessible name, or a RegExp. */
 export function createDriver(page) {
   function findControl(name) {
-    const locators = PRESSABLE_ROLES.map((role) => page.getByRole(role, { name, exact: true }));
+    const locators = PRESSABLE_ROLES.map((role) => page.getByRole(role, { name, exact: true, disabled: false }));
     return locators.reduce((all, locator) => all.or(locator)).first();
   }
 
   async function press(...names) {
-    for (const name of names) await findControl(name).click();
+    // A real click would scroll a sheet's container while the sheet is still sliding in.
+    for (const name of names) await findControl(name).dispatchEvent('click');
   }
 
   function type(name, text) {

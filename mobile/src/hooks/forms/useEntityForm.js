@@ -9,9 +9,11 @@ import { useSession } from '../useSession.js';
 import { useCustomFieldDefinitions } from './useCustomFieldDefinitions.js';
 import { useForm } from './useForm.js';
 
-export function buildCustomFieldSchemas(definitions) {
+/** A choice in `storedValues` stays valid after its option has been removed. */
+export function buildCustomFieldSchemas(definitions, storedValues = {}) {
   const entries = definitions.map((definition) => {
-    const schema = getTypedValueSchema(definition);
+    const options = [...(definition.options ?? []), storedValues[definition.key]].filter(Boolean);
+    const schema = getTypedValueSchema({ ...definition, options });
     return [`customFields.${definition.key}`, definition.required ? schema.required() : schema];
   });
   return Object.fromEntries(entries);
@@ -54,7 +56,7 @@ export function useEntityForm({
     const requiredNames = getRequiredFields(values);
     const getSchema = (name) =>
       requiredNames.includes(name) ? definition.fields[name].required() : definition.fields[name];
-    return { ...mapNames(getSchema), ...buildCustomFieldSchemas(customFieldDefinitions) };
+    return { ...mapNames(getSchema), ...buildCustomFieldSchemas(customFieldDefinitions, baseRow?.customFields) };
   }
 
   async function handleSubmit(values) {

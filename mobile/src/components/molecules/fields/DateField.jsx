@@ -14,7 +14,8 @@ export function DateField({ value, onChange, isClearable = true, ...fieldProps }
 
   async function handlePress() {
     const initialDate = value ? parseISO(value) : new Date();
-    const date = await showOverlay(DatePickerSheet, { title: fieldProps.label, mode: 'date', initialDate });
+    const title = fieldProps['aria-label'] ?? fieldProps.label;
+    const date = await showOverlay(DatePickerSheet, { title, mode: 'date', initialDate });
     if (date) onChange(toCalendarDate(date));
   }
 

@@ -1,11 +1,14 @@
 import { WorkOrderLoadingScreen } from '#components/organisms/workOrders/WorkOrderLoadingScreen.jsx';
+import { AutosaveProvider } from '#context/AutosaveProvider.jsx';
 import { useWorkOrder } from '#hooks/useWorkOrder.js';
 import { WorkOrderTabs } from './WorkOrderTabs.jsx';
 
 export function WorkOrderDetail({ workOrderId }) {
   const { workOrder, error, refetch } = useWorkOrder(workOrderId);
   return workOrder ? (
-    <WorkOrderTabs workOrder={workOrder} />
+    <AutosaveProvider>
+      <WorkOrderTabs workOrder={workOrder} />
+    </AutosaveProvider>
   ) : (
     <WorkOrderLoadingScreen error={error} onRetry={refetch} />
   );

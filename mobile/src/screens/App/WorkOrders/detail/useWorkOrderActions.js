@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '#components/organisms/ConfirmSheet.jsx';
 import { useTimer } from '#components/organisms/labor/useTimer.js';
 import { useAssignWorkOrder } from '#components/organisms/workOrders/useAssignWorkOrder.js';
+import { useSaveDrafts } from '#hooks/forms/useAutosave.js';
 import { useAsyncAction } from '#hooks/useAsyncAction.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useSave } from '#hooks/useSave.js';
 import { useSession } from '#hooks/useSession.js';
 import { useToast } from '#hooks/useToast.js';
-import { useCompletionBlockers } from '#hooks/useWorkOrder.js';
+import { readCompletionBlockers } from '#repositories/checklists.js';
+import { useSignAction } from '../files/useSignAction.js';
 import { BlockersSheet } from './BlockersSheet.jsx';
 import { ReasonSheet } from './ReasonSheet.jsx';
 
@@ -23,8 +25,11 @@ export function useWorkOrderActions(workOrder, openTab) {
   const save = useSave();
   const showOverlay = useOverlay();
   const assignWorkOrder = useAssignWorkOrder();
-  const blockers = useCompletionBlockers(workOrder);
-  const [runOneAtATime] = useAsyncAction((runAction) => runAction());
+  const openSignature = useSignAction(workOrder);
+  const saveDrafts = useSaveDrafts();
+  const [runOneAtATime] = useAsyncAction(async (runAction) => {
+    if (await saveDrafts()) await runAction();
+  });
   const workOrderId = workOrder.id;
 
   /** Reads the row again, because it can change while a sheet is open. */
@@ -44,6 +49,7 @@ export function useWorkOrderActions(workOrder, openTab) {
   }
 
   async function handleComplete() {
+    const blockers = readCompletionBlockers(syncClient.database, workOrderId);
     if (blockers.length > 0) {
       const target = await showOverlay(BlockersSheet, { blockers, number: workOrder.number });
       if (target) openTab(target.tab, { blockerId: target.blockerId });
@@ -62,10 +68,6 @@ export function useWorkOrderActions(workOrder, openTab) {
     }
   }
 
-  async function handleSign() {
-    if (await stopTimerOn(workOrderId)) navigation.navigate('Signature', { workOrderId });
-  }
-
   function defineAction(name, icon, runAction) {
     return [name, { icon, label: t(`action.${name}`), onPress: () => runOneAtATime(runAction) }];
   }
@@ -77,7 +79,7 @@ export function useWorkOrderActions(workOrder, openTab) {
       saveFields({ assigneeIds: [...workOrder.assigneeIds, user.id] }, 'join'),
     ),
     defineAction('startTimer', 'play', () => startTimer(workOrderId)),
-    defineAction('sign', 'draw', handleSign),
+    defineAction('sign', 'draw', openSignature),
     defineAction('complete', 'check', handleComplete),
     defineAction('hold', 'pause', () => changeStatusWithReason('on_hold', 'hold')),
     defineAction('resume', 'play', () => saveFields({ status: 'in_progress' }, 'resume')),
