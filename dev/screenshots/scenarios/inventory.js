@@ -1,6 +1,6 @@
 const SHOWCASE = /Walk-in cooler not holding temp/;
 const LONG_NAME =
-  'Condenser fan motor with mounting bracket, run capacitor and rain shield, 1/3 hp, 208–230 V, 1075 rpm, reversible, 48 frame';
+  'Condenser fan motor with mounting bracket, run capacitor and rain shield, 1/3 hp, 208–230 V, 1075 rpm, reversible, 48Y';
 
 const pressInInventory =
   (...names) =>
@@ -9,7 +9,7 @@ const pressInInventory =
 
 export const scenarios = [
   { name: 'job-parts', login: 'technician', run: (app) => app.press(SHOWCASE, 'Parts') },
-  { name: 'job-parts-subcontractor', login: 'subcontractor', run: (app) => app.press(/belts/i, 'Parts') },
+  { name: 'job-parts-subcontractor', login: 'subcontractor', run: (app) => app.press(/Gym air handler/, 'Parts') },
   {
     name: 'job-add-parts',
     login: 'technician',
@@ -30,6 +30,18 @@ export const scenarios = [
       await app.press('Save', `Add ${LONG_NAME}`);
       await app.type(`Quantity of ${LONG_NAME}`, '0');
       await app.press('Clear search', 'Add parts');
+    },
+  },
+  {
+    name: 'job-planned-and-charged',
+    login: 'technician',
+    height: 1000,
+    async run(app) {
+      await app.goOffline();
+      await app.press(SHOWCASE, 'Parts', 'Plan parts', 'Add Contactor 30 A', 'Plan 1 part', 'Add charge');
+      await app.type('Description', 'Trip fee');
+      await app.type('Unit price', '45');
+      await app.press('Save', 'Use Evaporator fan motor');
     },
   },
   { name: 'job-edit-usage', login: 'admin', run: (app) => app.press(SHOWCASE, 'Parts', /Truck 2 · Marco/) },

@@ -45,7 +45,7 @@ export function PartPicker({
   /** Entered parts move to the top only when a search ends, so that no row moves while it is being tapped. */
   function handleQueryChange(nextQuery) {
     setQuery(nextQuery);
-    if (nextQuery === '') setSelectedIds(form.enteredIds);
+    if (nextQuery === '') setSelectedIds(Object.keys(form.values.quantities));
   }
 
   async function handleSubmit() {

@@ -9,15 +9,15 @@ export function TotalCard({ label, amount, badge }) {
   const { formatAmount } = usePartFormatters();
   return (
     <Panel>
-      <Row isWrapping>
-        <AppText color="textSecondary" style={styles.label}>
-          {label}
-        </AppText>
-        {badge}
+      <Row>
+        <Row isWrapping style={styles.labels}>
+          <AppText color="textSecondary">{label}</AppText>
+          {badge}
+        </Row>
         <AppText variant="title">{formatAmount(amount)}</AppText>
       </Row>
     </Panel>
   );
 }
 
-const styles = StyleSheet.create({ label: { flexGrow: 1, flexShrink: 1, flexBasis: 100 } });
+const styles = StyleSheet.create({ labels: { flex: 1 } });

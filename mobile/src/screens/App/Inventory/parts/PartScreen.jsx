@@ -40,7 +40,7 @@ function PartContent({ part }) {
   return (
     <Screen
       title={part.sku}
-      subtitle={part.name}
+      subtitle={t('terms:entity.part')}
       actions={toolbarActions}
       primaryAction={countAction}
       secondaryAction={transferAction}

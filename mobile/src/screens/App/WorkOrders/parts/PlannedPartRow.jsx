@@ -3,8 +3,9 @@ import { buildCreate, buildDelete } from '@wrenchbook/domain/mutations/buildMuta
 import { canWrite } from '@wrenchbook/domain/mutations/writeAccess.js';
 import { isOpen } from '@wrenchbook/domain/workOrders/workOrderValues.js';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ActionButton } from '#components/atoms/ActionButton.jsx';
 import { Badge } from '#components/atoms/Badge.jsx';
-import { Chip } from '#components/atoms/Chip.jsx';
 import { BadgeRow } from '#components/molecules/BadgeRow.jsx';
 import { ListRow } from '#components/molecules/ListRow.jsx';
 import { useCustomFieldDefinitions } from '#hooks/forms/useCustomFieldDefinitions.js';
@@ -16,6 +17,7 @@ import { useCurrentUser, useRow } from '#hooks/useRows.js';
 import { useSave } from '#hooks/useSave.js';
 import { useToast } from '#hooks/useToast.js';
 import { joinDetails } from '#i18n/joinDetails.js';
+import { sizes, spacing } from '#themes/layout.js';
 import { PlannedPartSheet } from './PlannedPartSheet.jsx';
 
 /** Records the remaining quantity as used. The picker opens instead when the usage needs more input. */
@@ -44,8 +46,9 @@ function UseButton({ plannedPart, part, warehouse, onHand }) {
   });
 
   return (
-    <Chip
-      icon="check"
+    <ActionButton
+      variant="outlined"
+      style={styles.useButton}
       label={t('planned.use')}
       aria-label={t('planned.useNamed', { name: part.name })}
       onPress={recordUsage}
@@ -87,3 +90,5 @@ export function PlannedPartRow({ plannedPart, workOrder, canEdit }) {
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({ useButton: { minHeight: sizes.touchTarget, marginVertical: spacing.sm } });

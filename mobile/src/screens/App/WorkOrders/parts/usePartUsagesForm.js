@@ -1,8 +1,8 @@
-import { getTypedValueSchema } from '@wrenchbook/domain/customFields/typedValues.js';
 import { createRequiredError } from '@wrenchbook/domain/errors/DomainError.js';
 import { buildCreate } from '@wrenchbook/domain/mutations/buildMutations.js';
 import { useTranslation } from 'react-i18next';
 import { useCustomFieldDefinitions } from '#hooks/forms/useCustomFieldDefinitions.js';
+import { buildCustomFieldSchemas } from '#hooks/forms/useEntityForm.js';
 import { useQuantitiesForm } from '#hooks/forms/useQuantitiesForm.js';
 import { useRow } from '#hooks/useRows.js';
 import { useSession } from '#hooks/useSession.js';
@@ -19,11 +19,8 @@ export function usePartUsagesForm({ workOrderId, plannedPartId, warehouse, onSav
   const customFieldDefinitions = useCustomFieldDefinitions('partUsage');
 
   function getRowSchemas(partId) {
-    const entries = customFieldDefinitions.map((definition) => {
-      const schema = getTypedValueSchema(definition);
-      return [getUsagePath(partId, `customFields.${definition.key}`), definition.required ? schema.required() : schema];
-    });
-    return Object.fromEntries(entries);
+    const entries = Object.entries(buildCustomFieldSchemas(customFieldDefinitions));
+    return Object.fromEntries(entries.map(([path, schema]) => [getUsagePath(partId, path), schema]));
   }
 
   async function handleSubmit(rows, { usages }) {
