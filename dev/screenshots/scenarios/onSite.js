@@ -1,3 +1,4 @@
+import { createImage } from '../../../test/support/testFiles.js';
 import { getDemoId } from '../../demo/getDemoId.js';
 
 const SHOWCASE = /Walk-in cooler not holding temp/;
@@ -16,6 +17,14 @@ async function drawStroke({ page }, name, getPoint) {
   await page.mouse.up();
 }
 
+/** A press during the tab's slide would make the browser scroll the pager sideways. */
+async function pressInFilesTab(app, ...names) {
+  await app.press(SHOWCASE, 'Files');
+  const heading = await app.page.getByRole('heading', { name: 'Photos' }).elementHandle();
+  await app.page.waitForFunction((element) => element.getBoundingClientRect().left < 17, heading);
+  await app.press(...names);
+}
+
 async function drawSignature(app) {
   await app.press(SHOWCASE, 'Sign');
   await drawStroke(app, 'Signature pad', (fraction) => [
@@ -24,10 +33,10 @@ async function drawSignature(app) {
   ]);
 }
 
-async function addPermit(app) {
+async function chooseFile(app, buttonName, file) {
   const fileChooser = app.page.waitForEvent('filechooser');
-  await app.press('Add file');
-  await (await fileChooser).setFiles(PERMIT);
+  await app.press(buttonName);
+  await (await fileChooser).setFiles(file);
 }
 
 async function takePhoto(app) {
@@ -50,12 +59,12 @@ export const scenarios = [
     login: 'technician',
     height: 1000,
     async run(app) {
-      await app.press(SHOWCASE, 'Files');
+      await pressInFilesTab(app);
       await app.page.locator('img').nth(2).waitFor();
       await app.goOffline();
       await takePhoto(app);
       await app.press('Done');
-      await addPermit(app);
+      await chooseFile(app, 'Add file', PERMIT);
     },
   },
   {
@@ -64,15 +73,15 @@ export const scenarios = [
     run: (app) => app.press('Filter', 'Closed', 'Show results', /WO-\d+.*Closed/, 'Files'),
   },
   { name: 'files-tablet', login: 'technician', device: 'tablet', run: (app) => app.press(SHOWCASE, 'Files') },
-  { name: 'photo-source', login: 'technician', run: (app) => app.press(SHOWCASE, 'Files', 'Add photo') },
+  { name: 'photo-source', login: 'technician', run: (app) => pressInFilesTab(app, 'Add photo') },
   {
     name: 'document-failed',
     login: 'technician',
     async run(app) {
       await rejectUploads(app);
-      await app.press(SHOWCASE, 'Files');
-      await addPermit(app);
-      await app.press(/^Options for/);
+      await pressInFilesTab(app);
+      await chooseFile(app, 'Add file', PERMIT);
+      await app.press(`Options for ${PERMIT.name}`);
       await app.waitForText('Not uploaded.');
     },
   },
@@ -93,12 +102,26 @@ export const scenarios = [
       await app.waitForText('The camera is turned off');
     },
   },
-  { name: 'viewer', login: 'admin', run: (app) => app.press(SHOWCASE, 'Files', /^Photo 2/) },
+  { name: 'viewer', login: 'admin', run: (app) => pressInFilesTab(app, /^Photo 2/) },
+  {
+    name: 'viewer-waiting',
+    login: 'technician',
+    async run(app) {
+      const buffer = await createImage({ width: 4000, height: 3000, orientation: 6 });
+      await pressInFilesTab(app, 'Add photo');
+      await app.goOffline();
+      await chooseFile(app, 'Choose from library', { name: 'sideways.jpg', mimeType: 'image/jpeg', buffer });
+      await app.page.waitForFunction(() =>
+        [...globalThis.document.images].some((image) => image.naturalWidth === 1536 && image.naturalHeight === 2048),
+      );
+      await app.press(/^Photo 4/);
+    },
+  },
   {
     name: 'drawing',
     login: 'technician',
     async run(app) {
-      await app.press(SHOWCASE, 'Files', /^Photo 1/, 'Draw on photo');
+      await pressInFilesTab(app, /^Photo 1/, 'Draw on photo');
       await drawStroke(app, 'Drawing area', (fraction) => [
         70 * Math.cos(fraction * 6.5),
         60 * Math.sin(fraction * 6.5),

@@ -12,15 +12,13 @@ export function createMediaAdapter({ getFileSize }) {
   /** Decoding applies the EXIF orientation, so the result is upright. It has no metadata, such as a position. */
   async function encodeImage(sourceUri, fileName, { maxSide, saveOptions, mime }) {
     const context = ImageManipulator.manipulate(sourceUri);
-    let image = await context.renderAsync();
-    if (Math.max(image.width, image.height) > maxSide) {
-      context.resize(image.width > image.height ? { width: maxSide } : { height: maxSide });
-      image.release();
-      image = await context.renderAsync();
+    const original = await context.renderAsync();
+    if (Math.max(original.width, original.height) > maxSide) {
+      context.resize(original.width > original.height ? { width: maxSide } : { height: maxSide });
     }
+    const image = await context.renderAsync();
     const { uri } = await image.saveAsync(saveOptions);
-    image.release();
-    context.release();
+    for (const nativeObject of [image, original, context]) nativeObject.release();
     return { uri, fileName, mime, sizeBytes: await getFileSize(uri) };
   }
 

@@ -3,10 +3,16 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 // A `path` is relative to the app's document directory, whose absolute location changes when iOS updates the app.
 
-function prepareFile(path) {
+function createTemporaryFile() {
+  return new File(Paths.cache, createId());
+}
+
+/** Files are written to the cache and then moved, so that an interruption never leaves a partial file at `path`. */
+async function commitFile(temporaryFile, path) {
   const file = new File(Paths.document, path);
   file.parentDirectory.create({ intermediates: true, idempotent: true });
-  return file;
+  await temporaryFile.move(file, { overwrite: true });
+  return file.uri;
 }
 
 function deleteIfPresent(entry) {
@@ -21,23 +27,21 @@ export const deviceFiles = {
   },
 
   async copyFile(sourceUri, path) {
-    await new File(sourceUri).copy(prepareFile(path), { overwrite: true });
+    const temporaryFile = createTemporaryFile();
+    await new File(sourceUri).copy(temporaryFile);
+    await commitFile(temporaryFile, path);
   },
 
   /** Writes a Uint8Array to the cache and returns its URI. */
   async writeTemporaryFile(bytes) {
-    const file = new File(Paths.cache, createId());
+    const file = createTemporaryFile();
     file.create();
     file.write(bytes);
     return file.uri;
   },
 
-  /** Downloads to the cache first, so that an interrupted download never leaves a partial file at `path`. */
   async downloadFile({ uri, headers }, path) {
-    const temporaryFile = await File.downloadFileAsync(uri, new File(Paths.cache, createId()), { headers });
-    const file = prepareFile(path);
-    await temporaryFile.move(file, { overwrite: true });
-    return file.uri;
+    return commitFile(await File.downloadFileAsync(uri, createTemporaryFile(), { headers }), path);
   },
 
   /** React Native streams a `{ uri, name, type }` part from disk. */

@@ -3,6 +3,7 @@ import { useAsyncAction } from '#hooks/useAsyncAction.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useSession } from '#hooks/useSession.js';
 import { useShareDownload } from '#hooks/useShareDownload.js';
+import { useToast } from '#hooks/useToast.js';
 import { countUnsentReportChanges } from '#repositories/unsentReportChanges.js';
 import { UnsentWorkSheet } from './UnsentWorkSheet.jsx';
 
@@ -11,6 +12,7 @@ export function useServiceReport(workOrder) {
   const { t } = useTranslation('attachments');
   const { syncClient, triggerSync } = useSession();
   const { database, store } = syncClient;
+  const { showSuccess } = useToast();
   const showOverlay = useOverlay();
   const [shareDownload] = useShareDownload();
 
@@ -23,6 +25,7 @@ export function useServiceReport(workOrder) {
 
   const [shareReport, isSharing] = useAsyncAction(async () => {
     if (!(await waitForUnsentWork())) return;
+    showSuccess(t('report.preparing'));
     // A draft gets its number from the sync above.
     const { number } = database.getRow('workOrder', workOrder.id) ?? workOrder;
     await shareDownload({
