@@ -3,9 +3,10 @@ import { canWrite } from '@wrenchbook/domain/mutations/writeAccess.js';
 import { canRemoveItems } from '@wrenchbook/domain/workOrders/canRemoveItems.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ActionButton } from '#components/atoms/ActionButton.jsx';
+import { Row } from '#components/atoms/Row.jsx';
 import { EmptyState } from '#components/molecules/EmptyState.jsx';
-import { FieldRow } from '#components/molecules/fields/FieldRow.jsx';
 import { InlineMessage } from '#components/molecules/InlineMessage.jsx';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useCurrentUser, useRows } from '#hooks/useRows.js';
@@ -28,10 +29,10 @@ function AddButtons({ workOrderId, tasks }) {
   });
 
   return (
-    <FieldRow>
-      {addChecklistAction && <ActionButton {...addChecklistAction} />}
-      <ActionButton variant="outlined" icon="plus" label={t('tasks.add')} onPress={addTask} />
-    </FieldRow>
+    <Row gap="md" isWrapping>
+      {addChecklistAction && <ActionButton style={styles.button} {...addChecklistAction} />}
+      <ActionButton variant="outlined" icon="plus" label={t('tasks.add')} onPress={addTask} style={styles.button} />
+    </Row>
   );
 }
 
@@ -80,3 +81,5 @@ export function TasksTab({ workOrder, canEdit }) {
     </RequirementsContent>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, maxWidth: '100%' } });
