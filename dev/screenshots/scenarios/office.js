@@ -1,3 +1,6 @@
+import { createWorkOrder } from '../../../test/support/testClients.js';
+import { addLabor } from '../../../test/support/testWork.js';
+
 const PARTS_CSV = `Part Number,Name,Cost,Quantity,Location,Shelf
 TXV-410,Expansion valve R-410A,48.20,6,North depot,A4
 BLT-A42,V-belt A42,7.15,24,North depot,B1
@@ -29,6 +32,33 @@ async function openDetails(app, ...names) {
   await app.waitForText(/^WO-\d+ · /);
 }
 
+/** Completes an order that overdraws a bank, one without a rate, and a partly billed one in two currencies. */
+async function createBillingExceptions(client) {
+  async function completeWorkOrder(customer) {
+    const workOrder = await createWorkOrder(client, { customerId: customer.id });
+    await addLabor(client, workOrder);
+    await client.create('extra-charges', {
+      workOrderId: workOrder.id,
+      description: 'Call-out fee',
+      quantity: 1,
+      unitPrice: 65,
+    });
+    return client.update('work-orders', workOrder.id, { status: 'completed' });
+  }
+
+  const euroCustomer = await client.create('customers', {
+    name: 'Kälte Süd Gebäudetechnik und Anlagenbau GmbH',
+    defaultRate: 120,
+    currency: 'EUR',
+  });
+  const { id: workOrderId } = await completeWorkOrder(euroCustomer);
+  await client.create('billing-records', { workOrderId, laborAmount: 60, invoiceReference: 'INV-1001' });
+  const prepaidCustomer = await client.create('customers', { name: 'Harbor Market', defaultRate: 115 });
+  await client.create('hours-banks', { customerId: prepaidCustomer.id, purchasedHours: 0.5 });
+  await completeWorkOrder(prepaidCustomer);
+  await completeWorkOrder(await client.create('customers', { name: 'Linden Clinic' }));
+}
+
 const OFFICE_SCENARIOS = [
   { name: 'reports', height: 1080, run: (app) => openReports(app) },
   { name: 'reports-new-company', login: 'newCompany', run: (app) => openReports(app) },
@@ -51,6 +81,15 @@ const OFFICE_SCENARIOS = [
     run: (app) => app.press('More', /^Ready to bill/, /^\d+ lines/, /WO-\d+/),
   },
   { name: 'billing-record', run: (app) => app.press('More', /^Ready to bill/, 'Select all', 'Record billing') },
+  {
+    name: 'billing-warnings',
+    login: 'newCompany',
+    height: 1300,
+    async run(app, { client }) {
+      await createBillingExceptions(client);
+      await app.press('More', /^Ready to bill/, '3 lines');
+    },
+  },
   { name: 'billing-empty', login: 'newCompany', run: (app) => app.press('More', /^Ready to bill/) },
   { name: 'export', run: (app) => app.press('More', /^Export/) },
   {

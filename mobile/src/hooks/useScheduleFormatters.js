@@ -2,16 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { createScheduleFormatters } from '#i18n/createScheduleFormatters.js';
 import { useFormatters } from './useFormatters.js';
 
-const formattersByLocale = new Map();
+const extendedFormatters = new WeakMap();
 
 /** Returns the formatters of `useFormatters` and those of the schedule. */
 export function useScheduleFormatters() {
   const { i18n } = useTranslation();
   const formatters = useFormatters();
-  const { locale } = formatters;
-  if (!formattersByLocale.has(locale)) {
+  if (!extendedFormatters.has(formatters)) {
     const t = i18n.getFixedT(i18n.language, 'schedule');
-    formattersByLocale.set(locale, { ...formatters, ...createScheduleFormatters(formatters, t) });
+    extendedFormatters.set(formatters, { ...formatters, ...createScheduleFormatters(formatters, t) });
   }
-  return formattersByLocale.get(locale);
+  return extendedFormatters.get(formatters);
 }

@@ -9,10 +9,10 @@ import { Row } from '#components/atoms/Row.jsx';
 import { Touchable } from '#components/atoms/Touchable.jsx';
 import { RowFrame } from '#components/molecules/RowFrame.jsx';
 import { RowGroup } from '#components/molecules/RowGroup.jsx';
+import { RowFigure } from '#components/organisms/inventory/RowFigure.jsx';
 import { useFormatters } from '#hooks/useFormatters.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 import { sizes, spacing } from '#themes/layout.js';
-import { RowFigure } from '../RowFigure.jsx';
 import { useAmountsFormatter } from '../useAmountsFormatter.js';
 import { BillingLineRow } from './BillingLineRow.jsx';
 

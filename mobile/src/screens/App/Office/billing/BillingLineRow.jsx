@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '#components/molecules/ListRow.jsx';
+import { RowFigure } from '#components/organisms/inventory/RowFigure.jsx';
 import { useFormatters } from '#hooks/useFormatters.js';
 import { joinDetails } from '#i18n/joinDetails.js';
-import { RowFigure } from '../RowFigure.jsx';
 
 /** A labor, part or charge line, or what was billed before. Prepaid and covered work says why nothing is due. */
 export function BillingLineRow({ line }) {
@@ -36,7 +36,7 @@ export function BillingLineRow({ line }) {
     <ListRow
       {...describeLine()}
       titleLines={2}
-      trailing={<RowFigure value={formatMoney(line.amount, currency)} note={describeCoverage()} />}
+      trailing={<RowFigure value={formatMoney(line.amount, currency)} caption={describeCoverage()} />}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '#components/atoms/AppText.jsx';
 import { Column } from '#components/atoms/Column.jsx';
+import { Icon } from '#components/atoms/Icon.jsx';
 import { Panel } from '#components/atoms/Panel.jsx';
 import { InlineMessage } from '#components/molecules/InlineMessage.jsx';
 import { RowFrame } from '#components/molecules/RowFrame.jsx';
@@ -49,9 +50,11 @@ export function BarReport({ reportName, data, onOpenDetails }) {
     );
 
   function renderItem({ barProps, note, detailParams }) {
+    // A row without details keeps the chevron's space, so that all bars have one scale.
+    const chevron = <Icon name="chevron-right" color={detailParams ? 'textSecondary' : 'transparent'} />;
     return (
       <RowGroup>
-        <RowFrame onPress={detailParams && (() => onOpenDetails(detailParams))}>
+        <RowFrame trailing={chevron} onPress={detailParams && (() => onOpenDetails(detailParams))}>
           <Column gap="xs">
             <ReportBar {...barProps} />
             <AppText variant="small" color="textSecondary">

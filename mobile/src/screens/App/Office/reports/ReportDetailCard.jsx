@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '#components/atoms/AppText.jsx';
-import { ListRow } from '#components/molecules/ListRow.jsx';
-import { RowGroup } from '#components/molecules/RowGroup.jsx';
+import { Column } from '#components/atoms/Column.jsx';
+import { Panel } from '#components/atoms/Panel.jsx';
+import { Row } from '#components/atoms/Row.jsx';
+import { RowFigure } from '#components/organisms/inventory/RowFigure.jsx';
 import { useFormatters } from '#hooks/useFormatters.js';
 import { joinDetails } from '#i18n/joinDetails.js';
-import { RowFigure } from '../RowFigure.jsx';
 
 /** A labor entry, part usage or open order behind `reportName`. */
 export function ReportDetailCard({ reportName, row, onPress }) {
@@ -17,7 +19,7 @@ export function ReportDetailCard({ reportName, row, onPress }) {
         return {
           details: joinDetails(formatDay(row.usedAt), row.technicianName, row.warehouseName),
           value: formatQuantity(row.quantity, row.unit),
-          note: formatMoney(row.amount, row.currency),
+          caption: formatMoney(row.amount, row.currency),
         };
       case 'open-orders':
         return {
@@ -26,13 +28,13 @@ export function ReportDetailCard({ reportName, row, onPress }) {
             row.assigneeNames,
           ),
           value: t('reports.ageDays', { count: row.ageDays }),
-          note: t(`terms:value.${row.status}`),
+          caption: t(`terms:value.${row.status}`),
         };
       default:
         return {
           details: joinDetails(formatDay(row.startedAt), row.technicianName, row.description),
           value: formatHours(row.workedHours),
-          note: t('reports.billableHours', { hours: formatHours(row.billableHours) }),
+          caption: t('reports.billableHours', { hours: formatHours(row.billableHours) }),
         };
     }
   }
@@ -40,20 +42,25 @@ export function ReportDetailCard({ reportName, row, onPress }) {
   const { details, ...figureProps } = describeRow();
 
   return (
-    <RowGroup>
-      <ListRow
-        title={row.title}
-        titleLines={2}
-        subtitle={joinDetails(row.workOrderNumber, row.customerName)}
-        trailing={<RowFigure {...figureProps} />}
-        onPress={onPress}
-      >
-        {Boolean(details) && (
-          <AppText variant="small" color="textSecondary" numberOfLines={2}>
-            {details}
+    <Panel onPress={onPress}>
+      <Row gap="md" style={styles.heading}>
+        <Column flex={1}>
+          <AppText weight="medium" numberOfLines={2}>
+            {row.title}
           </AppText>
-        )}
-      </ListRow>
-    </RowGroup>
+          <AppText variant="small" color="textSecondary">
+            {joinDetails(row.workOrderNumber, row.customerName)}
+          </AppText>
+        </Column>
+        <RowFigure {...figureProps} />
+      </Row>
+      {Boolean(details) && (
+        <AppText variant="small" numberOfLines={2}>
+          {details}
+        </AppText>
+      )}
+    </Panel>
   );
 }
+
+const styles = StyleSheet.create({ heading: { alignItems: 'flex-start' } });

@@ -12,11 +12,12 @@ export function ReportScope({ data, reportName }) {
   const { formatDayTime } = useFormatters();
   const { period, conditions } = useParamsDescription(data.result[reportName].params);
   const { state } = useSyncStatus();
+  const isStale = data.isStored || state === 'offline' || state === 'unreachable';
   const scope = joinDetails(period, conditions);
 
   return (
     <>
-      {(data.isStored || state === 'offline') && (
+      {isStale && (
         <InlineMessage
           tone="neutral"
           icon="history"
