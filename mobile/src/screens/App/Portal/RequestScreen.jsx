@@ -36,9 +36,14 @@ function LoadedRequest({ workOrder }) {
   }
 
   return (
-    <Screen title={number ?? t('workOrders:pendingNumber')} subtitle={company.name} primaryAction={getPrimaryAction()}>
+    <Screen
+      title={number ?? t('workOrders:pendingNumber')}
+      subtitle={company.name}
+      actions={[status === 'closed' && newRequestAction]}
+      primaryAction={getPrimaryAction()}
+    >
       <ScrollContent isRefreshable>
-        {!number && <InlineMessage tone="warning" icon="cloud-upload-outline" message={t('detail.unsent')} />}
+        {!number && <InlineMessage icon="cloud-upload-outline" message={t('detail.unsent')} />}
         {!canEdit && <InlineMessage tone="neutral" icon="lock-outline" message={t(`detail.readOnly.${status}`)} />}
         <SummaryCard workOrder={workOrder} />
         {Boolean(number) && status !== 'cancelled' && <ProgressCard workOrder={workOrder} />}

@@ -1,7 +1,6 @@
 import { sortVisits } from '@wrenchbook/domain/workOrders/customerProgress.js';
 import { useTranslation } from 'react-i18next';
 import { DetailRow } from '#components/molecules/DetailRow.jsx';
-import { RowGroup } from '#components/molecules/RowGroup.jsx';
 import { Section } from '#components/molecules/Section.jsx';
 import { useFormatters } from '#hooks/useFormatters.js';
 import { useRow, useRows, useRowsByIds } from '#hooks/useRows.js';
@@ -27,7 +26,7 @@ export function RequestFacts({ workOrder }) {
 
   return (
     <>
-      <RowGroup>
+      <Section title={t('detail.facts')}>
         {branch && (
           <DetailRow
             icon="map-marker-outline"
@@ -44,7 +43,7 @@ export function RequestFacts({ workOrder }) {
           />
         )}
         {Boolean(customerReference) && <DetailRow icon="pound" label={t('form.reference')} value={customerReference} />}
-      </RowGroup>
+      </Section>
       <Section title={t('detail.visits')}>
         {visits.map((visit) => (
           <RequestVisitRow key={visit.id} visit={visit} />
