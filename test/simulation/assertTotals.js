@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { sumDecimals } from '@wrenchbook/domain/values/decimals.js';
+import { createAccountStorage } from '@wrenchbook/mobile/services/storage/createAccountStorage.js';
+import { openSyncClient } from '@wrenchbook/mobile/sync/openSyncClient.js';
 import { COUNTER_SKU } from './setUpCompany.js';
 
 const sumField = (rows, field) => sumDecimals(rows.map((row) => row[field]));
@@ -8,13 +10,25 @@ function assertSameAmount(actual, expected, description) {
   assert.ok(expected.eq(actual), `${description} is ${actual}, expected ${expected}`);
 }
 
-/** Holds at every step: a confirmed save shows once, whether it is pending, applied or pulled, and after a restart. */
+/** Holds at every step: a confirmed save shows once, whether it is pending, applied or pulled. */
 export function assertCounterStock({ client, confirmedMutations }) {
   if (!client?.store.getState().hasRows) return;
   const [{ id: partId }] = client.database.listRows('part', { sku: COUNTER_SKU });
   const adjustments = confirmedMutations.map(({ fields }) => fields).filter((fields) => fields.partId === partId);
   const onHand = sumField(client.database.listRows('stock', { partId }), 'onHand');
   assertSameAmount(onHand, sumField(adjustments, 'quantity'), "the counter part's stock on the admin's device");
+}
+
+/** Opens a second client on the device's storage, as a restart at this moment would. */
+export async function assertStoredCounterStock({ httpClient, keyValueStorage, confirmedMutations }) {
+  const client = await openSyncClient({
+    user: httpClient.user,
+    storage: createAccountStorage(keyValueStorage, 'test'),
+  });
+  // A save is confirmed only after its write.
+  const isUnconfirmed = ({ id }) => !confirmedMutations.some((mutation) => mutation.id === id);
+  const unconfirmedMutations = client.store.getState().pendingMutations.filter(isUnconfirmed);
+  assertCounterStock({ client, confirmedMutations: [...confirmedMutations, ...unconfirmedMutations] });
 }
 
 function sumMovements(allMovements, { partId, warehouseId }) {

@@ -19,7 +19,6 @@ export function createSaveBuilder({ random, devices }, device) {
     random,
     actor,
     now: device.getNow(),
-    // The server chooses the ids of users, so the order of the devices stands in for the order of ids.
     users: devices.map(({ httpClient }) => database.getRow('user', httpClient.user.id)).filter(Boolean),
     pickRow,
     pickWorkOrder,

@@ -17,6 +17,7 @@ export function createFaultyStorage(simulation, device, storage) {
     return scheduler.enqueue(device, async () => {
       if (simulation.hasFaults && random.drawBoolean(WRITE_FAILURE_PROBABILITY)) throw new Error('the disk is full');
       await write();
+      await device.assertStoredState?.().catch((error) => simulation.errors.push(error));
     });
   }
 

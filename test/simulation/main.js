@@ -7,10 +7,17 @@ if (![firstSeed, lastSeed].every(Number.isInteger) || lastSeed < firstSeed) {
   process.exit(2);
 }
 
+// Ctrl+C ends the run after the current seed, so that the temporary database is dropped.
+let isInterrupted = false;
+process.once('SIGINT', () => {
+  isInterrupted = true;
+});
+
 const server = await startTestServer();
 const outcomeCounts = {};
 const failedSeeds = [];
-for (let seed = firstSeed; seed <= lastSeed; seed += 1) {
+let seed = firstSeed;
+for (; seed <= lastSeed && !isInterrupted; seed += 1) {
   try {
     for (const outcome of await runSimulation(server, seed)) outcomeCounts[outcome] = (outcomeCounts[outcome] ?? 0) + 1;
     console.log(`Seed ${seed} passed`);
@@ -22,5 +29,5 @@ for (let seed = firstSeed; seed <= lastSeed; seed += 1) {
 await server.stop();
 
 console.table(outcomeCounts);
-console.log(`${lastSeed - firstSeed + 1} seeds; failed: ${failedSeeds.join(', ') || 'none'}`);
+console.log(`Seeds ${firstSeed} to ${seed - 1}; failed: ${failedSeeds.join(', ') || 'none'}`);
 process.exitCode = failedSeeds.length > 0 ? 1 : 0;

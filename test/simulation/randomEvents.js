@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { MS_PER_DAY, MS_PER_HOUR } from '@wrenchbook/domain/values/dates.js';
 import { listDependentEntries } from '@wrenchbook/mobile/sync/queue/rejections.js';
 import { createSaveBuilder } from './createSaveBuilder.js';
@@ -9,6 +10,8 @@ async function saveWork(simulation, device) {
   const occurredAt = device.getNow();
   const mutations = buildRandomSave(simulation, device);
   await device.client.save(mutations);
+  const isStored = ({ id }) => [...device.keyValueStorage.values.values()].some((text) => text.includes(id));
+  assert.ok(mutations.every(isStored), `${device.name}: a save was confirmed before it was stored`);
   device.confirmedMutations.push(...mutations.map((mutation) => ({ ...mutation, occurredAt })));
 }
 
@@ -47,8 +50,8 @@ async function retryOrDiscardRejection({ random }, { client, discardedMutations 
 
 const USER_ACTIONS = [
   [24, saveWork],
-  [2, attachFile],
-  [1, cancelOrRetryUpload],
+  [3, attachFile],
+  [2, cancelOrRetryUpload],
   [4, retryOrDiscardRejection],
 ];
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { isRejection } from '@wrenchbook/mobile/services/api/apiErrors.js';
 import { assertDeviceEqualsFreshPull } from './assertRows.js';
 import { assertSavesKept } from './assertSaves.js';
-import { assertCounterStock, assertTotalsAddUp } from './assertTotals.js';
+import { assertCounterStock, assertStoredCounterStock, assertTotalsAddUp } from './assertTotals.js';
 import { assertUploadsKept } from './assertUploads.js';
 import { createIoScheduler } from './createIoScheduler.js';
 import { createRandom } from './createRandom.js';
@@ -73,6 +73,7 @@ export async function runSimulation(server, seed) {
   await simulation.scheduler.runOperations();
   await syncUntilIdle(simulation);
 
+  devices[0].assertStoredState = () => assertStoredCounterStock(devices[0]);
   simulation.hasFaults = true;
   await runRandomSteps(simulation);
   await endFaults(simulation);

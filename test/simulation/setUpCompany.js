@@ -1,5 +1,7 @@
+import assert from 'node:assert/strict';
 import { buildCreate, buildUpdate } from '@wrenchbook/domain/mutations/buildMutations.js';
-import { addUser, signUpCompany } from '../support/testClients.js';
+import { createSession } from '@wrenchbook/server/services/accounts/sessions.js';
+import { createTestClient, createUniqueEmail, signUpCompany } from '../support/testClients.js';
 
 /** Only the admin's device moves this part, one unit at a time, so its stock there is known at every step. */
 export const COUNTER_SKU = 'COUNTER';
@@ -14,9 +16,9 @@ export async function setUpCompany(server, random) {
     return mutations.at(-1).rowId;
   }
 
-  async function pushRows() {
-    const rejection = (await admin.push(mutations.splice(0))).find((result) => result.error);
-    if (rejection) throw new Error(`set-up mutation was rejected: ${rejection.error.message}`);
+  function addUser(role, fields) {
+    const id = addRow('user', { name: role, email: createUniqueEmail(role), role, ...fields });
+    return { id, role, companyId: admin.user.companyId };
   }
 
   const customerIds = ['Harbor Market', 'Pier Gym'].map((name) => addRow('customer', { name }));
@@ -27,16 +29,13 @@ export async function setUpCompany(server, random) {
   const purchaseOrderId = addRow('purchaseOrder', { supplierId, receiveWarehouseId: warehouseIds[0] });
   for (const partId of partIds) addRow('purchaseOrderLine', { purchaseOrderId, partId, qtyOrdered: 10 });
   mutations.push(buildUpdate('purchaseOrder', { id: purchaseOrderId }, { status: 'sent' }));
-  await pushRows();
 
-  const colleagues = [
-    await addUser(admin, 'dispatcher', { defaultWarehouseId: warehouseIds[0] }),
-    await addUser(admin, 'technician', { defaultWarehouseId: warehouseIds[1] }),
-    await addUser(admin, 'subcontractor', { defaultWarehouseId: warehouseIds[2] }),
-  ];
-  const portal = await addUser(admin, 'portal', { customerId: customerIds[0] });
+  const workers = ['dispatcher', 'technician', 'subcontractor'].map((role, index) =>
+    addUser(role, { defaultWarehouseId: warehouseIds[index] }),
+  );
+  const portalUser = addUser('portal', { customerId: customerIds[0] });
 
-  const assigneeIds = colleagues.map(({ user }) => user.id);
+  const assigneeIds = workers.map((user) => user.id);
   for (const customerId of customerIds) {
     for (const hours of [3, 10]) addRow('hoursBankTopUp', { hoursBankId: addRow('hoursBank', { customerId }), hours });
     const equipmentId = addRow('equipment', { customerId, serial: customerId });
@@ -44,6 +43,12 @@ export async function setUpCompany(server, random) {
     addRow('workOrder', { customerId, equipmentId, assigneeIds, description: 'Cooler is warm' });
     addRow('workOrder', { customerId, contactId, assigneeIds, description: 'Question', type: 'information' });
   }
-  await pushRows();
-  return [admin, ...colleagues, portal];
+  assert.ifError((await admin.push(mutations)).find((result) => result.error));
+
+  // Invitations would take a large part of a seed's time.
+  const { pool, getNow } = server.context;
+  const sessions = await Promise.all(
+    [...workers, portalUser].map((user) => createSession(pool, user, { now: getNow() })),
+  );
+  return [admin, ...sessions.map((session) => createTestClient(server, session))];
 }

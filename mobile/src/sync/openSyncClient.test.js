@@ -14,11 +14,11 @@ function createStorage(changeValues = () => undefined) {
   return createMemoryStorage(new Map(Object.entries(values).map(([key, value]) => [key, JSON.stringify(value)])));
 }
 
-function openClient(keyValueStorage, api) {
+function openClient(keyValueStorage, api, files) {
   const user = Object.values(JSON.parse(VERSION_1_TEXT))
     .flat()
     .find((row) => row.role === 'technician');
-  return openSyncClient({ user, api, storage: createAccountStorage(keyValueStorage, 'test') });
+  return openSyncClient({ user, api, files, storage: createAccountStorage(keyValueStorage, 'test') });
 }
 
 const listNoteBodies = ({ database }) => database.listRows('note').map(({ body }) => body);
@@ -109,4 +109,19 @@ test('a pull that cannot be stored leaves no chunk behind', async () => {
   await expect(client.runSync()).rejects.toMatchObject({ code: 'storage_failed' });
 
   expect([...storage.values.keys()]).toEqual(expectedKeys);
+});
+
+test('an upload stays cancelled when its success response arrives afterwards', async () => {
+  // The upload would wait for this pending update of its owner.
+  const storage = createStorage((values) => delete values['account:test:save:5']);
+  const files = { findFileUri: (path) => path, appendFile: async () => undefined, deleteFile: async () => undefined };
+  async function upload(url, form) {
+    await client.cancelUpload(form.get('id'));
+    return { id: form.get('id') };
+  }
+  const client = await openClient(storage, { upload }, files);
+
+  await client.runUploads();
+
+  expect(client.store.getState().uploads.at(-1).status).toBe('cancelled');
 });

@@ -64,14 +64,18 @@ export async function openCacheStorage(storage) {
     await storage.removeKeys(storedKeys.filter((key) => !usedKeys.has(key)));
   }
 
-  /** Needs no free space. The manifest stays, and its missing chunks cause a rebuild after the next launch. */
-  async function removeAllChunks() {
+  function resetChunks() {
     chunks = [];
     manifest = { ...manifest, chunks, needsRebuild: true, syncedAt: null };
+  }
+
+  /** Writes nothing. The manifest stays, and its missing chunks cause a rebuild after the next launch. */
+  async function removeAllChunks() {
+    resetChunks();
     await removeUnusedChunks();
   }
 
-  if (!chunks) await removeAllChunks();
+  if (!chunks) resetChunks();
   return {
     getManifest: () => manifest,
     getChunks: () => chunks,
