@@ -1,13 +1,13 @@
 import { createForbiddenError } from '../errors/DomainError.js';
 import { defineEntity, FULL_ACCESS } from '../schemas/defineEntity.js';
 import * as types from '../schemas/fieldTypes.js';
-import { isOffice } from '../users/roles.js';
+import { canRemoveItems } from '../workOrders/canRemoveItems.js';
 import { authorizeWorkOrderChild } from '../workOrders/workOrderAccess.js';
 
 async function authorize(change) {
   const { actor, action, previousRow } = change;
   await authorizeWorkOrderChild(change);
-  if (isOffice(actor.role) || !previousRow?.required) return;
+  if (!previousRow || canRemoveItems(actor.role, [previousRow])) return;
   if (action === 'delete' || change.hasChanged('required', 'label')) {
     throw createForbiddenError(actor, 'remove or relax a required task');
   }

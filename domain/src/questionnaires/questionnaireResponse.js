@@ -2,14 +2,14 @@ import { mergeTypedValues } from '../customFields/typedValues.js';
 import { createForbiddenError, createRequiredError } from '../errors/DomainError.js';
 import { defineEntity, FULL_ACCESS } from '../schemas/defineEntity.js';
 import * as types from '../schemas/fieldTypes.js';
-import { isOffice } from '../users/roles.js';
+import { canRemoveItems } from '../workOrders/canRemoveItems.js';
 import { authorizeWorkOrderChild } from '../workOrders/workOrderAccess.js';
 import { normalizeQuestions, questionList } from './questions.js';
 
 async function authorize(change) {
   const { actor, action, row } = change;
   await authorizeWorkOrderChild(change);
-  if (action === 'delete' && !isOffice(actor.role) && row.questions.some((question) => question.required)) {
+  if (action === 'delete' && !canRemoveItems(actor.role, row.questions)) {
     throw createForbiddenError(actor, 'remove a questionnaire with required questions');
   }
 }
