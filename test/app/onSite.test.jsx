@@ -178,7 +178,7 @@ describe('signature', () => {
     drawStroke([50, 50], [51, 51]);
     await press('Save signature');
 
-    expect(await screen.findByRole('alert')).toHaveTextContent('Sign in the box before saving.');
+    expect(await screen.findByRole('alert')).toHaveTextContent('Sign above the line before saving.');
   });
 
   test('closing the screen with unsaved strokes asks first', async () => {

@@ -155,7 +155,8 @@ export const scenarios = [
     login: 'admin',
     async run(app) {
       await app.goOffline();
-      await app.press(SHOWCASE, 'Labor', 'Add time by hand', 'Save', 'More actions', /^Share service report/);
+      await drawSignature(app);
+      await app.press('Save signature', 'More actions', /^Share service report/);
     },
   },
 ];
