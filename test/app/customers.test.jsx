@@ -146,7 +146,7 @@ describe('hours banks and billing', () => {
     await type('Billable hours', '2.5');
     await press('Save');
 
-    expect(await screen.findByText('The hours bank is overdrawn by 1.50 h.')).toBeOnTheScreen();
+    expect(await screen.findByText('Hours bank overdrawn by 1.50 h.')).toBeOnTheScreen();
   });
 
   test("the unit's warranty is applied to labor and parts in one tap", async () => {

@@ -13,6 +13,7 @@ import { TabScreen } from '#components/organisms/TabScreen.jsx';
 import { useCustomerList } from '#hooks/useCustomerList.js';
 import { useListSelection } from '#hooks/useListSelection.js';
 import { useRow } from '#hooks/useRows.js';
+import { useScrollReset } from '#hooks/useScrollReset.js';
 import { CustomerCard } from './CustomerCard.jsx';
 import { CustomerDetail } from './detail/CustomerScreen.jsx';
 
@@ -21,6 +22,7 @@ export function CustomersScreen({ navigation }) {
   const [query, setQuery] = useState('');
   const [isArchiveView, setIsArchiveView] = useState(false);
   const { items, hasQuery, activeCount, archivedCount } = useCustomerList({ query, isArchiveView });
+  const listRef = useScrollReset(`${isArchiveView} ${query}`);
   const { selectedId, openRow } = useListSelection('Customer', 'customerId');
   const selectedCustomer = useRow('customer', selectedId);
   const newLabel = t('common:createRecord.customer');
@@ -65,6 +67,7 @@ export function CustomersScreen({ navigation }) {
           </ChipBar>
         )}
         <RecordList
+          ref={listRef}
           items={items}
           renderItem={(customer) => (
             <CustomerCard customer={customer} isSelected={customer.id === selectedId} onOpen={openRow} />

@@ -11,6 +11,7 @@ import { useListSelection } from '#hooks/useListSelection.js';
 import { useNewWorkAction } from '#hooks/useNewWorkAction.js';
 import { useToday } from '#hooks/useNow.js';
 import { useCompany } from '#hooks/useRows.js';
+import { useScrollReset } from '#hooks/useScrollReset.js';
 import { EquipmentCard } from '../Equipment/list/EquipmentCard.jsx';
 import { EquipmentSplitView } from '../Equipment/list/EquipmentSplitView.jsx';
 
@@ -20,6 +21,7 @@ export function PortalEquipmentScreen() {
   const today = useToday();
   const [query, setQuery] = useState('');
   const { items, hasQuery } = useEquipmentList({ query });
+  const listRef = useScrollReset(query);
   const { selectedId, openRow } = useListSelection('Equipment', 'equipmentId');
   const newRequestAction = useNewWorkAction();
 
@@ -42,6 +44,7 @@ export function PortalEquipmentScreen() {
         }
       >
         <RecordList
+          ref={listRef}
           items={items}
           renderItem={(equipment) => (
             <EquipmentCard

@@ -14,6 +14,7 @@ import { useEquipmentList } from '#hooks/useEquipmentList.js';
 import { useListSelection } from '#hooks/useListSelection.js';
 import { useToday } from '#hooks/useNow.js';
 import { useCurrentUser, useRows } from '#hooks/useRows.js';
+import { useScrollReset } from '#hooks/useScrollReset.js';
 import { EquipmentCard } from './EquipmentCard.jsx';
 import { EquipmentChips } from './EquipmentChips.jsx';
 import { EquipmentSplitView } from './EquipmentSplitView.jsx';
@@ -27,6 +28,7 @@ export function EquipmentListScreen({ navigation }) {
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState(DEFAULT_FILTER);
   const { items, hasQuery } = useEquipmentList({ query, ...filter });
+  const listRef = useScrollReset(JSON.stringify([filter, query]));
   const { selectedId, openRow } = useListSelection('Equipment', 'equipmentId');
   const hasEquipment = useRows('equipment').length > 0;
   const newAction = canWrite(role, 'equipment', 'create') && {
@@ -72,6 +74,7 @@ export function EquipmentListScreen({ navigation }) {
       >
         <EquipmentChips filter={filter} onChange={setFilter} />
         <RecordList
+          ref={listRef}
           items={items}
           renderItem={(equipment) => (
             <EquipmentCard
