@@ -30,7 +30,16 @@ async function startImport(collectionName, content) {
     { uri, fileName: 'old.csv', mime: 'text/csv', sizeBytes: content.length },
   ]);
   await press('More', 'Import', collectionName, 'Choose file');
-  return admin;
+  return { admin, adapters };
+}
+
+/** Holds the next upload back until the returned function is called. */
+function pauseNextUpload(files) {
+  const { appendFile } = files;
+  let resumeUpload;
+  const resumed = new Promise((resolve) => (resumeUpload = resolve));
+  jest.spyOn(files, 'appendFile').mockImplementationOnce((...args) => resumed.then(() => appendFile(...args)));
+  return resumeUpload;
 }
 
 describe('reports', () => {
@@ -115,7 +124,7 @@ describe('import', () => {
   });
 
   test('an ambiguous date is read in the order that the user chooses', async () => {
-    const admin = await startImport('Equipment', 'Serial,Sale date\nKC-1,01/02/2025\n');
+    const { admin } = await startImport('Equipment', 'Serial,Sale date\nKC-1,01/02/2025\n');
 
     await press(/^Day first/, 'Preview', 'Import 1 row');
     await screen.findByText('1 row imported');
@@ -123,8 +132,23 @@ describe('import', () => {
     expect(await admin.list('equipment')).toMatchObject([{ saleDate: '2025-02-01' }]);
   });
 
+  test('a user who leaves during the import is told its result', async () => {
+    const { adapters } = await startImport('Suppliers', 'Creditor,Phone\nCascade Supply,555-0102\n');
+    await press('Choose', 'Cascade Supply', 'Preview');
+    await screen.findByText('Import 1 row');
+    const resumeUpload = pauseNextUpload(adapters.files);
+
+    await press('Import 1 row');
+    await screen.findByText('Importing');
+    await press('Back');
+    resumeUpload();
+
+    expect(await screen.findByText('1 row imported')).toBeOnTheScreen();
+    expect(screen.queryByText('Another file')).toBeNull();
+  });
+
   test('the preview names the row and cause of a refusal, and saves nothing', async () => {
-    const admin = await startImport('Parts', 'SKU,Name,Cost\nF1,Filter,4.50\nF2,Belt,call\n');
+    const { admin } = await startImport('Parts', 'SKU,Name,Cost\nF1,Filter,4.50\nF2,Belt,call\n');
 
     expect(await screen.findByText('Cost: "call" is not a number.')).toBeOnTheScreen();
     expect(screen.getByText('Row 3')).toBeOnTheScreen();

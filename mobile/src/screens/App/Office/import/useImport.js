@@ -1,10 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { IMPORT_COLLECTIONS } from '@wrenchbook/domain/imports/importLimits.js';
 import { createId } from '@wrenchbook/domain/values/ids.js';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from '#hooks/useAsyncAction.js';
 import { useAdapters } from '#hooks/useEnvironment.js';
 import { useSession } from '#hooks/useSession.js';
+import { useToast } from '#hooks/useToast.js';
 import { hasMissingChoices, toImportChoices } from '#repositories/importColumns.js';
 import { sendImport } from '#services/api/importRequests.js';
 
@@ -15,6 +18,9 @@ const FIRST_STATE = { step: 'file', file: null, summary: null, hasEdits: false }
  * user's edits to its columns. `request` is `{ importId, isDryRun }` while the server works.
  */
 export function useImport(initialCollection = IMPORT_COLLECTIONS[0]) {
+  const { t } = useTranslation('office');
+  const navigation = useNavigation();
+  const { showSuccess, showErrorMessage } = useToast();
   const { api, triggerSync } = useSession();
   const { files, media } = useAdapters();
   const [collection, setCollection] = useState(initialCollection);
@@ -29,9 +35,17 @@ export function useImport(initialCollection = IMPORT_COLLECTIONS[0]) {
     }
   }
 
+  /** Tells a user who has left the screen how the import ended. */
+  function handleSettled(summary, error, { isDryRun }) {
+    if (isDryRun || navigation.isFocused()) return;
+    if (error) showErrorMessage(t('import.interrupted'));
+    else showSuccess(t('import.finished', { count: summary.createdCount + summary.updatedCount }));
+  }
+
   const mutation = useMutation({
     mutationFn: (request) => sendImport({ api, files }, request),
     onSuccess: handleSuccess,
+    onSettled: handleSettled,
     networkMode: 'always',
     gcTime: 0,
   });

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Chip } from '#components/atoms/Chip.jsx';
 import { ChipBar } from '#components/molecules/ChipBar.jsx';
 import { MenuSheet } from '#components/organisms/MenuSheet.jsx';
 import { Screen } from '#components/organisms/Screen.jsx';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { countReportConditions, hasPeriod, setNamedPeriod } from '#repositories/reportFilters.js';
+import { readableWidth } from '#themes/layout.js';
 import { useShareCsv } from '../useShareCsv.js';
 import { ReportFilterSheet } from './ReportFilterSheet.jsx';
 
@@ -50,22 +52,24 @@ export function ReportFrame({ title, reportName, filter, onFilterChange, csvOpti
       }}
     >
       {hasPeriod(reportName) && (
-        <ChipBar>
-          {CHIP_PERIODS.map((period) => (
+        <View style={readableWidth}>
+          <ChipBar>
+            {CHIP_PERIODS.map((period) => (
+              <Chip
+                key={period}
+                label={t(`reports.period.${period}`)}
+                isSelected={period === filter.period}
+                onPress={() => onFilterChange(setNamedPeriod(filter, period))}
+              />
+            ))}
             <Chip
-              key={period}
-              label={t(`reports.period.${period}`)}
-              isSelected={period === filter.period}
-              onPress={() => onFilterChange(setNamedPeriod(filter, period))}
+              icon="calendar-range"
+              label={t(`reports.period.${isOtherPeriod ? filter.period : 'custom'}`)}
+              isSelected={isOtherPeriod}
+              onPress={handleFilterPress}
             />
-          ))}
-          <Chip
-            icon="calendar-range"
-            label={t(`reports.period.${isOtherPeriod ? filter.period : 'custom'}`)}
-            isSelected={isOtherPeriod}
-            onPress={handleFilterPress}
-          />
-        </ChipBar>
+          </ChipBar>
+        </View>
       )}
       {children}
     </Screen>
