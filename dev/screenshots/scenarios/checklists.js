@@ -28,7 +28,7 @@ export const scenarios = [
       const { id } = await admin.create('custom-field-defs', fields);
       await app.press(WITHOUT_TASKS, 'Fields');
       await app.waitForText('Permit number');
-      await app.page.route('**/sync*', (route) => route.abort());
+      await app.goOffline();
       await admin.delete('custom-field-defs', id);
     },
   },

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { Chip } from '../../atoms/Chip.jsx';
 import { Column } from '../../atoms/Column.jsx';
-import { Row } from '../../atoms/Row.jsx';
+import { ChipGroup } from '../ChipGroup.jsx';
 import { TextField } from './TextField.jsx';
-import { StyleSheet } from 'react-native';
 
 /** An array of strings, typed with commas between them or, with `isMultiline`, one per line. `suggestions` add in a tap. */
 export function TextListField({ value, onChange, isMultiline = false, suggestions = [], ...fieldProps }) {
@@ -17,15 +16,15 @@ export function TextListField({ value, onChange, isMultiline = false, suggestion
   }
 
   return (
-    <Column>
+    <Column gap="sm">
       <TextField kind={isMultiline ? 'multiline' : 'text'} value={text} onChange={handleChange} {...fieldProps} />
-      <Row isWrapping style={styles.suggestions}>
-        {suggestions.map((item) => (
-          <Chip key={item} icon="plus" label={item} onPress={() => handleChange(joinItems([...value, item]))} />
-        ))}
-      </Row>
+      {suggestions.length > 0 && (
+        <ChipGroup>
+          {suggestions.map((item) => (
+            <Chip key={item} icon="plus" label={item} onPress={() => handleChange(joinItems([...value, item]))} />
+          ))}
+        </ChipGroup>
+      )}
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ suggestions: { rowGap: 0 } });

@@ -1,6 +1,7 @@
 import { ARTICLE_AUDIENCES } from '@wrenchbook/domain/articles/article.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { CheckRow } from '#components/molecules/CheckRow.jsx';
 import { FieldFrame } from '#components/molecules/fields/FieldFrame.jsx';
 import { TextField } from '#components/molecules/fields/TextField.jsx';
@@ -50,7 +51,13 @@ export function ArticleFormScreen({ navigation, route }) {
   return (
     <FormScreen form={form} title={t(article ? 'edit' : 'new')}>
       <TextField {...form.getField('title')} />
-      <TextField kind="multiline" scrollEnabled={false} hint={t('form.bodyHint')} {...form.getField('body')} />
+      <TextField
+        kind="multiline"
+        scrollEnabled={false}
+        contentStyle={styles.body}
+        hint={t('form.bodyHint')}
+        {...form.getField('body')}
+      />
       <TextListField
         hint={t('form.tagsHint')}
         autoCapitalize="none"
@@ -62,3 +69,5 @@ export function ArticleFormScreen({ navigation, route }) {
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({ body: { minHeight: 240, paddingTop: 14, paddingBottom: 14 } });

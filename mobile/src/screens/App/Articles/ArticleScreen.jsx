@@ -7,8 +7,8 @@ import { AppText } from '#components/atoms/AppText.jsx';
 import { Chip } from '#components/atoms/Chip.jsx';
 import { Column } from '#components/atoms/Column.jsx';
 import { Panel } from '#components/atoms/Panel.jsx';
-import { Row } from '#components/atoms/Row.jsx';
 import { BadgeRow } from '#components/molecules/BadgeRow.jsx';
+import { ChipGroup } from '#components/molecules/ChipGroup.jsx';
 import { AttachmentsSection } from '#components/organisms/attachments/AttachmentsSection.jsx';
 import { CustomFieldValues } from '#components/organisms/CustomFieldValues.jsx';
 import { MissingRecordScreen } from '#components/organisms/MissingRecordScreen.jsx';
@@ -17,7 +17,7 @@ import { ScrollContent } from '#components/organisms/ScrollContent.jsx';
 import { useDetailActions } from '#components/organisms/useDetailActions.js';
 import { useRemovalActions } from '#components/organisms/useRemovalActions.js';
 import { useFormatters } from '#hooks/useFormatters.js';
-import { useCurrentUser, useIsPending, useRow } from '#hooks/useRows.js';
+import { useCurrentUser, useIsPending, useRow, useRows } from '#hooks/useRows.js';
 import { spacing } from '#themes/layout.js';
 import { ArticleBody } from './ArticleBody.jsx';
 import { useAudienceBadge } from './useAudienceBadge.js';
@@ -47,6 +47,7 @@ function ArticleDetail({ article }) {
   const navigation = useNavigation();
   const canEdit = canWrite(useCurrentUser().role, 'article', 'update');
   const { id, title, body, tags } = article;
+  const hasFiles = useRows('attachment', { ownerId: id }).length > 0;
   const menuActions = useRemovalActions('article', article, {
     name: title,
     deleteMessage: t('deleteMessage'),
@@ -67,7 +68,7 @@ function ArticleDetail({ article }) {
             </>
           )}
           {tags.length > 0 && (
-            <Row isWrapping style={styles.tags}>
+            <ChipGroup>
               {tags.map((tag) => (
                 <Chip
                   key={tag}
@@ -76,11 +77,11 @@ function ArticleDetail({ article }) {
                   onPress={() => navigation.push('Articles', { query: tag })}
                 />
               ))}
-            </Row>
+            </ChipGroup>
           )}
         </Panel>
         <CustomFieldValues entity="article" row={article} />
-        <AttachmentsSection ownerType="article" ownerId={id} canEdit={canEdit} />
+        {(canEdit || hasFiles) && <AttachmentsSection ownerType="article" ownerId={id} canEdit={canEdit} />}
       </ScrollContent>
     </Screen>
   );
@@ -91,4 +92,4 @@ export function ArticleScreen({ route }) {
   return article ? <ArticleDetail article={article} /> : <MissingRecordScreen entity="article" />;
 }
 
-const styles = StyleSheet.create({ page: { gap: spacing.lg }, tags: { rowGap: 0, marginVertical: -spacing.xs } });
+const styles = StyleSheet.create({ page: { gap: spacing.lg } });

@@ -1,5 +1,6 @@
 import { CUSTOM_FIELD_ENTITIES } from '@wrenchbook/domain/customFields/customFieldDef.js';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '#components/atoms/AppText.jsx';
 import { LinkButton } from '#components/atoms/LinkButton.jsx';
 import { EmptyState } from '#components/molecules/EmptyState.jsx';
 import { FloatingButton } from '#components/molecules/FloatingButton.jsx';
@@ -49,6 +50,11 @@ export function CustomFieldsScreen() {
         {CUSTOM_FIELD_ENTITIES.map((entity) => (
           <EntityFieldsSection key={entity} entity={entity} />
         ))}
+        {definitions.length > archivedDefinitions.length && (
+          <AppText variant="small" color="textSecondary">
+            {t('customFields.listHint')}
+          </AppText>
+        )}
         <Section title={t('customFields.archived')}>
           {sortByText(archivedDefinitions, (definition) => definition.label).map((definition) => (
             <ArchivedFieldRow key={definition.id} definition={definition} />

@@ -24,7 +24,11 @@ export function TemplateItemsField({ entity, label, error, value: items, onChang
   });
 
   return (
-    <FieldFrame label={label} error={error && items.length === 0 ? t(`${entity}.noItems`) : error}>
+    <FieldFrame
+      label={label}
+      hint={items.length > 0 && t('templates.itemsHint')}
+      error={error && items.length === 0 ? t(`${entity}.noItems`) : error}
+    >
       <Column gap="md">
         <DescriptorList items={items} onEdit={editItem} onReorder={handleChange} />
         <ActionButton
