@@ -24,14 +24,28 @@ async function attachFile(simulation, device) {
   device.confirmedUploads.push({ id, ownerId, content });
 }
 
+async function cancelUpload(client, upload) {
+  upload.cancellation = 'requested';
+  await client.cancelUpload(upload.id);
+  upload.cancellation = 'confirmed';
+}
+
+/** Cancels a file at a random point of its upload. */
+async function attachAndCancelFile(simulation, device) {
+  const { random, scheduler } = simulation;
+  await attachFile(simulation, device);
+  device.startTask('uploads', device.client.runUploads);
+  for (let turnCount = random.drawInteger(0, 4); turnCount > 0; turnCount -= 1) {
+    await scheduler.enqueue(device, async () => undefined);
+  }
+  await cancelUpload(device.client, device.confirmedUploads.at(-1));
+}
+
 async function cancelOrRetryUpload({ random }, { client, confirmedUploads }) {
   const unsentUploads = client.store.getState().uploads.filter(({ status }) => ['waiting', 'failed'].includes(status));
   const upload = random.pickItem(confirmedUploads.filter(({ id }) => unsentUploads.some((other) => other.id === id)));
   if (!upload) return;
-  if (random.drawBoolean()) return client.retryUpload(upload.id);
-  upload.cancellation = 'requested';
-  await client.cancelUpload(upload.id);
-  upload.cancellation = 'confirmed';
+  await (random.drawBoolean() ? client.retryUpload(upload.id) : cancelUpload(client, upload));
 }
 
 async function retryOrDiscardRejection({ random }, { client, discardedMutations }) {
@@ -51,7 +65,8 @@ async function retryOrDiscardRejection({ random }, { client, discardedMutations 
 const USER_ACTIONS = [
   [24, saveWork],
   [3, attachFile],
-  [2, cancelOrRetryUpload],
+  [1, attachAndCancelFile],
+  [1, cancelOrRetryUpload],
   [4, retryOrDiscardRejection],
 ];
 

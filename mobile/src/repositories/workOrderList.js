@@ -7,6 +7,8 @@ import { getSearchText } from './search.js';
 
 const SECTIONS = ['today', 'overdue', 'upcoming', 'unscheduled', 'on_hold', 'completed', 'closed', 'cancelled'];
 
+const searchMemosByEntries = new WeakMap();
+
 /** Returns the first of `visits` that ends today or later. */
 export function findNextVisit(visits, today) {
   if (visits.length === 0) return undefined;
@@ -52,14 +54,26 @@ export function buildWorkOrderEntries(workOrders, visits, today) {
   });
 }
 
-/** Adds the text that finds each entry: its own, its customer's and its equipment's. */
+function addSearchText(database, entry) {
+  const { workOrder } = entry;
+  const texts = [
+    getSearchText('workOrder', workOrder),
+    getSearchText('customer', database.getRow('customer', workOrder.customerId)),
+    getSearchText('equipment', database.getRow('equipment', workOrder.equipmentId)),
+  ];
+  return { ...entry, searchText: texts.join(' ') };
+}
+
+/** Adds the text that finds each entry: its own, its customer's and its equipment's. The result is memoized. */
 export function addSearchTexts(database, entries) {
-  return entries.map(({ id, workOrder, section }) => {
-    const ownText = getSearchText('workOrder', workOrder);
-    const customerText = getSearchText('customer', database.getRow('customer', workOrder.customerId));
-    const equipmentText = getSearchText('equipment', database.getRow('equipment', workOrder.equipmentId));
-    return { id, workOrder, section, searchText: `${ownText} ${customerText} ${equipmentText}` };
-  });
+  const customers = database.listRows('customer');
+  const equipment = database.listRows('equipment');
+  const memo = searchMemosByEntries.get(entries);
+  if (memo?.customers === customers && memo.equipment === equipment) return memo.searchableEntries;
+
+  const searchableEntries = entries.map((entry) => addSearchText(database, entry));
+  searchMemosByEntries.set(entries, { customers, equipment, searchableEntries });
+  return searchableEntries;
 }
 
 /** Puts `{ id, section }` before the first entry of each section. */
