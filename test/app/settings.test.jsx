@@ -58,6 +58,16 @@ describe('team', () => {
     expect(screen.getByText('An account already uses this email address.')).toBeOnTheScreen();
   });
 
+  test("a user's role is changed", async () => {
+    const admin = await signUpCompany(server);
+    const { user } = await addUser(admin, 'technician');
+    await openSettings(admin, 'Team');
+
+    await press('Marco Ortiz', 'Edit', 'Dispatcher', 'Save');
+
+    await waitFor(async () => expect((await admin.read('users', user.id)).role).toBe('dispatcher'));
+  });
+
   test('deactivating a technician moves their open work order and visit to the chosen colleague', async () => {
     const { admin, technician, workOrder } = await setUpAssignedWorkOrder();
     const { user: colleague } = await addUser(admin, 'technician', { name: 'Priya Nair' });

@@ -1,3 +1,5 @@
+const SHEET_ANIMATION_MS = 2000;
+
 const TEAM = ['More', /^Team/];
 const COMPANY = ['More', /^Company/];
 const BRANDING = ['More', /^Branding/];
@@ -9,6 +11,15 @@ async function inviteUser(app, email) {
   await app.type('Name', 'Noor Haddad');
   await app.type('Email', email);
   await app.press('Send invitation');
+}
+
+async function dragHueSlider(page) {
+  await page.waitForTimeout(SHEET_ANIMATION_MS);
+  const { x, y, width, height } = await page.getByLabel('Hue', { exact: true }).boundingBox();
+  await page.mouse.move(x + width / 5, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2, y + height / 2, { steps: 10 });
+  await page.mouse.up();
 }
 
 export const scenarios = [
@@ -24,6 +35,27 @@ export const scenarios = [
     login: 'admin',
     height: 1000,
     run: (app) => app.press(...TEAM, 'Invite', 'Send invitation'),
+  },
+  {
+    name: 'team-inactive-user',
+    login: 'admin',
+    async run(app) {
+      await app.goOffline();
+      await app.press(...TEAM, /^Marco Ortiz/, /^Deactivate account/, 'Deactivate');
+      await app.waitForText('still has open work');
+    },
+  },
+  {
+    name: 'invitation-dispatcher',
+    login: 'dispatcher',
+    async run(app) {
+      await app.goOffline();
+      await app.press(...TEAM, /^Portal/, 'Add person', 'Customer', /^Harbor Market/);
+      await app.type('Name', 'Noor Haddad');
+      await app.type('Email', 'noor@example.com');
+      await app.press('Save');
+      await app.waitForText('How Noor Haddad signs in');
+    },
   },
   {
     name: 'invitation-sent',
@@ -58,7 +90,7 @@ export const scenarios = [
     login: 'admin',
     async run(app) {
       await app.press(...BRANDING, 'Pick accent color');
-      await app.page.getByLabel('Hue', { exact: true }).click();
+      await dragHueSlider(app.page);
     },
   },
   { name: 'rules-list', login: 'admin', run: (app) => app.press(...RULES) },

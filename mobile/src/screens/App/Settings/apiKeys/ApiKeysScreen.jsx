@@ -1,3 +1,4 @@
+import { compareStrings } from '@wrenchbook/domain/values/sorting.js';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '#components/atoms/IconButton.jsx';
 import { DetailRow } from '#components/molecules/DetailRow.jsx';
@@ -14,6 +15,8 @@ import { useSession } from '#hooks/useSession.js';
 import { QueryPlaceholder } from '../../Office/QueryPlaceholder.jsx';
 import { ApiKeyCard } from './ApiKeyCard.jsx';
 import { NewApiKeySheet } from './NewApiKeySheet.jsx';
+
+const compareByRevocation = (first, second) => compareStrings(first.revokedAt ?? '', second.revokedAt ?? '');
 
 function ApiReferenceCard() {
   const { t } = useTranslation('settings');
@@ -44,7 +47,7 @@ export function ApiKeysScreen() {
   return (
     <Screen title={t('account:more.ApiKeys.title')}>
       <RecordList
-        items={query.items}
+        items={[...query.items].sort(compareByRevocation)}
         renderItem={(apiKey) => <ApiKeyCard key={apiKey.id} apiKey={apiKey} onRevoke={revokeApiKey} />}
         header={<ApiReferenceCard />}
         empty={isLoaded ? emptyState : <QueryPlaceholder query={query} />}

@@ -32,12 +32,7 @@ export function NewApiKeySheet({ createApiKey, onClose }) {
 
   return (
     <FormSheet form={form} title={t('apiKeys.new')} submitLabel={t('apiKeys.create')} onClose={onClose}>
-      <TextField
-        placeholder={t('apiKeys.namePlaceholder')}
-        autoFocus
-        {...form.getField('label')}
-        label={t('terms:field.name')}
-      />
+      <TextField placeholder={t('apiKeys.namePlaceholder')} {...form.getField('label')} label={t('terms:field.name')} />
       <ChipsField
         options={accessOptions}
         hint={t(form.values.isReadOnly ? 'apiKeys.readOnlyHint' : 'apiKeys.readWriteHint')}

@@ -1,6 +1,5 @@
-import { NOTIFICATION_EVENTS, RECIPIENT_KINDS } from '@wrenchbook/domain/notifications/notificationRule.js';
+import { NOTIFICATION_EVENTS } from '@wrenchbook/domain/notifications/notificationRule.js';
 import { useTranslation } from 'react-i18next';
-import { ChipsField } from '#components/molecules/fields/ChipsField.jsx';
 import { SelectField } from '#components/molecules/fields/SelectField.jsx';
 import { SwitchField } from '#components/molecules/fields/SwitchField.jsx';
 import { TextField } from '#components/molecules/fields/TextField.jsx';
@@ -8,6 +7,7 @@ import { FormSheet } from '#components/organisms/FormSheet.jsx';
 import { useConfirmedDelete } from '#components/organisms/useConfirmedDelete.js';
 import { useEntityForm } from '#hooks/forms/useEntityForm.js';
 import { useEnumOptions } from '#hooks/forms/useEnumOptions.js';
+import { RecipientsField } from './RecipientsField.jsx';
 import { getValuesForEvent, isExpiryEvent } from './ruleEvents.js';
 
 /** Edits `rule`, or creates one that starts with `event`. */
@@ -15,7 +15,6 @@ export function NotificationRuleSheet({ rule, event = NOTIFICATION_EVENTS[0], on
   const { t } = useTranslation('settings');
   const deleteConfirmed = useConfirmedDelete();
   const eventOptions = useEnumOptions(NOTIFICATION_EVENTS);
-  const recipientOptions = useEnumOptions(RECIPIENT_KINDS);
   const form = useEntityForm({
     entity: 'notificationRule',
     row: rule,
@@ -44,12 +43,7 @@ export function NotificationRuleSheet({ rule, event = NOTIFICATION_EVENTS[0], on
       {isExpiry && (
         <TextField kind="integer" selectTextOnFocus hint={t('rules.leadDaysHint')} {...form.getField('leadDays')} />
       )}
-      <ChipsField
-        isMultiple
-        options={recipientOptions}
-        hint={t(isExpiry ? 'rules.expiryRecipientsHint' : 'rules.workOrderRecipientsHint')}
-        {...form.getField('recipients')}
-      />
+      <RecipientsField isExpiry={isExpiry} {...form.getField('recipients')} />
       {rule && <SwitchField hint={t('rules.activeHint')} {...form.getField('active')} label={t('rules.active')} />}
     </FormSheet>
   );
