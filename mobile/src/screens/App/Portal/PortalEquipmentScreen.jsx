@@ -4,24 +4,19 @@ import { EmptyState } from '#components/molecules/EmptyState.jsx';
 import { FloatingButton } from '#components/molecules/FloatingButton.jsx';
 import { NoMatches } from '#components/molecules/NoMatches.jsx';
 import { SearchBar } from '#components/molecules/SearchBar.jsx';
-import { RecordList } from '#components/organisms/RecordList.jsx';
 import { TabScreen } from '#components/organisms/TabScreen.jsx';
 import { useEquipmentList } from '#hooks/useEquipmentList.js';
 import { useListSelection } from '#hooks/useListSelection.js';
 import { useNewWorkAction } from '#hooks/useNewWorkAction.js';
-import { useToday } from '#hooks/useNow.js';
 import { useCompany } from '#hooks/useRows.js';
-import { useScrollReset } from '#hooks/useScrollReset.js';
-import { EquipmentCard } from '../Equipment/list/EquipmentCard.jsx';
+import { EquipmentCardList } from '../Equipment/list/EquipmentCardList.jsx';
 import { EquipmentSplitView } from '../Equipment/list/EquipmentSplitView.jsx';
 
 export function PortalEquipmentScreen() {
   const { t } = useTranslation('equipment');
   const company = useCompany();
-  const today = useToday();
   const [query, setQuery] = useState('');
   const { items, hasQuery } = useEquipmentList({ query });
-  const listRef = useScrollReset(query);
   const { selectedId, openRow } = useListSelection('Equipment', 'equipmentId');
   const newRequestAction = useNewWorkAction();
 
@@ -43,19 +38,7 @@ export function PortalEquipmentScreen() {
           <SearchBar value={query} onChange={setQuery} placeholder={t('portalSearchPlaceholder')} canScan />
         }
       >
-        <RecordList
-          ref={listRef}
-          items={items}
-          renderItem={(equipment) => (
-            <EquipmentCard
-              equipment={equipment}
-              today={today}
-              isSelected={equipment.id === selectedId}
-              onOpen={openRow}
-            />
-          )}
-          empty={emptyState}
-        />
+        <EquipmentCardList items={items} resetKey={query} selectedId={selectedId} onOpen={openRow} empty={emptyState} />
         {!selectedId && <FloatingButton {...newRequestAction} />}
       </TabScreen>
     </EquipmentSplitView>

@@ -3,18 +3,15 @@ import { canWrite } from '@wrenchbook/domain/mutations/writeAccess.js';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '#components/molecules/EmptyState.jsx';
 import { SectionHeader } from '#components/molecules/SectionHeader.jsx';
-import { RecordList } from '#components/organisms/RecordList.jsx';
 import { useEquipmentList } from '#hooks/useEquipmentList.js';
-import { useToday } from '#hooks/useNow.js';
 import { useOpenRecord } from '#hooks/useOpenRecord.js';
 import { useCurrentUser } from '#hooks/useRows.js';
-import { EquipmentCard } from '../../Equipment/list/EquipmentCard.jsx';
+import { EquipmentCardList } from '../../Equipment/list/EquipmentCardList.jsx';
 
 export function CustomerEquipment({ customerId }) {
   const { t } = useTranslation('equipment');
   const { role } = useCurrentUser();
   const navigation = useNavigation();
-  const today = useToday();
   const openEquipment = useOpenRecord('Equipment', 'equipmentId');
   const { items } = useEquipmentList({ customerId });
   const addAction = canWrite(role, 'equipment', 'create') && {
@@ -23,9 +20,9 @@ export function CustomerEquipment({ customerId }) {
   };
 
   return (
-    <RecordList
+    <EquipmentCardList
       items={items}
-      renderItem={(equipment) => <EquipmentCard equipment={equipment} today={today} onOpen={openEquipment} />}
+      onOpen={openEquipment}
       header={items.length > 0 && <SectionHeader title={t('unitCount', { count: items.length })} action={addAction} />}
       empty={
         <EmptyState

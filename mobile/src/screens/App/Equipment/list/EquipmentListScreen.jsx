@@ -7,15 +7,12 @@ import { FloatingButton } from '#components/molecules/FloatingButton.jsx';
 import { NoMatches } from '#components/molecules/NoMatches.jsx';
 import { SearchBar } from '#components/molecules/SearchBar.jsx';
 import { ImportButton } from '#components/organisms/ImportButton.jsx';
-import { RecordList } from '#components/organisms/RecordList.jsx';
 import { Screen } from '#components/organisms/Screen.jsx';
 import { ScrollContent } from '#components/organisms/ScrollContent.jsx';
 import { useEquipmentList } from '#hooks/useEquipmentList.js';
 import { useListSelection } from '#hooks/useListSelection.js';
-import { useToday } from '#hooks/useNow.js';
 import { useCurrentUser, useRows } from '#hooks/useRows.js';
-import { useScrollReset } from '#hooks/useScrollReset.js';
-import { EquipmentCard } from './EquipmentCard.jsx';
+import { EquipmentCardList } from './EquipmentCardList.jsx';
 import { EquipmentChips } from './EquipmentChips.jsx';
 import { EquipmentSplitView } from './EquipmentSplitView.jsx';
 
@@ -24,11 +21,9 @@ const DEFAULT_FILTER = { view: 'active', customerId: null, ownership: null };
 export function EquipmentListScreen({ navigation }) {
   const { t } = useTranslation('equipment');
   const { role } = useCurrentUser();
-  const today = useToday();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState(DEFAULT_FILTER);
   const { items, hasQuery } = useEquipmentList({ query, ...filter });
-  const listRef = useScrollReset(JSON.stringify([filter, query]));
   const { selectedId, openRow } = useListSelection('Equipment', 'equipmentId');
   const hasEquipment = useRows('equipment').length > 0;
   const newAction = canWrite(role, 'equipment', 'create') && {
@@ -73,18 +68,12 @@ export function EquipmentListScreen({ navigation }) {
         toolbarContent={<SearchBar value={query} onChange={setQuery} placeholder={t('searchPlaceholder')} canScan />}
       >
         <EquipmentChips filter={filter} onChange={setFilter} />
-        <RecordList
-          ref={listRef}
+        <EquipmentCardList
           items={items}
-          renderItem={(equipment) => (
-            <EquipmentCard
-              equipment={equipment}
-              today={today}
-              hasCustomerName
-              isSelected={equipment.id === selectedId}
-              onOpen={openRow}
-            />
-          )}
+          resetKey={JSON.stringify([filter, query])}
+          hasCustomerNames
+          selectedId={selectedId}
+          onOpen={openRow}
           empty={emptyState}
         />
         {newAction && <FloatingButton {...newAction} label={t('customers:new')} aria-label={newAction.label} />}
