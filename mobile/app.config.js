@@ -17,12 +17,23 @@ export default {
     bundleIdentifier: 'app.wrenchbook',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      // Required by the share sheet's Save Image action.
+      NSPhotoLibraryAddUsageDescription: 'Wrenchbook saves the photos that you choose to your library.',
+      NSLocalNetworkUsageDescription: "Wrenchbook connects to your company's server when it is on this network.",
+    },
   },
   android: {
     package: 'app.wrenchbook',
     // A backup would copy customer data to a cloud account, and restore a stale queue onto another phone.
     allowBackup: false,
+    // Expo's template and libraries declare these. The system's pickers work without them.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     adaptiveIcon: {
       foregroundImage: './src/assets/adaptive-icon.png',
       monochromeImage: './src/assets/adaptive-icon.png',
@@ -47,9 +58,12 @@ export default {
         locationWhenInUsePermission: "Wrenchbook uses your position to place a customer's pin on the map.",
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
+        // Never shown. The library links Core Motion, so App Store Connect rejects a build without this text.
+        motionUsagePermission: 'Wrenchbook does not read your motion or fitness activity.',
         isAndroidBackgroundLocationEnabled: false,
       },
     ],
+    './plugins/withoutPushEntitlement.cjs',
     ['expo-notifications', { icon: './src/assets/notification-icon.png', color: NAVY }],
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     ['expo-secure-store', { faceIDPermission: false }],
