@@ -1,6 +1,7 @@
 export async function fetchBlob(uri, headers) {
   const response = await fetch(uri, { headers });
-  if (!response.ok) throw new Error(`GET ${uri} returned ${response.status}`);
+  const { ok, status } = response;
+  if (!ok) throw Object.assign(new Error(`GET ${uri} returned ${status}`), { status });
   return response.blob();
 }
 

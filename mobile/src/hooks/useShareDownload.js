@@ -1,4 +1,3 @@
-import { downloadFile } from '#services/storage/downloadFile.js';
 import { toSafeFileName } from '#services/storage/toSafeFileName.js';
 import { useAsyncAction } from './useAsyncAction.js';
 import { useAdapters } from './useEnvironment.js';
@@ -11,7 +10,7 @@ export function useShareDownload() {
 
   return useAsyncAction(async ({ path, params, fileName, mime }) => {
     const filePath = `${downloadDirectory}/exports/${toSafeFileName(fileName)}`;
-    const uri = await downloadFile(files, api.getRemoteSource(path, params), filePath);
+    const uri = await api.download(path, { params, files, path: filePath });
     await sharing.shareFile(uri, { mime, fileName });
   });
 }

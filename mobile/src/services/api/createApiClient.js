@@ -1,5 +1,5 @@
 import axios from 'axios';
-import { convertHttpError, createUnreachableError } from './apiErrors.js';
+import { convertDownloadError, convertHttpError, createUnreachableError } from './apiErrors.js';
 
 const REQUEST_TIMEOUT_MS = 60_000;
 const UPLOAD_TIMEOUT_MS = 15 * 60_000;
@@ -43,6 +43,17 @@ export function createApiClient({ serverUrl, token, timeoutMs, onUnauthenticated
     return data;
   }
 
+  /** Stores the response at `path` through the `files` adapter, which streams it to disk. Returns the file's URI. */
+  async function download(url, { params, files, path }) {
+    try {
+      return await files.downloadFile({ uri: http.getUri({ url, params }), headers }, path);
+    } catch (downloadError) {
+      const error = convertDownloadError(downloadError);
+      if (error.code === 'unauthenticated') onUnauthenticated?.();
+      throw error;
+    }
+  }
+
   return {
     get: (url, params) => request({ url, params }),
     post: (url, data) => request({ method: 'POST', url, data: data ?? {} }),
@@ -61,8 +72,7 @@ export function createApiClient({ serverUrl, token, timeoutMs, onUnauthenticated
         onUploadProgress: (event) => onProgress?.(event.progress ?? 0),
       }),
 
-    /** Returns `{ uri, headers }` for native code that fetches by itself: images and file downloads. */
-    getRemoteSource: (url, params) => ({ uri: http.getUri({ url, params }), headers }),
+    download,
 
     /** Aborts running and later requests, so that no response arrives after the account has changed. */
     close() {

@@ -1,5 +1,6 @@
 import { createId } from '@wrenchbook/domain/values/ids.js';
 import { Directory, File, Paths } from 'expo-file-system';
+import { createStorageError, normalizeDownloadError } from './fileErrors.js';
 
 // A `path` is relative to the app's document directory, whose absolute location changes when iOS updates the app.
 
@@ -10,13 +11,29 @@ function createTemporaryFile() {
 /** Files are written to the cache and then moved, so that an interruption never leaves a partial file at `path`. */
 async function commitFile(temporaryFile, path) {
   const file = new File(Paths.document, path);
-  file.parentDirectory.create({ intermediates: true, idempotent: true });
-  await temporaryFile.move(file, { overwrite: true });
+  try {
+    file.parentDirectory.create({ intermediates: true, idempotent: true });
+    await temporaryFile.move(file, { overwrite: true });
+  } catch (error) {
+    throw createStorageError(error);
+  }
   return file.uri;
 }
 
 function deleteIfPresent(entry) {
   if (entry.exists) entry.delete();
+}
+
+async function downloadTemporaryFile({ uri, headers }) {
+  const file = createTemporaryFile();
+  try {
+    return await File.downloadFileAsync(uri, file, { headers });
+  } catch (nativeError) {
+    const error = normalizeDownloadError(nativeError, Paths.availableDiskSpace);
+    // Android leaves the bytes received so far.
+    deleteIfPresent(file);
+    throw error;
+  }
 }
 
 export const deviceFiles = {
@@ -35,13 +52,18 @@ export const deviceFiles = {
   /** Writes a Uint8Array to the cache and returns its URI. */
   async writeTemporaryFile(bytes) {
     const file = createTemporaryFile();
-    file.create();
-    file.write(bytes);
+    try {
+      file.create();
+      file.write(bytes);
+    } catch (error) {
+      throw createStorageError(error);
+    }
     return file.uri;
   },
 
-  async downloadFile({ uri, headers }, path) {
-    return commitFile(await File.downloadFileAsync(uri, createTemporaryFile(), { headers }), path);
+  /** `source` is `{ uri, headers }`. When the server refuses it, the error has the response's `status`. */
+  async downloadFile(source, path) {
+    return commitFile(await downloadTemporaryFile(source), path);
   },
 
   /** React Native streams a `{ uri, name, type }` part from disk. */

@@ -1,5 +1,4 @@
 import { getFileUrl } from '@wrenchbook/domain/attachments/attachment.js';
-import { downloadFile } from './downloadFile.js';
 import { toSafeFileName } from './toSafeFileName.js';
 
 /** Keeps the content of attachments in the session's `downloadDirectory`. `size` is thumbnail or full. */
@@ -36,7 +35,7 @@ export function createAttachmentCache({ api, syncClient, downloadDirectory }, fi
       return files.findFileUri(path);
     }
     const params = size === 'thumbnail' ? { size } : {};
-    return downloadFile(files, api.getRemoteSource(getFileUrl(attachment.id), params), path);
+    return api.download(getFileUrl(attachment.id), { params, files, path });
   }
 
   return {

@@ -1,0 +1,31 @@
+import { normalizeDownloadError } from '../device/fileErrors.js';
+import { createApiClient } from './createApiClient.js';
+
+function downloadWithFailure(nativeMessage, { freeBytes = 1e9, onUnauthenticated } = {}) {
+  const api = createApiClient({ serverUrl: 'https://service.example.com', token: 'token', onUnauthenticated });
+  const files = { downloadFile: () => Promise.reject(normalizeDownloadError(new Error(nativeMessage), freeBytes)) };
+  return api.download('/report.pdf', { files, path: 'report.pdf' });
+}
+
+test.each([
+  ['response has status 404', 'not_found'],
+  ['response has status: 429', 'rate_limited'],
+  ['response has status: 502', 'server_unreachable'],
+  ['Failed to connect to service.example.com:404', 'server_unreachable'],
+])('a download that fails with "%s" reports %s', async (nativeMessage, expectedCode) => {
+  await expect(downloadWithFailure(nativeMessage)).rejects.toMatchObject({ code: expectedCode });
+});
+
+test('a download that fails on a full disk reports storage_failed', async () => {
+  await expect(downloadWithFailure('No queda espacio', { freeBytes: 0 })).rejects.toMatchObject({
+    code: 'storage_failed',
+  });
+});
+
+test('a download that is refused with 401 calls onUnauthenticated', async () => {
+  let callCount = 0;
+
+  await Promise.allSettled([downloadWithFailure('response has status 401', { onUnauthenticated: () => callCount++ })]);
+
+  expect(callCount).toBe(1);
+});
