@@ -7,6 +7,7 @@ const AUTH_TIMEOUT_MS = 15_000;
 export function useAuthRequests(otherServerUrl) {
   const [chosenServerUrl, setServerUrl] = useServerUrl();
   const [, setLastEmail] = usePreference('lastEmail');
+  const [, setUsedLinkToken] = usePreference('usedLinkToken');
   const startSession = useSessionStore((state) => state.startSession);
   const serverUrl = otherServerUrl ?? chosenServerUrl;
 
@@ -19,10 +20,15 @@ export function useAuthRequests(otherServerUrl) {
     await startSession({ serverUrl, token, user }, options);
   }
 
+  async function signInWithLink(token) {
+    await requestSession('/auth/magic/verify', { token }, { shouldOfferPassword: true });
+    setUsedLinkToken(token);
+  }
+
   return {
     signIn: (credentials) => requestSession('/auth/login', credentials),
     signUp: (details) => requestSession('/auth/signup', details),
-    signInWithLink: (token) => requestSession('/auth/magic/verify', { token }, { shouldOfferPassword: true }),
+    signInWithLink,
     requestMagicLink: (email) => post('/auth/magic', { email }),
   };
 }

@@ -9,6 +9,8 @@ const DEFAULT_PREFERENCES = {
   // Null uses the address that the build was configured with.
   serverUrl: null,
   lastEmail: '',
+  // The single-use token of the last link that signed in.
+  usedLinkToken: null,
 };
 
 /** The settings of this device. Change them with `setState`; `persist.rehydrate()` loads the stored ones. */
