@@ -2,6 +2,7 @@ import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFocusedInputScroll } from '#hooks/useFocusedInputScroll.js';
 import { spacing } from '#themes/layout.js';
 import { AppText } from '../atoms/AppText.jsx';
 import { Column } from '../atoms/Column.jsx';
@@ -21,11 +22,12 @@ export function Sheet({ title, message, primaryAction, secondaryAction, onDismis
     </View>
   );
   const paddingBottom = footer ? footerHeight + spacing.sm : Math.max(insets.bottom, spacing.lg);
+  const { scrollViewProps, contentRef } = useFocusedInputScroll(paddingBottom);
 
   return (
     <SheetFrame onDismiss={onDismiss} canSwipeDown={canSwipeDown} footer={footer}>
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View style={[styles.content, { paddingBottom }]}>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled" {...scrollViewProps}>
+        <View ref={contentRef} style={[styles.content, { paddingBottom }]} collapsable={false}>
           <Column gap="xs">
             <AppText role="heading" variant="headline">
               {title}
