@@ -9,6 +9,9 @@ import { ROUTES } from './routes.js';
 
 const Stack = createNativeStackNavigator();
 
+// From iOS 26 a swipe anywhere on a screen goes back, which competes with the swipes between tabs.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 // Forms slide up but stay ordinary stack screens: a native modal would cover the sheets and toasts above the navigator.
 const MODAL_OPTIONS = { animation: 'slide_from_bottom', animationDuration: 250, gestureEnabled: false };
 
@@ -20,7 +23,7 @@ export function AppNavigator() {
   if (!hasRows) return <FirstSyncScreen />;
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Group navigationKey={role}>
         <Stack.Screen name="Tabs" component={MainTabs} />
         {ROUTES.filter((route) => route.roles.includes(role)).map(({ name, component, isModal }) => (

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { AppText } from '#components/atoms/AppText.jsx';
 import { Icon } from '#components/atoms/Icon.jsx';
+import { StatusBarBackground } from '#components/atoms/StatusBarBackground.jsx';
 import { Touchable } from '#components/atoms/Touchable.jsx';
 import { useStyles } from '#hooks/useTheme.js';
 import { spacing } from '#themes/layout.js';
@@ -8,12 +9,11 @@ import { spacing } from '#themes/layout.js';
 /** The bottom tab bar, or with `isRail` the navigation rail of a tablet. */
 export function MainTabBar({ state, descriptors, navigation, insets, isRail }) {
   const styles = useStyles(buildStyles);
-  const barStyle = isRail
-    ? [styles.rail, { paddingTop: insets.top + spacing.xs }]
-    : [styles.bar, { paddingBottom: insets.bottom }];
+  const barStyle = isRail ? styles.rail : [styles.bar, { paddingBottom: insets.bottom }];
 
   return (
     <View role="tablist" style={barStyle}>
+      {isRail && <StatusBarBackground />}
       {state.routes.map((route, index) => {
         const { title, icon } = descriptors[route.key].options;
         const isSelected = index === state.index;
@@ -57,7 +57,7 @@ const buildStyles = (colors) => ({
   rail: { width: 92, borderRightWidth: 1, borderRightColor: colors.border, backgroundColor: colors.surface },
   tab: { alignItems: 'center', gap: 2 },
   barTab: { flexGrow: 1, paddingTop: spacing.sm, paddingBottom: spacing.xs },
-  railTab: { paddingVertical: 10 },
+  railTab: { paddingTop: 14, paddingBottom: 6 },
   indicator: { width: 56, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: 15 },
   selectedIndicator: { backgroundColor: colors.primaryTint },
 });

@@ -2,7 +2,7 @@ import { parseDecimal, serializeQuantity } from '@wrenchbook/domain/values/decim
 import Big from 'big.js';
 import * as Haptics from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useDecimalInput } from '#hooks/forms/useDecimalInput.js';
 import { useStyles } from '#hooks/useTheme.js';
 import { radius, sizes } from '#themes/layout.js';
@@ -14,6 +14,7 @@ import { SheetAwareInput } from './SheetAwareInput.jsx';
 export function Stepper({ label, value, onChange, step = 1, min = 0, max, hasError = false }) {
   const { t } = useTranslation();
   const styles = useStyles(buildStyles);
+  const { fontScale } = useWindowDimensions();
   const decimalInput = useDecimalInput(value, onChange);
   const current = parseDecimal(String(value ?? '')) ?? new Big(0);
 
@@ -39,7 +40,7 @@ export function Stepper({ label, value, onChange, step = 1, min = 0, max, hasErr
         keyboardType="decimal-pad"
         selectTextOnFocus
         maxLength={12}
-        style={[styles.input, decimalInput.value.length > 4 && styles.wideInput]}
+        style={[styles.input, decimalInput.value.length * fontScale > 4 && styles.wideInput]}
       />
       <IconButton
         icon="plus"

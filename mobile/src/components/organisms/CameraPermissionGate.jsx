@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, ScrollView } from 'react-native';
 import { useAdapters } from '#hooks/useEnvironment.js';
 import { ActionButton } from '../atoms/ActionButton.jsx';
 import { EmptyState } from '../molecules/EmptyState.jsx';
@@ -13,20 +13,24 @@ export function CameraPermissionGate({ alternative, children }) {
 
   // The user may come back from the system settings with the permission granted.
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', () => refreshPermission());
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') refreshPermission();
+    });
     return () => subscription.remove();
   }, [refreshPermission]);
 
   if (!permission) return null;
   if (permission.granted) return children;
   return (
-    <EmptyState
-      icon="camera-off-outline"
-      title={t('camera.deniedTitle')}
-      message={t('camera.deniedMessage')}
-      action={{ label: t('openSettings'), onPress: () => Linking.openSettings() }}
-    >
-      <ActionButton variant="outlined" {...alternative} />
-    </EmptyState>
+    <ScrollView>
+      <EmptyState
+        icon="camera-off-outline"
+        title={t('camera.deniedTitle')}
+        message={t('camera.deniedMessage')}
+        action={{ label: t('openSettings'), onPress: () => Linking.openSettings() }}
+      >
+        <ActionButton variant="outlined" {...alternative} />
+      </EmptyState>
+    </ScrollView>
   );
 }

@@ -1,7 +1,7 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useStyles } from '#hooks/useTheme.js';
 import { AppBar } from '../molecules/AppBar.jsx';
 import { EmptyState } from '../molecules/EmptyState.jsx';
@@ -12,12 +12,14 @@ function CrashScreen({ onRestart }) {
   return (
     <View style={styles.screen}>
       <AppBar title={t('appName')} />
-      <EmptyState
-        icon="alert-circle-outline"
-        title={t('crash.title')}
-        message={t('crash.message')}
-        action={{ label: t('crash.restart'), icon: 'restart', onPress: onRestart }}
-      />
+      <ScrollView>
+        <EmptyState
+          icon="alert-circle-outline"
+          title={t('crash.title')}
+          message={t('crash.message')}
+          action={{ label: t('crash.restart'), icon: 'restart', onPress: onRestart }}
+        />
+      </ScrollView>
     </View>
   );
 }

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLayout } from '#hooks/useLayout.js';
 import { useRows } from '#hooks/useRows.js';
 import { useSyncStatus } from '#hooks/useSyncStatus.js';
 import { Column } from '../atoms/Column.jsx';
@@ -25,8 +27,13 @@ function MainAppBar({ actions = [], ...appBarProps }) {
 
 /** A screen of the bottom tabs: a toolbar with the sync state and the inbox, the content, and the running timer. */
 export function TabScreen({ toolbarContent, children, ...appBarProps }) {
+  const insets = useSafeAreaInsets();
+  const { hasNavigationRail } = useLayout();
+  // Without a rail, the tab bar covers the bottom inset.
+  const paddingBottom = hasNavigationRail ? insets.bottom : 0;
+
   return (
-    <Column flex={1}>
+    <Column flex={1} style={{ paddingBottom }}>
       <MainAppBar {...appBarProps}>{toolbarContent}</MainAppBar>
       <ConnectionBanner />
       <Column flex={1}>{children}</Column>

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '#components/atoms/AppText.jsx';
 import { Column } from '#components/atoms/Column.jsx';
 import { Icon } from '#components/atoms/Icon.jsx';
+import { StatusBarBackground } from '#components/atoms/StatusBarBackground.jsx';
 import { AppBar } from '#components/molecules/AppBar.jsx';
 import { useStyles } from '#hooks/useTheme.js';
 import { spacing } from '#themes/layout.js';
@@ -37,7 +38,7 @@ export function AuthLayout({ title, message, onBack, footer, children }) {
 
   return (
     <View style={styles.screen}>
-      {onBack ? <AppBar title={title} onBack={onBack} /> : <View style={[styles.header, { height: insets.top }]} />}
+      {onBack ? <AppBar title={title} onBack={onBack} /> : <StatusBarBackground />}
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_OFFSET}
         bounces={false}

@@ -42,7 +42,7 @@ export const WorkOrderCard = memo(function WorkOrderCard({ workOrder, isSelected
       />
       {canAssign && (
         <Touchable onPress={() => assignWorkOrder(workOrder)} style={styles.assignButton}>
-          <AppText variant="small" weight="semibold" color="primary">
+          <AppText variant="small" weight="semibold" color="primary" maxFontSizeMultiplier={1.3}>
             {t('action.assign')}
           </AppText>
         </Touchable>
