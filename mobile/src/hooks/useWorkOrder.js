@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { listCompletionBlockers } from '@wrenchbook/domain/workOrders/completion.js';
-import { useDatabaseValue, useRow, useRows } from './useRows.js';
+import { selectCompletionRows } from '#repositories/checklists.js';
+import { useDatabaseValue, useRow } from './useRows.js';
 import { useSession } from './useSession.js';
 
 /** Returns `{ workOrder, error, refetch }`. One that the device does not hold is fetched, with its children. */
@@ -19,12 +20,6 @@ export function useWorkOrder(workOrderId) {
 
 /** Returns what must be finished before `workOrder` can be completed. */
 export function useCompletionBlockers(workOrder) {
-  const filter = { workOrderId: workOrder.id };
-  return listCompletionBlockers({
-    workOrder,
-    laborEntries: useRows('laborEntry', filter),
-    tasks: useRows('workOrderTask', filter),
-    responses: useRows('questionnaireResponse', filter),
-    customFieldDefs: useRows('customFieldDef', { entity: 'workOrder' }),
-  });
+  const rows = useDatabaseValue((database) => selectCompletionRows(database, workOrder.id));
+  return listCompletionBlockers({ ...rows, workOrder });
 }

@@ -1,6 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '#themes/layout.js';
 import { Chip } from '../../atoms/Chip.jsx';
+import { ChipGroup } from '../ChipGroup.jsx';
 import { FieldFrame } from './FieldFrame.jsx';
 
 /**
@@ -17,7 +16,7 @@ export function ChipsField({ label, hint, error, value, onChange, options, isMul
 
   return (
     <FieldFrame label={label} hint={hint} error={error}>
-      <View style={styles.chips}>
+      <ChipGroup>
         {options.map((option) => (
           <Chip
             key={option.value}
@@ -28,11 +27,7 @@ export function ChipsField({ label, hint, error, value, onChange, options, isMul
             onPress={() => handlePress(option)}
           />
         ))}
-      </View>
+      </ChipGroup>
     </FieldFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginVertical: -spacing.xs },
-});

@@ -1,5 +1,5 @@
-import { StyleSheet, Switch, View } from 'react-native';
-import { useAppTheme } from '#hooks/useTheme.js';
+import { StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
 import { sizes, spacing } from '#themes/layout.js';
 import { AppText } from '../../atoms/AppText.jsx';
 import { Column } from '../../atoms/Column.jsx';
@@ -7,7 +7,6 @@ import { Touchable } from '../../atoms/Touchable.jsx';
 
 /** The whole row toggles the switch. */
 export function SwitchField({ label, hint, error, value, onChange, disabled }) {
-  const { colors } = useAppTheme();
   return (
     <Touchable
       role="switch"
@@ -26,12 +25,7 @@ export function SwitchField({ label, hint, error, value, onChange, disabled }) {
         )}
       </Column>
       <View style={styles.switch} aria-hidden>
-        <Switch
-          value={Boolean(value)}
-          disabled={disabled}
-          thumbColor={colors.onToolbar}
-          trackColor={{ true: colors.primary, false: colors.outline }}
-        />
+        <Switch value={Boolean(value)} disabled={disabled} />
       </View>
     </Touchable>
   );
