@@ -69,6 +69,19 @@ describe('parts on a work order', () => {
     await expectTruckStock('-2');
   });
 
+  test('a part name of 120 characters is not cut short, and its stepper works', async () => {
+    const { admin, worker, part, expectTruckStock } = await setUpTruck();
+    const name = 'Filter drier'.padEnd(120, ' with sight glass');
+    await admin.update('parts', part.id, { name });
+    await launchSignedIn(worker);
+
+    await press('Cooler is warm', 'Parts', 'Add parts', `Add ${name}`, `Increase Quantity of ${name}`);
+    expect(screen.getByText(name).props.numberOfLines).toBeUndefined();
+    await press('Add 1 part');
+
+    await expectTruckStock('8');
+  });
+
   test('one tap turns a planned part into a used one', async () => {
     const { admin, worker, workOrder, part, expectTruckStock } = await setUpTruck();
     await admin.create('planned-parts', { workOrderId: workOrder.id, partId: part.id, qty: 2 });

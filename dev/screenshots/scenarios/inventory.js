@@ -1,6 +1,6 @@
 const SHOWCASE = /Walk-in cooler not holding temp/;
 const LONG_NAME =
-  'Condenser fan motor with mounting bracket, run capacitor and rain shield, 1/3 hp, 208–230 V, 1075 rpm, reversible, 48Y';
+  'Condenser fan motor with mounting bracket, run capacitor and rain shield, 1/3 hp, 208–230 V, 1075 rpm, reversible, FR48Y';
 
 const pressInInventory =
   (...names) =>
@@ -51,13 +51,25 @@ export const scenarios = [
   { name: 'parts-new-company', login: 'newCompany', run: pressInInventory() },
   { name: 'part-form', login: 'admin', height: 1000, run: pressInInventory('New part', 'Save') },
   { name: 'part-detail', login: 'admin', run: pressInInventory(/Refrigerant R-448A/) },
+  {
+    name: 'part-adjusted-offline',
+    login: 'admin',
+    async run(app) {
+      await app.goOffline();
+      await app.press('Inventory', /Defrost heater/, 'More actions', 'Add or remove stock');
+      await app.type('Difference', '-1');
+      await app.type('Reason', 'Damaged');
+      await app.press('Save', 'History');
+    },
+  },
+  { name: 'part-supplier-number', login: 'admin', run: pressInInventory(/Defrost heater/, /Theirs/) },
   { name: 'part-figure', login: 'admin', run: pressInInventory(/Condensate pump/, /^To order/) },
   { name: 'part-history', login: 'admin', run: pressInInventory(/Filter drier/, 'History') },
   { name: 'part-count', login: 'technician', run: pressInInventory(/Filter drier/, 'Count') },
   {
     name: 'part-transfer',
     login: 'technician',
-    run: pressInInventory(/Filter drier/, 'Transfer', 'Increase Quantity'),
+    run: pressInInventory(/Filter drier/, 'Transfer'),
   },
   { name: 'warehouses', login: 'admin', run: pressInInventory('Warehouses') },
   {

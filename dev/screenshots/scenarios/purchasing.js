@@ -12,6 +12,21 @@ export const scenarios = [
   { name: 'new-company', login: 'newCompany', run: pressInOrders() },
   { name: 'form', login: 'admin', run: pressInOrders('New order') },
   { name: 'draft', login: 'admin', run: pressInOrders(DRAFT) },
+  {
+    name: 'line-of-new-draft',
+    login: 'admin',
+    async run(app) {
+      await app.goOffline();
+      await app.press(
+        'Inventory',
+        /Defrost heater/,
+        'More actions',
+        'Order this part',
+        'Create draft',
+        /DEF-750 · Theirs/,
+      );
+    },
+  },
   { name: 'send', login: 'admin', run: pressInOrders(DRAFT, 'Send order') },
   {
     name: 'email-offline',

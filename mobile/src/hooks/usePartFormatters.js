@@ -13,14 +13,19 @@ export function usePartFormatters() {
   const { formatMoney, formatQuantity } = useFormatters();
   const { currency } = useCompany();
   const formatAmount = (amount) => formatMoney(amount, currency);
+  const formatPartQuantity = (quantity, unit) => formatQuantity(quantity, getMeasureUnit(unit));
 
   function formatUnitPrice(price, unit) {
     return t(getMeasureUnit(unit) ? 'pricePerUnit' : 'priceEach', { price: formatAmount(price), unit });
   }
 
-  return {
-    formatAmount,
-    formatUnitPrice,
-    formatPartQuantity: (quantity, unit) => formatQuantity(quantity, getMeasureUnit(unit)),
-  };
+  /** `2 on truck`. Without a `warehouse`, `onHand` is the total of all warehouses. */
+  function formatOnHand(onHand, unit, warehouse) {
+    return t(`onHand.${warehouse?.kind ?? 'all'}`, {
+      quantity: formatPartQuantity(onHand, unit),
+      name: warehouse?.name,
+    });
+  }
+
+  return { formatAmount, formatPartQuantity, formatUnitPrice, formatOnHand };
 }

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { useOnHand } from '#hooks/useInventory.js';
 import { usePartFormatters } from '#hooks/usePartFormatters.js';
 import { joinDetails } from '#i18n/joinDetails.js';
@@ -6,14 +5,13 @@ import { QuantityRow } from './QuantityRow.jsx';
 
 /** A row of the PartPicker, with the stock of `part` in `warehouse`, or in all warehouses without one. */
 export function PartPickerRow({ form, part, warehouse, initialQuantity, children }) {
-  const { t } = useTranslation('inventory');
-  const { formatPartQuantity } = usePartFormatters();
-  const quantity = formatPartQuantity(useOnHand(part.id, warehouse?.id), part.unit);
+  const { formatOnHand } = usePartFormatters();
+  const onHand = useOnHand(part.id, warehouse?.id);
 
   return (
     <QuantityRow
       title={part.name}
-      subtitle={joinDetails(part.sku, t(`onHand.${warehouse?.kind ?? 'site'}`, { quantity }))}
+      subtitle={joinDetails(part.sku, formatOnHand(onHand, part.unit, warehouse))}
       field={form.getQuantityField(part.id)}
       initialQuantity={initialQuantity}
     >

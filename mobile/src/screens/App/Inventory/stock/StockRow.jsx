@@ -8,13 +8,13 @@ import { usePartFormatters } from '#hooks/usePartFormatters.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 import { useStockActions } from './useStockActions.js';
 
-/** The `stock` of `part` in `warehouse`. Pressing it offers the ways to change that stock. */
-export function StockRow({ part, warehouse, stock, subtitle, ...rowProps }) {
+/** The `stock` of `part` in `warehouse`. Pressing it offers the ways to change that stock, and `extraAction`. */
+export function StockRow({ part, warehouse, stock, subtitle, extraAction, ...rowProps }) {
   const { t } = useTranslation('inventory');
   const { formatShortDate } = useFormatters();
   const { formatPartQuantity } = usePartFormatters();
   const showOverlay = useOverlay();
-  const actions = Object.values(useStockActions(stock));
+  const actions = [...Object.values(useStockActions(stock)), extraAction];
   const quantity = formatPartQuantity(stock.onHand, part.unit);
   const message = t('movement.current', { warehouse: warehouse.name, quantity });
 

@@ -6,7 +6,7 @@ import { Avatar } from '#components/atoms/Avatar.jsx';
 import { CheckRow } from '#components/molecules/CheckRow.jsx';
 import { RowGroup } from '#components/molecules/RowGroup.jsx';
 import { Sheet } from '#components/organisms/Sheet.jsx';
-import { useRows } from '#hooks/useRows.js';
+import { useCurrentUser, useRows } from '#hooks/useRows.js';
 import { useSave } from '#hooks/useSave.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 import { sortByText } from '#repositories/search.js';
@@ -16,10 +16,9 @@ export function DefaultUsersSheet({ warehouse, onClose }) {
   const { t } = useTranslation('inventory');
   const save = useSave();
   const warehouses = useRows('warehouse');
-  const users = sortByText(
-    useRows('user').filter(isAssignable),
-    ({ role, name }) => `${isOffice(role) ? 1 : 0} ${name}`,
-  );
+  const isAdmin = useCurrentUser().role === 'admin';
+  const editableUsers = useRows('user').filter((user) => isAssignable(user) && (isAdmin || user.role !== 'admin'));
+  const users = sortByText(editableUsers, ({ role, name }) => `${isOffice(role) ? 1 : 0} ${name}`);
   const [choicesByUserId, setChoicesByUserId] = useState({});
 
   const hasAsDefault = (user) => user.defaultWarehouseId === warehouse.id;

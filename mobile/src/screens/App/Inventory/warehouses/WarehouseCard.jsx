@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ListCard } from '#components/molecules/ListCard.jsx';
 import { getWarehouseIcon } from '#components/organisms/inventory/getWarehouseIcon.js';
-import { RowFigure } from '#components/organisms/inventory/RowFigure.jsx';
 import { useStockValue } from '#hooks/useInventory.js';
 import { usePartFormatters } from '#hooks/usePartFormatters.js';
 import { useRows } from '#hooks/useRows.js';
@@ -15,18 +14,14 @@ export function WarehouseCard({ warehouse, isSelected, onOpen }) {
   const users = useRows('user', { defaultWarehouseId: warehouse.id, active: true });
   const stockValue = useStockValue({ warehouseId: warehouse.id });
   const partCount = stocks.filter(({ onHand }) => onHand !== '0').length;
+  const contents = joinDetails(t('partCount', { count: partCount }), stockValue && formatAmount(stockValue));
+  const userNames = sortByText(users).map(({ name }) => name);
 
   return (
     <ListCard
       icon={getWarehouseIcon(warehouse)}
       title={warehouse.name}
-      subtitle={joinDetails(
-        t('partCount', { count: partCount }),
-        sortByText(users)
-          .map(({ name }) => name)
-          .join(', '),
-      )}
-      trailing={stockValue ? <RowFigure value={formatAmount(stockValue)} /> : undefined}
+      subtitle={[contents, userNames.join(', ')].filter(Boolean).join('\n')}
       isSelected={isSelected}
       onPress={() => onOpen(warehouse.id)}
     />

@@ -45,6 +45,20 @@ function WarehouseContent({ warehouse }) {
     onPress: () => navigation.navigate('Restock', { warehouseId }),
   };
 
+  function renderStock({ part, stock }) {
+    const openPart = () => navigation.navigate('Part', { partId: part.id });
+    return (
+      <StockRow
+        title={part.name}
+        subtitle={part.sku}
+        part={part}
+        warehouse={warehouse}
+        stock={stock}
+        extraAction={{ icon: 'package-variant-closed', label: t('parts.open'), onPress: openPart }}
+      />
+    );
+  }
+
   return (
     <Screen
       title={warehouse.name}
@@ -57,9 +71,7 @@ function WarehouseContent({ warehouse }) {
       <GroupedList
         sections={filterSections(sections, query)}
         getSectionTitle={(id) => t(`contents.${id}`)}
-        renderEntry={({ part, stock }) => (
-          <StockRow title={part.name} subtitle={part.sku} part={part} warehouse={warehouse} stock={stock} />
-        )}
+        renderEntry={renderStock}
         header={query === '' && <WarehouseFacts warehouse={warehouse} />}
         empty={
           query ? (

@@ -52,7 +52,7 @@ function PurchaseOrderContent({ purchaseOrder }) {
   const title = purchaseOrder.number ?? t('workOrders:pendingNumber');
   const toolbarActions = useDetailActions({
     title,
-    onEdit: isEditable && (() => navigation.navigate('PurchaseOrderForm', { purchaseOrderId: purchaseOrder.id })),
+    onEdit: canManage && (() => navigation.navigate('PurchaseOrderForm', { purchaseOrderId: purchaseOrder.id })),
     menuActions: canManage ? MENU_NAMES_BY_STATUS[purchaseOrder.status].map((name) => actions[name]) : [],
   });
   const { label, onPress } = actions.addLines;

@@ -21,7 +21,8 @@ export function usePurchaseOrderActions(purchaseOrder) {
   const closeDetail = useCloseDetail();
   const deleteConfirmed = useConfirmedDelete();
   const { markSent, sharePdf, sendBySharing } = useOrderSending(purchaseOrder);
-  const [runStep, isLoading] = useAsyncAction((step) => step());
+  const [runMarkSent] = useAsyncAction(markSent);
+  const [runSharing, isLoading] = useAsyncAction((share) => share());
 
   const openScreen = (routeName) => navigation.navigate(routeName, { purchaseOrderId });
   const email = {
@@ -37,9 +38,9 @@ export function usePurchaseOrderActions(purchaseOrder) {
         icon: 'share-variant-outline',
         label: t('send.share'),
         hint: t('send.shareHint'),
-        onPress: () => runStep(sendBySharing),
+        onPress: () => runSharing(sendBySharing),
       },
-      { icon: 'check', label: t('send.mark'), hint: t('send.markHint'), onPress: () => runStep(markSent) },
+      { icon: 'check', label: t('send.mark'), hint: t('send.markHint'), onPress: runMarkSent },
     ];
     showOverlay(MenuSheet, { title: t('send.title'), message: t('send.message'), actions });
   }
@@ -63,7 +64,7 @@ export function usePurchaseOrderActions(purchaseOrder) {
     addLines: { icon: 'plus', label: t('lines.add'), onPress: () => openScreen('AddOrderLines') },
     send: { icon: 'send-outline', label: t('send.action'), isLoading, onPress: chooseHowToSend },
     receive: { label: t('receive.title'), onPress: () => openScreen('ReceiveDelivery') },
-    share: { icon: 'share-variant-outline', label: t('send.share'), isLoading, onPress: () => runStep(sharePdf) },
+    share: { icon: 'share-variant-outline', label: t('send.share'), isLoading, onPress: () => runSharing(sharePdf) },
     email,
     closeRest: {
       icon: 'playlist-check',

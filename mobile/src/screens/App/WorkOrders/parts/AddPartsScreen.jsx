@@ -57,11 +57,12 @@ export function AddPartsScreen({ navigation, route }) {
     );
   }
 
-  const chargeAction = {
-    label: t('charge.addInstead'),
-    variant: 'outlined',
-    onPress: async () => (await showOverlay(ExtraChargeSheet, { workOrderId })) && !form.isDirty && navigation.goBack(),
-  };
+  async function addCharge() {
+    const chargeId = await showOverlay(ExtraChargeSheet, { workOrderId });
+    if (chargeId && form.enteredIds.length === 0) navigation.goBack();
+  }
+
+  const chargeAction = { label: t('charge.addInstead'), variant: 'outlined', onPress: addCharge };
 
   return (
     <PartPicker

@@ -59,7 +59,7 @@ function UseButton({ plannedPart, part, warehouse, onHand }) {
 export function PlannedPartRow({ plannedPart, workOrder, canEdit }) {
   const { partId, qty, remainingQty } = plannedPart;
   const { t } = useTranslation('inventory');
-  const { formatPartQuantity } = usePartFormatters();
+  const { formatOnHand, formatPartQuantity } = usePartFormatters();
   const { role } = useCurrentUser();
   const showOverlay = useOverlay();
   const part = useRow('part', partId);
@@ -70,11 +70,11 @@ export function PlannedPartRow({ plannedPart, workOrder, canEdit }) {
   const isNeeded = remainingQty !== '0';
   const isShort = isNeeded && onHand.lt(remainingQty);
   const canUse = canEdit && isNeeded;
-  const describe = (key, quantity) => t(key, { quantity: formatPartQuantity(quantity, part.unit) });
+  const describeQuantity = (key, quantity) => t(key, { quantity: formatPartQuantity(quantity, part.unit) });
   const subtitle = joinDetails(
-    describe('planned.quantity', qty),
-    isNeeded && remainingQty !== qty && describe('planned.remaining', remainingQty),
-    isNeeded && describe(`onHand.${warehouse?.kind ?? 'site'}`, onHand),
+    describeQuantity('planned.quantity', qty),
+    isNeeded && remainingQty !== qty && describeQuantity('planned.remaining', remainingQty),
+    isNeeded && formatOnHand(onHand, part.unit, warehouse),
   );
   const isEditable = canEdit && canWrite(role, 'plannedPart', 'update');
 
