@@ -12,4 +12,6 @@ export const hoursBank = defineEntity({
   computedFields: { usedHours: types.hours.default('0.00').required() },
   createOnlyFields: ['customerId', 'purchasedHours'],
   readRoles: [...EMPLOYEE_ROLES, 'portal'],
+  // Stopping a timer charges the bank, so `updatedAt` would reveal when the work ended.
+  hiddenFields: { portal: ['updatedAt'] },
 });

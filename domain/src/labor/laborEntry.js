@@ -95,8 +95,11 @@ export const laborEntry = defineEntity({
   fields: { ...timeFields, rate: types.money },
   computedFields: { workedHours: types.hours, hoursBankId: types.defineReference('hoursBank') },
   createOnlyFields: ['workOrderId', 'technicianId'],
-  // `endedAt` would reveal the worked hours, which the customer view leaves out.
-  hiddenFields: { subcontractor: ['rate', 'hoursBankId'], portal: ['rate', 'workedHours', 'endedAt'] },
+  // `endedAt` and the times of writes would reveal the worked hours, which the customer view leaves out.
+  hiddenFields: {
+    subcontractor: ['rate', 'hoursBankId'],
+    portal: ['rate', 'workedHours', 'endedAt', 'createdAt', 'updatedAt'],
+  },
   writeAccess: { technician: WORKER_ACCESS, subcontractor: WORKER_ACCESS },
   isWorkOrderChild: true,
   getSearchValues: (row) => [row.description],

@@ -8,7 +8,7 @@ import { compareByCreation, compareStrings } from '../values/sorting.js';
 function listLabor(laborEntries, staffNames) {
   return laborEntries
     .filter((entry) => hasValue(entry.billableHours))
-    .sort((first, second) => compareStrings(first.startedAt, second.startedAt) || compareByCreation(first, second))
+    .sort((first, second) => compareStrings(first.startedAt, second.startedAt) || compareStrings(first.id, second.id))
     .map(({ id, technicianId, startedAt, billableHours, description }) => ({
       id,
       technicianName: staffNames.get(technicianId) ?? null,
