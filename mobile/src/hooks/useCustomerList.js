@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { buildCustomerSearchIndex, searchCustomers } from '#repositories/customerList.js';
 import { sortByText } from '#repositories/search.js';
 import { useRows } from './useRows.js';
-import { useSearchPreparation } from './useSearchPreparation.js';
+import { useRowSearchPreparation } from './useSearchPreparation.js';
 
 /** Returns the `items` of the customer list and the counts of its views. A `query` finds archived customers too, last. */
 export function useCustomerList({ query, isArchiveView }) {
@@ -10,9 +10,9 @@ export function useCustomerList({ query, isArchiveView }) {
   const customers = useRows('customer');
   const contacts = useRows('contact');
   const branches = useRows('branch');
-  useSearchPreparation('customer', customers);
-  useSearchPreparation('contact', contacts);
-  useSearchPreparation('branch', branches);
+  useRowSearchPreparation('customer', customers);
+  useRowSearchPreparation('contact', contacts);
+  useRowSearchPreparation('branch', branches);
 
   const { active, archived } = useMemo(() => {
     const sortedCustomers = sortByText(customers);

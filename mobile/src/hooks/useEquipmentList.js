@@ -4,7 +4,7 @@ import { buildEquipmentSearchIndex, filterEquipment } from '#repositories/equipm
 import { filterByQuery, sortByText } from '#repositories/search.js';
 import { useToday } from './useNow.js';
 import { useRows } from './useRows.js';
-import { useSearchPreparation } from './useSearchPreparation.js';
+import { useRowSearchPreparation } from './useSearchPreparation.js';
 
 /** Returns the `items` of an equipment list. In the active view, a `query` finds archived equipment too, last. */
 export function useEquipmentList({ query = '', view = 'active', customerId, ownership }) {
@@ -12,7 +12,7 @@ export function useEquipmentList({ query = '', view = 'active', customerId, owne
   const equipmentRows = useRows('equipment', customerId ? { customerId } : {});
   const customers = useRows('customer');
   const branches = useRows('branch');
-  useSearchPreparation('equipment', equipmentRows);
+  useRowSearchPreparation('equipment', equipmentRows);
   const hasQuery = query.trim() !== '';
   const searchedView = hasQuery && view === 'active' ? 'all' : view;
 

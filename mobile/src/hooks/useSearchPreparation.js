@@ -1,12 +1,16 @@
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { getSearchText } from '#repositories/search.js';
 
 const PREPARATION_DELAY_MS = 500;
 
-/** Caches the search texts of `rows` shortly after their list appears, which keeps the first keystroke fast. */
-export function useSearchPreparation(entity, rows) {
+/** Calls the memoized `cacheSearchTexts` shortly after a list appears, which keeps the first keystroke fast. */
+export function useSearchPreparation(cacheSearchTexts) {
   useEffect(() => {
-    const timeout = setTimeout(() => rows.forEach((row) => getSearchText(entity, row)), PREPARATION_DELAY_MS);
+    const timeout = setTimeout(cacheSearchTexts, PREPARATION_DELAY_MS);
     return () => clearTimeout(timeout);
-  }, [entity, rows]);
+  }, [cacheSearchTexts]);
+}
+
+export function useRowSearchPreparation(entity, rows) {
+  useSearchPreparation(useCallback(() => rows.forEach((row) => getSearchText(entity, row)), [entity, rows]));
 }

@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { filterByQuery } from '#repositories/search.js';
 import {
   countConditions,
@@ -11,9 +11,8 @@ import { useDebouncedValue } from './useDebouncedValue.js';
 import { useToday } from './useNow.js';
 import { useOnlinePages } from './useOnlineQuery.js';
 import { useRows } from './useRows.js';
+import { useSearchPreparation } from './useSearchPreparation.js';
 import { useSession } from './useSession.js';
-
-const SEARCH_PREPARATION_DELAY_MS = 500;
 
 /**
  * Returns the `items` of the work order list. A `query` or `filter` replaces the `view` and looks at every status;
@@ -33,12 +32,7 @@ export function useWorkOrderList({ view, filter, query }) {
     () => (hasQuery ? addSearchTexts(database, entries) : entries),
     [database, entries, hasQuery],
   );
-
-  // Fills the cache of search texts once the list is on screen, so that the first keystroke does not have to.
-  useEffect(() => {
-    const timeout = setTimeout(() => addSearchTexts(database, entries), SEARCH_PREPARATION_DELAY_MS);
-    return () => clearTimeout(timeout);
-  }, [database, entries]);
+  useSearchPreparation(useCallback(() => addSearchTexts(database, entries), [database, entries]));
 
   const onlineQuery = useDebouncedValue(query.trim());
   const isOnlineSearchReady = isSearching && onlineQuery === query.trim();
