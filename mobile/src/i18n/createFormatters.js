@@ -81,8 +81,8 @@ function createNumberFormatters(locale) {
   return {
     formatNumber,
     formatMoney,
-    formatQuantity: (value, unit) => (unit ? `${formatNumber(value)} ${unit}` : formatNumber(value)),
-    formatHours: (value) => `${formatWith(hoursFormat, value)} h`,
+    formatQuantity: (value, unit) => (unit ? `${formatNumber(value)}\u00a0${unit}` : formatNumber(value)),
+    formatHours: (value) => `${formatWith(hoursFormat, value)}\u00a0h`,
   };
 }
 

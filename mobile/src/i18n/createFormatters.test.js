@@ -12,7 +12,7 @@ test('a time range across noon names both halves', () => {
 });
 
 test('hours have the decimal mark of the locale', () => {
-  expect(spanish.formatHours('1.5')).toBe('1,50 h');
+  expect(spanish.formatHours('1.5')).toBe('1,50\u00a0h');
 });
 
 test('a unit price keeps up to four decimals', () => {
@@ -20,5 +20,5 @@ test('a unit price keeps up to four decimals', () => {
 });
 
 test('a negative quantity has a minus sign and its unit', () => {
-  expect(english.formatQuantity('-0.5', 'lb')).toBe('−0.5 lb');
+  expect(english.formatQuantity('-0.5', 'lb')).toBe('−0.5\u00a0lb');
 });
