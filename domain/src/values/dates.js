@@ -27,7 +27,9 @@ export function toCalendarDate(date) {
 
 function getDateFormat(timeZone) {
   if (!dateFormatsByTimeZone.has(timeZone)) {
-    const options = { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' };
+    // An older phone can lack a newer zone, such as Europe/Kyiv. The device's own zone is then the nearest.
+    const knownTimeZone = isTimeZone(timeZone) ? timeZone : undefined;
+    const options = { timeZone: knownTimeZone, year: 'numeric', month: '2-digit', day: '2-digit' };
     dateFormatsByTimeZone.set(timeZone, new Intl.DateTimeFormat('en-US', options));
   }
   return dateFormatsByTimeZone.get(timeZone);

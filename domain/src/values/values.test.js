@@ -30,6 +30,12 @@ test.each([
   expect(getCalendarDate('2027-02-01T03:00:00Z', timeZone)).toBe(expectedDate);
 });
 
+test("an unknown time zone gives the date in the device's zone", () => {
+  const localNoon = new Date(2027, 1, 1, 12).toISOString();
+
+  expect(getCalendarDate(localNoon, 'Europe/Unknown')).toBe('2027-02-01');
+});
+
 test.each([
   ['helene', 'Hélène', true],
   ['LODZ холод', 'Холод Łódź', true],
