@@ -45,7 +45,11 @@ describe('parts on a work order', () => {
     await expectTruckStock('7.5');
   });
 
-  test.each(['0', '-2'])('a quantity of %s gets an error and saves nothing', async (quantity) => {
+  test.each([
+    ['0', 'Enter a number above 0.'],
+    ['-2', 'Enter a number above 0.'],
+    ['9999999999', 'Enter 999999999 or less.'],
+  ])('a quantity of %s gets an error and saves nothing', async (quantity, expectedMessage) => {
     const { admin, worker } = await setUpTruck();
     await launchSignedIn(worker);
 
@@ -53,7 +57,7 @@ describe('parts on a work order', () => {
     await type('Quantity of Filter drier', quantity);
     await press(/^Add (1 part|parts)$/);
 
-    expect(await screen.findByText('Enter a number above 0.')).toBeOnTheScreen();
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
     expect(await admin.list('part-usages')).toEqual([]);
   });
 
@@ -142,6 +146,16 @@ describe('parts on a work order', () => {
     expect(screen.queryByText(/\$/)).toBeNull();
     await expectTruckStock('9');
   });
+
+  test('a subcontractor without a warehouse is told what to do', async () => {
+    const { admin, worker } = await setUpTruck('subcontractor');
+    await admin.update('users', worker.user.id, { defaultWarehouseId: null });
+    await launchSignedIn(worker);
+
+    await press('Cooler is warm', 'Parts', 'Add parts');
+
+    expect(await screen.findByText(/Ask the office to give you one/)).toBeOnTheScreen();
+  });
 });
 
 describe('stock', () => {
@@ -175,6 +189,17 @@ describe('stock', () => {
 
     await expectTruckStock('6');
     expect(await readOnHand(admin, part, mainWarehouse)).toBe('4');
+  });
+
+  test("the office changes a technician's default from the warehouse", async () => {
+    const { admin, worker, mainWarehouse } = await setUpTruck();
+    await launchSignedIn(admin);
+
+    await press('Inventory', 'Warehouses', 'Main warehouse', 'Default for', 'Marco Ortiz', 'Save');
+
+    await waitFor(async () =>
+      expect(await admin.read('users', worker.user.id)).toMatchObject({ defaultWarehouseId: mainWarehouse.id }),
+    );
   });
 
   test("a technician's count shows its difference in the part's history", async () => {

@@ -94,6 +94,18 @@ describe('ordering', () => {
     await company.expectFigures({ toReceive: '10' });
   });
 
+  test('sharing a draft shares its PDF and marks it as sent', async () => {
+    const company = await setUpCompany();
+    await createDraft(company);
+    const { adapters } = await openOrder(company.admin);
+
+    await press('Send order', 'Share PDF');
+
+    const expectedFile = { mime: 'application/pdf', fileName: 'PO-00001.pdf' };
+    await waitFor(() => expect(adapters.sharing.shareFile).toHaveBeenCalledWith(expect.any(String), expectedFile));
+    await company.expectFigures({ toReceive: '10' });
+  });
+
   test('offline, a draft that could not be emailed can still be marked as sent', async () => {
     const company = await setUpCompany();
     await createDraft(company);

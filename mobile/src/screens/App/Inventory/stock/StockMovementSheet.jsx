@@ -34,7 +34,7 @@ export function StockMovementSheet({ kind, partId, warehouseId, onClose }) {
   const form = useEntityForm({
     entity: 'stockMovement',
     fieldNames: ['kind', 'partId', 'warehouseId', 'reason', ...REQUIRED_FIELDS_BY_KIND[kind]],
-    initialValues: { kind, partId, ...initialWarehouses },
+    initialValues: { kind, partId, quantity: kind === 'transfer' ? '1' : null, ...initialWarehouses },
     getRequiredFields: () => REQUIRED_FIELDS_BY_KIND[kind],
     onSaved: handleSaved,
   });
@@ -56,7 +56,7 @@ export function StockMovementSheet({ kind, partId, warehouseId, onClose }) {
         {...getWarehouseField('warehouseId')}
         label={t(kind === 'transfer' ? 'movement.source' : 'terms:field.warehouseId')}
       />
-      {kind === 'count' && <QuantityField unit={part?.unit} {...form.getField('countedQuantity')} />}
+      {kind === 'count' && <DecimalField suffix={part?.unit} {...form.getField('countedQuantity')} />}
       {kind === 'adjustment' && (
         <DecimalField
           isSigned
