@@ -99,6 +99,17 @@ describe('billing', () => {
     ]);
   });
 
+  test('a billing that is undone on its work order is ready to bill again', async () => {
+    const { admin, workOrder } = await setUpCompletedWork();
+    await admin.create('billing-records', { workOrderId: workOrder.id, laborAmount: '150', invoiceReference: 'INV-1' });
+
+    await press('To close 1', 'Cooler is warm', 'Undo billing INV-1', 'Undo billing');
+    await screen.findByText('Billing undone');
+    await press('Back', 'More', 'Ready to bill');
+
+    expect(await screen.findByLabelText('Due in USD $150.00')).toBeOnTheScreen();
+  });
+
   test('work that arrives while the sheet is open records nothing and shows the new amount', async () => {
     const { admin, workOrder } = await setUpCompletedWork();
     await press('More', 'Ready to bill', 'Select all', 'Record billing');

@@ -1,5 +1,9 @@
+import { isOffice } from '@wrenchbook/domain/users/roles.js';
+import { isOpen } from '@wrenchbook/domain/workOrders/workOrderValues.js';
 import { ScrollContent } from '#components/organisms/ScrollContent.jsx';
+import { useCurrentUser } from '#hooks/useRows.js';
 import { ActivitySection } from './ActivitySection.jsx';
+import { BillingRecordsSection } from './BillingRecordsSection.jsx';
 import { BillingSection } from './BillingSection.jsx';
 import { SignatureWarning } from './SignatureWarning.jsx';
 import { StatusMessage } from './StatusMessage.jsx';
@@ -8,6 +12,7 @@ import { VisitsSection } from './VisitsSection.jsx';
 import { WorkOrderFacts } from './WorkOrderFacts.jsx';
 
 export function OverviewTab({ workOrder, canEdit }) {
+  const { role } = useCurrentUser();
   return (
     <ScrollContent isRefreshable>
       <StatusMessage workOrder={workOrder} canEdit={canEdit} />
@@ -16,6 +21,7 @@ export function OverviewTab({ workOrder, canEdit }) {
       <WorkOrderFacts workOrder={workOrder} canEdit={canEdit} />
       <VisitsSection workOrder={workOrder} canEdit={canEdit} />
       <BillingSection workOrder={workOrder} canEdit={canEdit} />
+      {isOffice(role) && !isOpen(workOrder) && <BillingRecordsSection workOrder={workOrder} />}
       <ActivitySection workOrderId={workOrder.id} />
     </ScrollContent>
   );
