@@ -41,6 +41,17 @@ describe('labor', () => {
     );
   });
 
+  test('an entry shows its custom fields to a colleague who cannot edit it', async () => {
+    const { admin, technician, workOrder } = await setUpAssignedWorkOrder();
+    await admin.create('custom-field-defs', { entity: 'laborEntry', key: 'miles', label: 'Miles', type: 'number' });
+    await admin.create('labor-entries', { workOrderId: workOrder.id, ...ONE_HOUR, customFields: { miles: '42' } });
+    await launchSignedIn(technician);
+
+    await press('Cooler is warm', 'Labor');
+
+    expect(await screen.findByText(/Miles: 42/)).toBeOnTheScreen();
+  });
+
   test('negative billable hours get a message under the field', async () => {
     const { technician } = await setUpAssignedWorkOrder();
     await launchSignedIn(technician);
@@ -51,6 +62,18 @@ describe('labor', () => {
 
     expect(await screen.findByText('Enter 0 or more.')).toBeOnTheScreen();
   });
+});
+
+test("the customer's number can be called when the contact has none", async () => {
+  const admin = await signUpCompany(server);
+  const customer = await admin.create('customers', { name: 'Harbor Market', phone: '555-0100' });
+  const contact = await admin.create('contacts', { customerId: customer.id, name: 'Dana Whitlock' });
+  await createWorkOrder(admin, { customerId: customer.id, contactId: contact.id });
+  await launchSignedIn(admin);
+
+  await press('Cooler is warm');
+
+  expect(await screen.findByRole('button', { name: 'Call Harbor Market' })).toBeOnTheScreen();
 });
 
 describe('creating', () => {

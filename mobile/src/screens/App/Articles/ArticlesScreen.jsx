@@ -11,6 +11,7 @@ import { SectionHeader } from '#components/molecules/SectionHeader.jsx';
 import { RecordList } from '#components/organisms/RecordList.jsx';
 import { Screen } from '#components/organisms/Screen.jsx';
 import { useCurrentUser, useRows } from '#hooks/useRows.js';
+import { useScrollReset } from '#hooks/useScrollReset.js';
 import { buildArticleIndex, includesTag, listTags, searchArticles } from '#repositories/articleSearch.js';
 import { ArticleCard } from './ArticleCard.jsx';
 
@@ -35,6 +36,7 @@ export function ArticlesScreen({ navigation, route }) {
   const [query, setQuery] = useState(route.params?.query ?? '');
   const [selectedTag, setSelectedTag] = useState(null);
   const { hasArticles, tags, results } = useArticleSearch(query, selectedTag);
+  const listRef = useScrollReset(`${selectedTag} ${query}`);
   const firstPartialResult = results.find((result) => result.isPartial);
   const openForm = () => navigation.navigate('ArticleForm');
 
@@ -81,7 +83,7 @@ export function ArticlesScreen({ navigation, route }) {
           ))}
         </ChipBar>
       )}
-      <RecordList items={results} renderItem={renderResult} empty={emptyState} />
+      <RecordList ref={listRef} items={results} renderItem={renderResult} empty={emptyState} />
       {hasArticles && canCreate && <FloatingButton label={t('new')} onPress={openForm} />}
     </Screen>
   );

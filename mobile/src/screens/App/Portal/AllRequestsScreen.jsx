@@ -10,6 +10,7 @@ import { useDebouncedValue } from '#hooks/useDebouncedValue.js';
 import { useNewWorkAction } from '#hooks/useNewWorkAction.js';
 import { useOnlinePages } from '#hooks/useOnlineQuery.js';
 import { useRefetchWhenSynced } from '#hooks/useRefetchWhenSynced.js';
+import { useScrollReset } from '#hooks/useScrollReset.js';
 import { QueryPlaceholder } from '../Office/QueryPlaceholder.jsx';
 import { RequestCard } from './list/RequestCard.jsx';
 
@@ -20,6 +21,7 @@ export function AllRequestsScreen({ navigation }) {
   const [query, setQuery] = useState('');
   const onlineQuery = useDebouncedValue(query.trim());
   const pages = useOnlinePages('/api/v1/work-orders', { q: onlineQuery || null });
+  const listRef = useScrollReset(onlineQuery);
   useRefetchWhenSynced(pages.refetch);
 
   function renderEmptyState() {
@@ -35,6 +37,7 @@ export function AllRequestsScreen({ navigation }) {
       toolbarContent={<SearchBar value={query} onChange={setQuery} placeholder={t('all.searchPlaceholder')} />}
     >
       <RecordList
+        ref={listRef}
         items={pages.items}
         renderItem={(workOrder) => <RequestCard workOrder={workOrder} onPress={() => openRequest(workOrder.id)} />}
         empty={renderEmptyState()}

@@ -56,6 +56,7 @@ export function ContactRow({ contact }) {
   return (
     <ListRow
       title={contact.name}
+      titleLines={2}
       subtitle={position || (contact.phone ?? contact.email)}
       accessory={
         <Row gap="xs" style={styles.buttons}>

@@ -1,5 +1,6 @@
 import { canRead } from '@wrenchbook/domain/mutations/serializeRow.js';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '#components/atoms/AppText.jsx';
 import { DetailRow } from '#components/molecules/DetailRow.jsx';
 import { ArchivedMessage } from '#components/organisms/ArchivedMessage.jsx';
 import { CustomFieldValues } from '#components/organisms/CustomFieldValues.jsx';
@@ -22,6 +23,9 @@ export function CustomerOverview({ customer }) {
   return (
     <ScrollContent isRefreshable>
       <ArchivedMessage entity="customer" row={customer} message={t('archivedMessage')} />
+      <AppText variant="title" selectable>
+        {customer.name}
+      </AppText>
       <LocationCard site={customer} />
       <ContactFacts contact={customer}>
         {Boolean(customer.notes) && <DetailRow label={t('terms:field.notes')} value={customer.notes} />}

@@ -10,6 +10,7 @@ import { SearchBar } from '#components/molecules/SearchBar.jsx';
 import { RecordList } from '#components/organisms/RecordList.jsx';
 import { Screen } from '#components/organisms/Screen.jsx';
 import { useCurrentUser, useRows } from '#hooks/useRows.js';
+import { useScrollReset } from '#hooks/useScrollReset.js';
 import { filterByQuery, sortByText } from '#repositories/search.js';
 import { UserCard } from './UserCard.jsx';
 
@@ -27,6 +28,7 @@ export function TeamScreen({ navigation }) {
   const { role } = useCurrentUser();
   const [view, setView] = useState('staff');
   const [query, setQuery] = useState('');
+  const listRef = useScrollReset(`${view} ${query}`);
   const users = useRows('user');
   const entries = useMemo(() => sortByText(users).map(buildEntry), [users]);
   const isSearching = query.trim() !== '';
@@ -61,6 +63,7 @@ export function TeamScreen({ navigation }) {
         ))}
       </ChipBar>
       <RecordList
+        ref={listRef}
         items={items}
         renderItem={({ user }) => (
           <UserCard user={user} onPress={() => navigation.navigate('User', { userId: user.id })} />

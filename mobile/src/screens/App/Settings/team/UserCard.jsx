@@ -14,6 +14,7 @@ export function UserCard({ user, onPress }) {
     <ListCard
       leading={<Avatar name={user.name} size={40} />}
       title={user.name}
+      titleLines={onPress ? 2 : undefined}
       subtitle={joinDetails(customer?.name ?? t(`terms:value.${user.role}`), warehouse?.name, isSelf && t('team.you'))}
       onPress={onPress}
     >

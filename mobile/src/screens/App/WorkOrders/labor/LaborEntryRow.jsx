@@ -8,6 +8,7 @@ import { Badge } from '#components/atoms/Badge.jsx';
 import { Column } from '#components/atoms/Column.jsx';
 import { ListRow } from '#components/molecules/ListRow.jsx';
 import { LaborEntrySheet } from '#components/organisms/labor/LaborEntrySheet.jsx';
+import { useCustomFieldLines } from '#hooks/useCustomFieldLines.js';
 import { useFormatters } from '#hooks/useFormatters.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useCurrentUser, useRow, useRows } from '#hooks/useRows.js';
@@ -19,9 +20,13 @@ export function LaborEntryRow({ entry, currency, canEdit }) {
   const user = useCurrentUser();
   const showOverlay = useOverlay();
   const technician = useRow('user', entry.technicianId);
+  const customFieldLines = useCustomFieldLines('laborEntry', entry);
   const isOverlapping = hasOverlap(entry, useRows('laborEntry', { technicianId: entry.technicianId }));
   const { startedAt, endedAt, workedHours, billableHours } = entry;
   const isEditable = canEdit && (isOffice(user.role) || entry.technicianId === user.id);
+  const timeText = endedAt
+    ? formatDayTimeRange(startedAt, endedAt)
+    : t('startedAt', { time: formatInstant(startedAt) });
 
   const hours = (
     <Column style={styles.hours}>
@@ -43,7 +48,8 @@ export function LaborEntryRow({ entry, currency, canEdit }) {
     <ListRow
       leading={technician && <Avatar name={technician.name} />}
       title={entry.description ?? technician?.name}
-      subtitle={endedAt ? formatDayTimeRange(startedAt, endedAt) : t('startedAt', { time: formatInstant(startedAt) })}
+      titleLines={entry.description ? undefined : 2}
+      subtitle={[timeText, ...customFieldLines].join('\n')}
       trailing={endedAt ? hours : <Badge tone="warning" icon="timer-outline" label={t('running')} />}
       onPress={
         isEditable ? () => showOverlay(LaborEntrySheet, { mode: endedAt ? 'edit' : 'forgotten', entry }) : undefined

@@ -19,6 +19,7 @@ export function FilterSheet({ initialFilter, onClose }) {
   const [filter, setFilter] = useState(initialFilter);
   const statusOptions = useEnumOptions(WORK_ORDER_STATUSES);
   const dateOptions = ['dueDate', 'createdAt'].map((value) => ({ value, label: t(`filter.${value}`) }));
+  const isRangeReversed = Boolean(filter.from && filter.to) && filter.to < filter.from;
 
   function bindField(name, label) {
     return { label, value: filter[name], onChange: (value) => setFilter((current) => ({ ...current, [name]: value })) };
@@ -28,7 +29,7 @@ export function FilterSheet({ initialFilter, onClose }) {
     <Sheet
       title={t('filter.title')}
       onDismiss={onClose}
-      primaryAction={{ label: t('filter.apply'), onPress: () => onClose(filter) }}
+      primaryAction={{ label: t('filter.apply'), disabled: isRangeReversed, onPress: () => onClose(filter) }}
       secondaryAction={{ label: t('filter.clear'), onPress: () => onClose(EMPTY_FILTER) }}
     >
       <ChipsField isMultiple options={statusOptions} {...bindField('statuses', t('terms:field.status'))} />
@@ -48,7 +49,7 @@ export function FilterSheet({ initialFilter, onClose }) {
       <ChipsField options={dateOptions} {...bindField('dateField', t('filter.date'))} />
       <FieldRow>
         <DateField {...bindField('from', t('common:from'))} />
-        <DateField {...bindField('to', t('common:to'))} />
+        <DateField error={isRangeReversed && t('office:reports.endBeforeStart')} {...bindField('to', t('common:to'))} />
       </FieldRow>
     </Sheet>
   );

@@ -15,6 +15,7 @@ import { TabScreen } from '#components/organisms/TabScreen.jsx';
 import { WorkOrderCard } from '#components/organisms/workOrders/WorkOrderCard.jsx';
 import { useListSelection } from '#hooks/useListSelection.js';
 import { useCompany, useCurrentUser } from '#hooks/useRows.js';
+import { useScrollReset } from '#hooks/useScrollReset.js';
 import { useWorkOrderList } from '#hooks/useWorkOrderList.js';
 import { EMPTY_FILTER } from '#repositories/workOrderFilters.js';
 import { spacing } from '#themes/layout.js';
@@ -32,6 +33,7 @@ export function WorkOrdersScreen({ navigation }) {
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const [query, setQuery] = useState('');
   const { items, workOrders, isSearching, olderPages } = useWorkOrderList({ view, filter, query });
+  const listRef = useScrollReset(JSON.stringify([view, filter, query]));
   const { selectedId, openRow } = useListSelection('WorkOrder', 'workOrderId');
 
   if (isOffice(role) && workOrders.length === 0 && company.nextWoNumber === 1) {
@@ -78,6 +80,7 @@ export function WorkOrdersScreen({ navigation }) {
           onFilterChange={setFilter}
         />
         <RecordList
+          ref={listRef}
           items={items}
           renderItem={renderItem}
           getItemType={getItemType}

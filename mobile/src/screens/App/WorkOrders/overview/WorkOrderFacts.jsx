@@ -31,6 +31,7 @@ export function WorkOrderFacts({ workOrder, canEdit }) {
   const { dueDate, customerReference } = workOrder;
   const siteName = joinDetails(customer?.name, branch?.name);
   const address = branch?.address ?? customer?.address;
+  const phoneOwner = [contact, customer].find((row) => row?.phone);
 
   return (
     <RowGroup>
@@ -47,7 +48,7 @@ export function WorkOrderFacts({ workOrder, canEdit }) {
           icon="account-outline"
           label={t('terms:field.contactId')}
           value={contact?.name ?? customer.phone}
-          accessory={<ContactButtons contact={contact ?? customer} />}
+          accessory={<ContactButtons contact={phoneOwner ? { ...phoneOwner, email: null } : contact} />}
         />
       )}
       {equipment && <EquipmentRow equipment={equipment} workOrder={workOrder} />}
