@@ -1,4 +1,5 @@
 import { createRequire } from 'node:module';
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 
 const require = createRequire(import.meta.url);
@@ -14,6 +15,25 @@ const UNTRANSPILED_PACKAGES = [
   '@gorhom',
   'reanimated-color-picker',
 ];
+
+// These need Flow, Expo's platform constants or the worklets plugin. SWC compiles the rest many times faster.
+const BABEL_PACKAGES = [
+  'react-native/',
+  '@react-native',
+  'expo',
+  '@expo',
+  'reanimated-color-picker',
+  'react-native-zoom-toolkit',
+];
+
+function defineSwcTransform(parser) {
+  return [
+    '@swc/jest',
+    {
+      jsc: { parser, target: 'es2022', transform: { react: { runtime: 'automatic' }, useDefineForClassFields: false } },
+    },
+  ];
+}
 
 function defineProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset.js`);
@@ -32,7 +52,13 @@ function defineProject(platform) {
     resolver,
     setupFiles,
     setupFilesAfterEnv: ['<rootDir>/test/support/app/setUpAppTests.jsx'],
-    transform: { ...transform, '\\.[jt]sx?$': ['babel-jest', babelOptions] },
+    // The first matching pattern applies.
+    transform: {
+      [`/node_modules/(${BABEL_PACKAGES.join('|')}).*\\.[jt]sx?$`]: ['babel-jest', babelOptions],
+      '\\.jsx?$': defineSwcTransform({ syntax: 'ecmascript', jsx: true }),
+      '\\.tsx?$': defineSwcTransform({ syntax: 'typescript' }),
+      ...transform,
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
       ...preset.transformIgnorePatterns.slice(1),
@@ -47,6 +73,6 @@ export default {
   globalSetup: '<rootDir>/test/support/app/startAppTestServer.cjs',
   globalTeardown: '<rootDir>/test/support/app/stopAppTestServer.cjs',
   testTimeout: 120_000,
-  maxWorkers: 2,
+  maxWorkers: Math.min(4, availableParallelism()),
   workerIdleMemoryLimit: '2GB',
 };

@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 /** Runs every `*.test.js` on Node, as native ES modules: domain, server, sync client, portal and contract tests. */
 export default {
   rootDir: '..',
@@ -7,6 +9,6 @@ export default {
   globalSetup: '<rootDir>/test/support/createTemplateDatabase.js',
   globalTeardown: '<rootDir>/test/support/dropTemplateDatabase.js',
   testTimeout: 60_000,
-  maxWorkers: 2,
+  maxWorkers: Math.min(4, availableParallelism()),
   workerIdleMemoryLimit: '1500MB',
 };

@@ -1,4 +1,5 @@
 import '@shopify/react-native-skia/jestSetup.js';
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
@@ -33,3 +34,11 @@ jest.mock('expo-localization', () => {
 });
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// A query's five-minute cache timer would keep the test process alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
