@@ -33,5 +33,5 @@ const buildStyles = (colors) => ({
     backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
-  label: { fontSize: 14, flexShrink: 1 },
+  label: { fontSize: 14, flexShrink: 1, minWidth: 0 },
 });

@@ -6,6 +6,7 @@ import { NoMatches } from '#components/molecules/NoMatches.jsx';
 import { SearchBar } from '#components/molecules/SearchBar.jsx';
 import { usePartCatalog } from '#hooks/useInventory.js';
 import { useCurrentUser, useRows } from '#hooks/useRows.js';
+import { useScrollReset } from '#hooks/useScrollReset.js';
 import { filterSections } from '#repositories/listSections.js';
 import { buildPickerSections } from '#repositories/partCatalog.js';
 import { DiscardGuard } from '../DiscardGuard.jsx';
@@ -36,6 +37,7 @@ export function PartPicker({
   const stocks = useRows('stock', warehouse ? { warehouseId: warehouse.id } : null);
   const [query, setQuery] = useState('');
   const [selectedIds, setSelectedIds] = useState([]);
+  const listRef = useScrollReset(query);
   const sections = useMemo(
     () => buildPickerSections(catalog, { selectedIds, suggestedIds, stocks }),
     [catalog, selectedIds, suggestedIds, stocks],
@@ -87,6 +89,7 @@ export function PartPicker({
     >
       <DiscardGuard isDirty={form.isDirty && form.enteredIds.length > 0} hasUnsavedChanges={form.hasUnsavedChanges} />
       <GroupedList
+        ref={listRef}
         sections={matchingSections}
         getSectionTitle={getSectionTitle}
         renderEntry={({ part }) => renderPart(part)}

@@ -30,7 +30,9 @@ export function NoteCard({ note, canEdit }) {
       <Row gap="md">
         <Avatar name={authorName} size={32} />
         <Column flex={1}>
-          <AppText weight="medium">{authorName}</AppText>
+          <AppText weight="medium" numberOfLines={2}>
+            {authorName}
+          </AppText>
           <AppText variant="caption" color="textSecondary">
             {formatDayTime(note.createdAt)}
           </AppText>

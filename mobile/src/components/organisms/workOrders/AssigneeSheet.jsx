@@ -37,6 +37,7 @@ export function AssigneeSheet({ assigneeIds, onClose }) {
               aria-label={name}
               leading={<Avatar name={name} size={36} />}
               title={name}
+              titleLines={2}
               subtitle={joinDetails(t(`terms:value.${role}`), t('assign.openJobs', { count }))}
               isChecked={selectedIds.includes(id)}
               onPress={() => handleToggle(id)}

@@ -43,6 +43,7 @@ export function MoreScreen({ navigation }) {
             aria-label={t('title')}
             leading={<Avatar name={user.name} size={48} />}
             title={user.name}
+            titleLines={2}
             subtitle={joinDetails(t(`terms:value.${user.role}`), company.name)}
             onPress={() => navigation.navigate('Account')}
           />

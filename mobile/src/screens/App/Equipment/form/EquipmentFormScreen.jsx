@@ -1,5 +1,5 @@
 import { OWNERSHIPS } from '@wrenchbook/domain/equipment/equipment.js';
-import { isAssignable } from '@wrenchbook/domain/users/roles.js';
+import { isEmployee } from '@wrenchbook/domain/users/roles.js';
 import { useTranslation } from 'react-i18next';
 import { ChipsField } from '#components/molecules/fields/ChipsField.jsx';
 import { DateField } from '#components/molecules/fields/DateField.jsx';
@@ -26,6 +26,8 @@ const FIELD_NAMES = [
   'technicianId',
   'notes',
 ];
+
+const canReceiveExpiryNotifications = (user) => user.active && isEmployee(user.role);
 
 /** Edits the equipment `equipmentId`, or creates one, for `customerId` when given. */
 export function EquipmentFormScreen({ navigation, route }) {
@@ -69,7 +71,7 @@ export function EquipmentFormScreen({ navigation, route }) {
       </FieldRow>
       <RecordField
         entity="user"
-        isSelectable={isAssignable}
+        isSelectable={canReceiveExpiryNotifications}
         placeholder={t('common:optional')}
         hint={t('form.technicianHint')}
         {...form.getField('technicianId')}

@@ -9,6 +9,7 @@ import { FirstPartPrompt } from '#components/organisms/inventory/FirstPartPrompt
 import { SectionedList } from '#components/organisms/inventory/SectionedList.jsx';
 import { useInventoryFigures, usePartCatalog, useReorderSuggestions } from '#hooks/useInventory.js';
 import { useCurrentUser, useRow, useRows } from '#hooks/useRows.js';
+import { useScrollReset } from '#hooks/useScrollReset.js';
 import { filterSections } from '#repositories/listSections.js';
 import { buildInventorySections } from '#repositories/partCatalog.js';
 import { PartCard } from './PartCard.jsx';
@@ -23,6 +24,7 @@ export function PartList({ query, selectedId, onOpen }) {
   const suggestions = useReorderSuggestions(figuresByPartId);
   const ownWarehouse = useRow('warehouse', isOffice(role) ? null : defaultWarehouseId);
   const ownStocks = useRows('stock', ownWarehouse && { warehouseId: ownWarehouse.id });
+  const listRef = useScrollReset(query);
   const sections = useMemo(
     () => buildInventorySections(catalog, figuresByPartId, ownStocks),
     [catalog, figuresByPartId, ownStocks],
@@ -49,6 +51,7 @@ export function PartList({ query, selectedId, onOpen }) {
   return (
     <>
       <SectionedList
+        ref={listRef}
         sections={matchingSections}
         getSectionTitle={getSectionTitle}
         renderEntry={renderPart}

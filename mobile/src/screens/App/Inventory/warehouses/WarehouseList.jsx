@@ -10,6 +10,7 @@ import { WarehouseSheet } from '#components/organisms/inventory/WarehouseSheet.j
 import { useStockValue } from '#hooks/useInventory.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useCurrentUser, useRows } from '#hooks/useRows.js';
+import { useScrollReset } from '#hooks/useScrollReset.js';
 import { buildNameSections, filterSections } from '#repositories/listSections.js';
 import { WarehouseCard } from './WarehouseCard.jsx';
 
@@ -19,6 +20,7 @@ export function WarehouseList({ query, selectedId, onOpen }) {
   const showOverlay = useOverlay();
   const warehouses = useRows('warehouse');
   const stockValue = useStockValue({});
+  const listRef = useScrollReset(query);
   const sections = useMemo(
     () => buildNameSections('warehouse', warehouses, defaultWarehouseId),
     [warehouses, defaultWarehouseId],
@@ -30,6 +32,7 @@ export function WarehouseList({ query, selectedId, onOpen }) {
   return (
     <>
       <SectionedList
+        ref={listRef}
         sections={filterSections(sections, query)}
         getSectionTitle={(id) => id === 'archived' && t('common:archived')}
         renderEntry={({ id, row }) => <WarehouseCard warehouse={row} isSelected={id === selectedId} onOpen={onOpen} />}

@@ -15,6 +15,7 @@ import { useCloseDetail } from '#hooks/useCloseDetail.js';
 import { usePartCatalog } from '#hooks/useInventory.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useCurrentUser, useRow, useRows } from '#hooks/useRows.js';
+import { useScrollReset } from '#hooks/useScrollReset.js';
 import { filterSections } from '#repositories/listSections.js';
 import { buildContentSections } from '#repositories/partCatalog.js';
 import { StockRow } from '../stock/StockRow.jsx';
@@ -31,6 +32,7 @@ function WarehouseContent({ warehouse }) {
   const stocks = useRows('stock', { warehouseId });
   const canRestock = useRows('warehouse', { archivedAt: null }).length > 1 && !warehouse.archivedAt;
   const [query, setQuery] = useState('');
+  const listRef = useScrollReset(query);
   const sections = useMemo(() => buildContentSections(catalog, stocks), [catalog, stocks]);
   const { countAction } = useStockActions({ warehouseId });
   const toolbarActions = useDetailActions({
@@ -69,6 +71,7 @@ function WarehouseContent({ warehouse }) {
       secondaryAction={canRestock && countAction}
     >
       <GroupedList
+        ref={listRef}
         sections={filterSections(sections, query)}
         getSectionTitle={(id) => t(`contents.${id}`)}
         renderEntry={renderStock}

@@ -79,7 +79,7 @@ export function BillingCard({ row, isSelected, isExpanded, onToggleSelected, onT
 
 const styles = StyleSheet.create({
   heading: { alignItems: 'flex-start' },
-  customer: { flex: 1 },
+  customer: { flex: 1, minWidth: 0 },
   badges: { marginTop: spacing.xs },
   expander: { flex: 1, minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 });

@@ -34,7 +34,9 @@ export const PurchaseOrderCard = memo(function PurchaseOrderCard({ purchaseOrder
         </AppText>
         <StatusBadge status={status} />
       </Row>
-      <AppText variant="title">{supplier?.name}</AppText>
+      <AppText variant="title" numberOfLines={2}>
+        {supplier?.name}
+      </AppText>
       <AppText color="textSecondary" numberOfLines={1}>
         {partNames.join(', ') || t('orders.noLines')}
       </AppText>

@@ -11,6 +11,7 @@ import { SectionedList } from '#components/organisms/inventory/SectionedList.jsx
 import { ScrollContent } from '#components/organisms/ScrollContent.jsx';
 import { usePartCatalog } from '#hooks/useInventory.js';
 import { useCurrentUser, useRows } from '#hooks/useRows.js';
+import { useScrollReset } from '#hooks/useScrollReset.js';
 import { filterSections } from '#repositories/listSections.js';
 import { buildPurchaseOrderSections } from '#repositories/purchaseOrderList.js';
 import { PurchaseOrderCard } from './PurchaseOrderCard.jsx';
@@ -25,6 +26,7 @@ export function PurchaseOrderList({ query, selectedId, onOpen }) {
   const suppliers = useRows('supplier');
   const partCatalog = usePartCatalog();
   const [status, setStatus] = useState(null);
+  const listRef = useScrollReset(`${status} ${query}`);
   const sections = useMemo(
     () => buildPurchaseOrderSections({ purchaseOrders, purchaseOrderLines, suppliers, partCatalog }),
     [purchaseOrders, purchaseOrderLines, suppliers, partCatalog],
@@ -61,6 +63,7 @@ export function PurchaseOrderList({ query, selectedId, onOpen }) {
         ))}
       </ChipBar>
       <SectionedList
+        ref={listRef}
         sections={filterSections(listedSections, query)}
         renderEntry={({ id, purchaseOrder }) => (
           <PurchaseOrderCard purchaseOrder={purchaseOrder} isSelected={id === selectedId} onOpen={onOpen} />

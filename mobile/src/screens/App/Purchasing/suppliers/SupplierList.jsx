@@ -8,6 +8,7 @@ import { ListCard } from '#components/molecules/ListCard.jsx';
 import { NoMatches } from '#components/molecules/NoMatches.jsx';
 import { SectionedList } from '#components/organisms/inventory/SectionedList.jsx';
 import { useCurrentUser, useRows } from '#hooks/useRows.js';
+import { useScrollReset } from '#hooks/useScrollReset.js';
 import { buildNameSections, filterSections } from '#repositories/listSections.js';
 
 export function SupplierList({ query, selectedId, onOpen }) {
@@ -15,6 +16,7 @@ export function SupplierList({ query, selectedId, onOpen }) {
   const navigation = useNavigation();
   const canCreate = canWrite(useCurrentUser().role, 'supplier', 'create');
   const suppliers = useRows('supplier');
+  const listRef = useScrollReset(query);
   const sections = useMemo(() => buildNameSections('supplier', suppliers), [suppliers]);
 
   const openForm = () => navigation.navigate('SupplierForm');
@@ -39,6 +41,7 @@ export function SupplierList({ query, selectedId, onOpen }) {
   return (
     <>
       <SectionedList
+        ref={listRef}
         sections={filterSections(sections, query)}
         getSectionTitle={(id) => id === 'archived' && t('common:archived')}
         renderEntry={renderSupplier}

@@ -2,17 +2,15 @@ import { isOffice } from '@wrenchbook/domain/users/roles.js';
 import { calculateLineAmount } from '@wrenchbook/domain/values/decimals.js';
 import { ListRow } from '#components/molecules/ListRow.jsx';
 import { RowFigure } from '#components/organisms/inventory/RowFigure.jsx';
-import { useCustomFieldDefinitions } from '#hooks/forms/useCustomFieldDefinitions.js';
+import { useCustomFieldLines } from '#hooks/useCustomFieldLines.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { usePartFormatters } from '#hooks/usePartFormatters.js';
 import { useCurrentUser, useRow } from '#hooks/useRows.js';
-import { useTypedValueFormatter } from '#hooks/useTypedValueFormatter.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 import { PartUsageSheet } from './PartUsageSheet.jsx';
 
 export function PartUsageRow({ usage, canEdit, hasPrices }) {
   const { formatAmount, formatPartQuantity } = usePartFormatters();
-  const formatTypedValue = useTypedValueFormatter();
   const user = useCurrentUser();
   const showOverlay = useOverlay();
   const part = useRow('part', usage.partId);
@@ -22,10 +20,7 @@ export function PartUsageRow({ usage, canEdit, hasPrices }) {
   const isOwn = usage.technicianId === user.id;
   const isEditable = canEdit && (isOwn || isOffice(user.role));
   const amount = hasPrices && formatAmount(calculateLineAmount(usage.quantity, usage.unitPrice));
-  const customFieldLines = useCustomFieldDefinitions('partUsage').flatMap(({ key, label, type }) => {
-    const text = formatTypedValue(type, usage.customFields[key]);
-    return text ? [`${label}: ${text}`] : [];
-  });
+  const customFieldLines = useCustomFieldLines('partUsage', usage);
 
   return (
     <ListRow
