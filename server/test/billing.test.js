@@ -2,6 +2,8 @@ import { setUpTestServer } from '../../test/support/setUpTestServer.js';
 import { addUser, createWorkOrder, signUpCompany } from '../../test/support/testClients.js';
 import { downloadCsvRows } from '../../test/support/testSpreadsheets.js';
 import { addLabor, addPartUsage, createPart } from '../../test/support/testWork.js';
+import { findBillingCheckpoint, listChangedWorkOrderIds } from '../src/repositories/reports/billingCheckpoints.js';
+import { withReadTransaction } from '../src/repositories/transactions.js';
 
 const server = setUpTestServer();
 
@@ -189,6 +191,27 @@ test('deleting a billing record makes its order due again', async () => {
   await admin.delete('billing-records', (await admin.list('billing-records'))[0].id);
 
   expect((await getBilling(admin)).totals.amounts).toEqual([{ currency: 'USD', amount: '162.00' }]);
+});
+
+test('lowering a billing record makes the difference due', async () => {
+  const { admin } = await setUpBilledOrder();
+
+  await admin.update('billing-records', (await admin.list('billing-records'))[0].id, { laborAmount: '90' });
+
+  expect((await getBilling(admin)).totals.amounts).toEqual([{ currency: 'USD', amount: '10.00' }]);
+});
+
+test('deleting a billing record leaves only its own order to be added up again', async () => {
+  const { admin, workOrder } = await setUpBilledOrder();
+  await createWorkOrder(admin);
+  await getBilling(admin);
+
+  await admin.delete('billing-records', (await admin.list('billing-records'))[0].id);
+
+  const changedIds = await withReadTransaction(server.context.pool, admin.user, async (db) =>
+    listChangedWorkOrderIds(db, (await findBillingCheckpoint(db)).sequence),
+  );
+  expect(changedIds).toEqual([workOrder.id]);
 });
 
 test('an unbilled order stays on the list when another one is billed', async () => {

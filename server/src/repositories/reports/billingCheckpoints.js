@@ -1,11 +1,8 @@
-/**
- * Returns `{ sequence, workOrderIds }`, or null without a usable checkpoint. A deleted billing record leaves no
- * sequence value behind, so a different count of the earlier records invalidates the checkpoint.
- */
+/** Returns `{ sequence, workOrderIds }`, or null before the company's first checkpoint. */
 export async function findBillingCheckpoint(db) {
-  const { rows } = await db.query(`
-    SELECT change_sequence AS sequence, work_order_ids AS "workOrderIds" FROM billing_checkpoints AS stored
-    WHERE billing_record_count = (SELECT count(*) FROM billing_records WHERE change_sequence <= stored.change_sequence)`);
+  const { rows } = await db.query(
+    'SELECT change_sequence AS sequence, work_order_ids AS "workOrderIds" FROM billing_checkpoints',
+  );
   return rows[0] ?? null;
 }
 
@@ -14,7 +11,7 @@ export async function countBillingRecords(db) {
   return rows[0].count;
 }
 
-/** A write to a work order's labor, parts or charges advances the work order's own sequence value. */
+/** A write to a work order's children, or the deletion of its billing record, advances its own sequence value. */
 export async function listChangedWorkOrderIds(db, afterSequence) {
   const { rows } = await db.query(
     `SELECT id FROM work_orders WHERE change_sequence > $1

@@ -28,6 +28,8 @@ async function listResentRows({ unitOfWork }, changes) {
   for (const change of changes) {
     const { entity, id, row, previousRow } = change;
     await resendRow('workOrder', getParentWorkOrderId(change));
+    // A deleted row has no sequence value, and the billing checkpoint must learn that the amount due has changed.
+    if (entity === 'billingRecord' && !row) await resendRow('workOrder', previousRow.workOrderId);
     // The history of the equipment that a work order leaves has changed.
     if (entity === 'workOrder' && row.equipmentId !== previousRow?.equipmentId) {
       await resendRow('equipment', previousRow?.equipmentId);
