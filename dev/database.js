@@ -13,7 +13,8 @@ function getDatabaseName(databaseUrl) {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
-async function queryServer(text, values) {
+/** Runs a statement about a role or a database, which must come from a connection to another database. */
+export async function runAdminStatement(text, values) {
   const client = new pg.Client({ connectionString: getDatabaseUrl('postgres'), connectionTimeoutMillis: 15_000 });
   try {
     await client.connect();
@@ -33,12 +34,12 @@ async function queryServer(text, values) {
 /** Creates the database of `databaseUrl` unless it exists, as a copy of `templateUrl`'s when that is given. */
 export async function ensureDatabase(databaseUrl, templateUrl) {
   const databaseName = getDatabaseName(databaseUrl);
-  const { rowCount } = await queryServer('SELECT FROM pg_database WHERE datname = $1', [databaseName]);
+  const { rowCount } = await runAdminStatement('SELECT FROM pg_database WHERE datname = $1', [databaseName]);
   if (rowCount > 0) return;
   const template = pg.escapeIdentifier(templateUrl ? getDatabaseName(templateUrl) : 'template0');
-  await queryServer(`CREATE DATABASE ${pg.escapeIdentifier(databaseName)} TEMPLATE ${template} ENCODING 'UTF8'`);
+  await runAdminStatement(`CREATE DATABASE ${pg.escapeIdentifier(databaseName)} TEMPLATE ${template} ENCODING 'UTF8'`);
 }
 
 export async function dropDatabase(databaseUrl) {
-  await queryServer(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(getDatabaseName(databaseUrl))} WITH (FORCE)`);
+  await runAdminStatement(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(getDatabaseName(databaseUrl))} WITH (FORCE)`);
 }

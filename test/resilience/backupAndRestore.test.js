@@ -5,11 +5,11 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { buildCreate } from '@wrenchbook/domain/mutations/buildMutations.js';
+import { runAdminStatement } from '../../dev/database.js';
 import { createTemporaryDatabase } from '../support/temporaryDatabase.js';
 import { addUser, createTestClient, createWorkOrder, signUpCompany } from '../support/testClients.js';
 import { uploadFile } from '../support/testFiles.js';
 import { createDeployment } from './createDeployment.js';
-import { runAdminStatement } from './runAdminStatement.js';
 
 // The steps are those of docs/deployment.md, run as a role with only the rights that it lists.
 

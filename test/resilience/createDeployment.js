@@ -1,9 +1,8 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
+import { rm } from 'node:fs/promises';
 import pg from 'pg';
 import { dropDatabase } from '../../dev/database.js';
 import { startSmtpServer } from '../../dev/mailbox/startSmtpServer.js';
+import { createServerEnvironment } from '../support/createServerEnvironment.js';
 import { spawnEntryPoint, waitForServerUrl } from '../support/spawnServer.js';
 import { createTemporaryDatabase } from '../support/temporaryDatabase.js';
 import { waitUntil } from '../support/waitUntil.js';
@@ -17,14 +16,10 @@ const BLOCKED_WRITES_QUERY = `SELECT FROM pg_locks JOIN pg_database ON pg_databa
  */
 export async function createDeployment(databaseUrl) {
   let smtpServer = await startSmtpServer();
-  const environment = {
-    DATABASE_URL: databaseUrl ?? (await createTemporaryDatabase(process.env.TEMPLATE_DATABASE_URL)),
-    MEDIA_DIRECTORY: await mkdtemp(path.join(tmpdir(), 'wrenchbook-media-')),
-    SMTP_URL: smtpServer.url,
-    PORT: '0',
-    RATE_LIMIT_PER_MINUTE: '100000000',
-    SIGNUP_MODE: 'open',
-  };
+  const environment = await createServerEnvironment(
+    databaseUrl ?? (await createTemporaryDatabase(process.env.TEMPLATE_DATABASE_URL)),
+    smtpServer.url,
+  );
   const db = new pg.Client(environment.DATABASE_URL);
   await db.connect();
   const processes = [];

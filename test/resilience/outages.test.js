@@ -1,10 +1,10 @@
 import { once } from 'node:events';
 import { buildCreate } from '@wrenchbook/domain/mutations/buildMutations.js';
+import { runAdminStatement } from '../../dev/database.js';
 import { createTestClient, signUpCompany, TEST_PASSWORD } from '../support/testClients.js';
 import { waitForQueuedJobs } from '../support/waitForQueuedJobs.js';
 import { waitUntil } from '../support/waitUntil.js';
 import { createDeployment } from './createDeployment.js';
-import { runAdminStatement } from './runAdminStatement.js';
 import { subscribeToChanges } from './subscribeToChanges.js';
 
 let deployment;

@@ -15,6 +15,7 @@ export function spawnEntryPoint(fileName, environment) {
   const exitCode = once(child, 'close').then(([code]) => code);
 
   return {
+    pid: child.pid,
     exitCode,
     getOutput: () => output,
     isRunning: () => child.exitCode === null && child.signalCode === null,

@@ -1,29 +1,19 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
+import { rm } from 'node:fs/promises';
 import { readConfig } from '@wrenchbook/server/config.js';
 import { createContext } from '@wrenchbook/server/createContext.js';
 import { startServer } from '@wrenchbook/server/startServer.js';
 import { dropDatabase } from '../../dev/database.js';
 import { startSmtpServer } from '../../dev/mailbox/startSmtpServer.js';
+import { createServerEnvironment } from './createServerEnvironment.js';
 import { createTemporaryDatabase } from './temporaryDatabase.js';
 import { waitUntil } from './waitUntil.js';
 
 /** Starts the real server on its own database, media directory and SMTP server. `environment` overrides settings. */
 export async function startTestServer(environment = {}) {
   const databaseUrl = await createTemporaryDatabase(process.env.TEMPLATE_DATABASE_URL);
-  const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'wrenchbook-media-'));
   const smtpServer = await startSmtpServer();
-  const config = readConfig({
-    DATABASE_URL: databaseUrl,
-    MEDIA_DIRECTORY: mediaDirectory,
-    SMTP_URL: smtpServer.url,
-    PORT: '0',
-    SIGNUP_MODE: 'open',
-    RATE_LIMIT_PER_MINUTE: '100000000',
-    LOG_LEVEL: 'error',
-    ...environment,
-  });
+  const defaults = await createServerEnvironment(databaseUrl, smtpServer.url);
+  const config = readConfig({ ...defaults, LOG_LEVEL: 'error', ...environment });
 
   let fixedNow = null;
   const context = createContext(config, { getNow: () => fixedNow ?? new Date().toISOString() });
@@ -36,7 +26,6 @@ export async function startTestServer(environment = {}) {
   return {
     url: server.url,
     context,
-    smtpServer,
     listMail,
     /** Resolves with the message number `index` (from 0) to `address`. */
     waitForMail: (address, index = 0) => waitUntil(() => listMail(address)[index]),
@@ -48,7 +37,7 @@ export async function startTestServer(environment = {}) {
       await server.stop();
       await smtpServer.stop();
       await dropDatabase(databaseUrl);
-      await rm(mediaDirectory, { recursive: true });
+      await rm(defaults.MEDIA_DIRECTORY, { recursive: true });
     },
   };
 }
