@@ -2,8 +2,8 @@ import { buildUpdate } from '@wrenchbook/domain/mutations/buildMutations.js';
 import { findPasswordHash, savePasswordHash } from '@wrenchbook/server/repositories/accounts.js';
 import { withCompanyLock } from '@wrenchbook/server/repositories/transactions.js';
 import { hashPassword } from '@wrenchbook/server/services/accounts/passwords.js';
-import { storeUploadFromStream } from '@wrenchbook/server/services/files/storeUpload.js';
-import { tryMutation } from '@wrenchbook/server/services/writes/applyMutations.js';
+import { storeUpload } from '@wrenchbook/server/services/files/storeUpload.js';
+import { applyAllOrThrow } from '@wrenchbook/server/services/writes/applyMutations.js';
 import { runWriteTransaction } from '@wrenchbook/server/services/writes/runWriteTransaction.js';
 import pg from 'pg';
 import { buildDemoSteps, getDemoActor } from './buildDemoSteps.js';
@@ -22,21 +22,14 @@ async function deleteDemoRows(pool) {
   await pool.query(rows.map(({ name }) => `DELETE FROM ${pg.escapeIdentifier(name)} WHERE ${condition}`).join(';'));
 }
 
-async function applyOrThrow(transaction, mutations) {
-  for (const mutation of mutations) {
-    const error = await tryMutation(transaction, mutation);
-    if (error) throw error;
-  }
-}
-
 /** Runs a step with the server's clock set back to the step's instant. */
 async function applyStep(context, { userKey, occurredAt, mutations, uploads }) {
   const pastContext = { ...context, getNow: () => occurredAt };
   const actor = getDemoActor(userKey);
-  await runWriteTransaction(pastContext, actor, (transaction) => applyOrThrow(transaction, mutations));
+  await runWriteTransaction(pastContext, actor, (transaction) => applyAllOrThrow(transaction, mutations));
   for (const { fields, renderFile } of uploads) {
     const { bytes } = await renderFile();
-    await storeUploadFromStream(pastContext, actor, fields, [bytes]);
+    await storeUpload(pastContext, actor, fields, await context.fileStore.writeTemporaryFile([bytes]));
   }
 }
 
@@ -48,7 +41,7 @@ function markOldNotificationsRead(context, actor) {
     const mutations = notifications
       .filter((notification) => notification.createdAt < cutoff)
       .map((notification) => buildUpdate('notification', notification, { read: true }));
-    await applyOrThrow(transaction, mutations);
+    await applyAllOrThrow(transaction, mutations);
   });
 }
 

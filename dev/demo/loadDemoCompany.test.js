@@ -1,8 +1,8 @@
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { isOpen } from '@wrenchbook/domain/workOrders/workOrderValues.js';
-import { signInToDemo } from '../../test/contract/signInToDemo.js';
 import { setUpTestServer } from '../../test/support/setUpTestServer.js';
+import { signInToDemo } from '../../test/support/signInToDemo.js';
 import { createWorkOrder, signUpCompany } from '../../test/support/testClients.js';
 import { DEMO_COMPANY_ID, getDemoId } from './getDemoId.js';
 import { loadDemoCompany } from './loadDemoCompany.js';

@@ -44,7 +44,7 @@ export function createAccounts(companies) {
     },
 
     /** Returns the user of an unused link token, or null. */
-    spendLinkToken(token) {
+    redeemLinkToken(token) {
       const user = findActiveUser(emailsByLinkToken.get(token));
       emailsByLinkToken.delete(token);
       return user;

@@ -12,6 +12,7 @@ import { registerOpenApi } from './openapi/registerOpenApi.js';
 import { registerPortal } from './portal/registerPortal.js';
 import { registerAccountRoutes, registerSignInRoutes } from './routes/accountRoutes.js';
 import { registerApiKeyRoutes } from './routes/apiKeyRoutes.js';
+import { registerDocumentRoutes } from './routes/documentRoutes.js';
 import { registerEntityRoutes } from './routes/entityRoutes.js';
 import { registerFileRoutes } from './routes/fileRoutes.js';
 import { registerHealthRoute } from './routes/healthRoute.js';
@@ -28,6 +29,7 @@ async function registerAuthenticatedRoutes(app, context) {
   registerEntityRoutes(app, context);
   registerApiKeyRoutes(app, context);
   registerFileRoutes(app, context);
+  registerDocumentRoutes(app, context);
   registerReportRoutes(app, context);
   registerImportRoutes(app, context);
 }
@@ -51,7 +53,7 @@ export async function buildApp(context) {
   await app.register(multipart);
   await app.register(websocket, { options: { maxPayload: 1024 } });
   await registerRateLimit(app, context);
-  await registerOpenApi(app, context);
+  await registerOpenApi(app);
 
   registerHealthRoute(app, context);
   registerSignInRoutes(app, context);

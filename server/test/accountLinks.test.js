@@ -60,7 +60,7 @@ describe('a magic link', () => {
     expect(describeResponse(await spendToken(token))).toBe('401 link_invalid');
   });
 
-  test('is not spent by opening its page', async () => {
+  test('is not redeemed by opening its page', async () => {
     const { token } = await setUpMagicLink();
 
     await anonymousClient.get(`/portal/link?token=${token}`);
@@ -95,7 +95,7 @@ describe('a magic link', () => {
     expect([firstResponse.status, secondResponse.status]).toEqual([204, 400]);
   });
 
-  test('allows no password reset 30 minutes after it was spent', async () => {
+  test('allows no password reset 30 minutes after it was redeemed', async () => {
     const { token } = await setUpMagicLink();
     const client = createTestClient(server, (await spendToken(token)).body);
     server.setNow(addMinutes(Date.now(), 30));
@@ -120,7 +120,7 @@ describe('an invitation', () => {
   test.each([
     ['2027-01-18T08:59:00Z', 200],
     ['2027-01-18T09:00:00Z', 401],
-  ])('from January 11 at 09:00, spent at %s, gives %d', async (instant, expectedStatus) => {
+  ])('from January 11 at 09:00, redeemed at %s, gives %d', async (instant, expectedStatus) => {
     server.setNow('2027-01-11T09:00:00Z');
     const { token } = await setUpInvitation();
 
@@ -145,7 +145,7 @@ describe('an invitation', () => {
     expect(describeResponse(await spendToken(token))).toBe('401 link_invalid');
   });
 
-  test('stays void after deactivation and reactivation', async () => {
+  test('stays revoked after deactivation and reactivation', async () => {
     const { admin, user, token } = await setUpInvitation();
 
     await admin.update('users', user.id, { active: false });

@@ -143,7 +143,7 @@ describe('from a stock of 10,', () => {
   });
 });
 
-describe('a subcontractor with 1 of 3 work orders on a unit gets only that one', () => {
+describe('a subcontractor with 1 of 3 work orders on the same equipment gets only that one', () => {
   let subcontractor;
   let equipmentId;
   let assignedId;

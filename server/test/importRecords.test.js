@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { addCalendarDays } from '@wrenchbook/domain/values/dates.js';
 import { setUpTestServer } from '../../test/support/setUpTestServer.js';
-import { addUser, signUpCompany } from '../../test/support/testClients.js';
+import { addUser, createUniqueEmail, signUpCompany } from '../../test/support/testClients.js';
 import { importFile, requestImport } from '../../test/support/testSpreadsheets.js';
+import { waitForQueuedJobs } from '../../test/support/waitForQueuedJobs.js';
 import { waitUntil } from '../../test/support/waitUntil.js';
 
 const server = setUpTestServer();
@@ -158,7 +160,7 @@ describe('equipment', () => {
     expect(await admin.list('equipment')).toMatchObject([{ serial: 'A-1', name: null }]);
   });
 
-  test('a unit is linked to the existing customer and technician of those names', async () => {
+  test('equipment is linked to the existing customer and technician of those names', async () => {
     const customer = await admin.create('customers', { name: 'Harbor Market' });
 
     await importFile(admin, 'equipment', 'serial,customer,technician,ownership\nA-1,harbor  market,ines park,Vendido');
@@ -226,6 +228,20 @@ describe('an import run', () => {
 
     expect((await requestRun(await signUpCompany(server), importId)).status).toBe(404);
   });
+});
+
+test('an import sends no mail, although a rule matches its rows', async () => {
+  const email = createUniqueEmail('contact');
+  const warrantyEnd = addCalendarDays(new Date().toISOString().slice(0, 10), 10);
+  const recipients = ['technician', 'customer_contact'];
+  await admin.create('notification-rules', { event: 'warranty_ending', leadDays: 30, recipients });
+
+  await importFile(admin, 'customers', `Customer,Contact,Email\nHarbor Market,Dana Whitfield,${email}`);
+  await importFile(admin, 'equipment', `serial,customer,warrantyEnd\nKC-1,Harbor Market,${warrantyEnd}`);
+
+  await waitForQueuedJobs(server.context.pool);
+  expect(await admin.list('equipment')).toMatchObject([{ warrantyEnd }]);
+  expect([...server.listMail(email), ...server.listMail(admin.user.email)]).toEqual([]);
 });
 
 test('a technician may not import', async () => {

@@ -9,6 +9,7 @@ import { ROLES } from '@wrenchbook/domain/users/roles.js';
 import { DEMO_LOGINS, DEMO_PASSWORD } from '../../dev/demo/demoLogins.js';
 import { loadDemoCompany } from '../../dev/demo/loadDemoCompany.js';
 import { setUpTestServer } from '../../test/support/setUpTestServer.js';
+import { signInToDemo } from '../../test/support/signInToDemo.js';
 import { createTestClient, createUniqueEmail, createWorkOrder, signUpCompany } from '../../test/support/testClients.js';
 import { buildUploadForm, createImage, uploadFile } from '../../test/support/testFiles.js';
 import { buildApp } from '../src/buildApp.js';
@@ -21,14 +22,10 @@ let document;
 let checker;
 
 beforeAll(async () => {
-  const anonymousClient = createTestClient(server);
-  document = await anonymousClient.get('/api/openapi.json');
+  document = await createTestClient(server).get('/api/openapi.json');
   checker = createContractChecker(document);
   await loadDemoCompany(server.context);
-  for (const role of ROLES) {
-    const session = await anonymousClient.post('/auth/login', { email: DEMO_LOGINS[role], password: DEMO_PASSWORD });
-    clients[role] = createTestClient(server, session);
-  }
+  for (const role of ROLES) clients[role] = await signInToDemo(server, role);
   await clients.admin.create('api-keys', { label: 'Accounting' });
   await uploadFile(clients.admin, { ownerId: (await createWorkOrder(clients.admin)).id });
 });
@@ -139,6 +136,10 @@ describe('responses match their schemas', () => {
 
     expect(response).toMatchObject({ status: 400, violations: [] });
   });
+});
+
+test.each(['/api/docs', '/api/docs/static/index.html?tag=parts'])('%s shows the viewer', async (path) => {
+  expect(String(await createTestClient(server).get(path))).toContain('<title>Wrenchbook API</title>');
 });
 
 test('the examples in docs/api.md print the values in their comments', async () => {

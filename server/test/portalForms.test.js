@@ -98,7 +98,7 @@ describe("a customer's note", () => {
 });
 
 describe('an upload', () => {
-  test('by a technician to a unit is hidden from the customer by default', async () => {
+  test('by a technician to equipment is hidden from the customer by default', async () => {
     const admin = await signUpCompany(server);
     const { id } = await admin.create('equipment', { serial: 'KC-1' });
     const portal = createPortalClient(server, await addUser(admin, 'technician'));

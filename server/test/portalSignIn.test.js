@@ -81,7 +81,7 @@ describe('links', () => {
     expect(page.text).toContain('You are signed in.');
   });
 
-  test('opening a link does not spend its token', async () => {
+  test('opening a link does not redeem its token', async () => {
     const token = await createInvitationToken();
 
     await createPortalClient(server).openPage(`/portal/link?token=${token}`);
@@ -108,7 +108,7 @@ describe('links', () => {
     expect((await createTestClient(server).request('POST', '/auth/login', credentials)).status).toBe(200);
   });
 
-  test('a spent link offers to send a new one', async () => {
+  test('a redeemed link offers to send a new one', async () => {
     const token = await createInvitationToken();
     await createPortalClient(server).submitForm('/portal/link', { token });
 

@@ -1,5 +1,5 @@
 import { setUpTestServer } from '../../test/support/setUpTestServer.js';
-import { createUniqueEmail, createWorkOrder, signUpCompany } from '../../test/support/testClients.js';
+import { addUser, createUniqueEmail, createWorkOrder, signUpCompany } from '../../test/support/testClients.js';
 import {
   createClientsForWorkOrder,
   createImage,
@@ -9,6 +9,7 @@ import {
   uploadFile,
   uploadSignature,
 } from '../../test/support/testFiles.js';
+import { addLabor } from '../../test/support/testWork.js';
 
 const server = setUpTestServer();
 let admin;
@@ -82,6 +83,7 @@ describe('the report of a documented work order', () => {
     ['price', '777'],
     ['worked hours', '1.75'],
     ['internal text', 'INTERNAL'],
+    ['warning about later changes', 'changed after'],
   ])('has no %s', (title, marker) => {
     expect(text).not.toContain(marker);
   });
@@ -127,6 +129,28 @@ describe('the report of a documented work order', () => {
     const response = await requestMail(clients.subcontractor, workOrder, { to: createUniqueEmail() });
 
     expect(response).toMatchObject({ status: 403, body: { error: { field: 'to' } } });
+  });
+});
+
+describe('hours added after the signature', () => {
+  let workOrder;
+
+  beforeEach(async () => {
+    workOrder = await createWorkOrder(admin);
+    await uploadSignature(admin, workOrder.id);
+    await addLabor(admin, workOrder);
+  });
+
+  test('are pointed out to a portal user, who cannot read the history', async () => {
+    const portalUser = await addUser(admin, 'portal', { customerId: workOrder.customerId });
+
+    expect(extractPdfText(await getReport(portalUser, workOrder))).toContain('Hours changed after this signature.');
+  });
+
+  test('are not pointed out after a new signature', async () => {
+    await uploadSignature(admin, workOrder.id);
+
+    expect(extractPdfText(await getReport(admin, workOrder))).not.toContain('changed after');
   });
 });
 

@@ -11,7 +11,7 @@ import {
   uploadFile,
 } from '../../test/support/testFiles.js';
 import { waitUntil } from '../../test/support/waitUntil.js';
-import { storeUploadFromStream } from '../src/services/files/storeUpload.js';
+import { storeUpload } from '../src/services/files/storeUpload.js';
 
 const NOTHING_STORED = { rows: [], files: [], temporaryFiles: [] };
 const PART_HEADER = '--edge\r\nContent-Disposition: form-data; name="file"; filename="a.bin"\r\n\r\n';
@@ -242,8 +242,9 @@ test("a new logo removes the previous logo's file", async () => {
 test('a row that fails to commit leaves no file', async () => {
   await server.context.pool.query("ALTER TABLE attachments ADD CONSTRAINT refuse_name CHECK (file_name <> 'x.txt')");
   const fields = { ownerType: 'work_order', ownerId, kind: 'document', fileName: 'x.txt' };
+  const file = await server.context.fileStore.writeTemporaryFile(['text']);
 
-  await expect(storeUploadFromStream(server.context, admin.user, fields, ['text'])).rejects.toThrow('refuse_name');
+  await expect(storeUpload(server.context, admin.user, fields, file)).rejects.toThrow('refuse_name');
 
   expect(await readStorage()).toEqual(NOTHING_STORED);
 });

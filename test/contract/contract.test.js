@@ -2,11 +2,11 @@ import { DEMO_LOGINS } from '../../dev/demo/demoLogins.js';
 import { loadDemoCompany } from '../../dev/demo/loadDemoCompany.js';
 import { startFakeServer } from '../../dev/fakeServer/startFakeServer.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
+import { signInToDemo } from '../support/signInToDemo.js';
 import { waitUntil } from '../support/waitUntil.js';
 import { defineAccountTests } from './defineAccountTests.js';
 import { defineAttachmentTests } from './defineAttachmentTests.js';
 import { defineSyncTests } from './defineSyncTests.js';
-import { signInToDemo } from './signInToDemo.js';
 
 const realServer = setUpTestServer();
 const fakeServer = {};

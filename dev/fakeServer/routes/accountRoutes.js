@@ -34,7 +34,7 @@ function signInWithPassword({ accounts }, { email, password }) {
 }
 
 async function signInWithLink({ companies, accounts }, { token }) {
-  const user = accounts.spendLinkToken(token);
+  const user = accounts.redeemLinkToken(token);
   if (!user) throw new DomainError('link_invalid', 'token is unknown or already used');
   const assignedFields = { firstSignedInAt: user.firstSignedInAt ?? new Date().toISOString() };
   await commitMutations(companies.get(user.companyId), user, [{ ...buildUpdate('user', user, {}), assignedFields }]);

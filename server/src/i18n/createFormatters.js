@@ -1,3 +1,5 @@
+import { getTranslator } from './getTranslator.js';
+
 const formattersByKey = new Map();
 
 /** ICU emits thin and narrow no-break spaces, for which the PDF font has no glyph. */
@@ -6,12 +8,18 @@ function normalizeSpaces(text) {
 }
 
 function buildFormatters(language, timeZone) {
+  const t = getTranslator(language, 'terms');
   const calendarDateFormat = new Intl.DateTimeFormat(language, { dateStyle: 'medium', timeZone: 'UTC' });
   const dateFormat = new Intl.DateTimeFormat(language, { dateStyle: 'medium', timeZone });
   const timeFormat = new Intl.DateTimeFormat(language, { timeStyle: 'short', timeZone });
   const instantFormat = new Intl.DateTimeFormat(language, { dateStyle: 'medium', timeStyle: 'short', timeZone });
   const hoursFormat = new Intl.NumberFormat(language, { minimumFractionDigits: 2, maximumFractionDigits: 2 });
   const quantityFormat = new Intl.NumberFormat(language, { maximumFractionDigits: 10 });
+
+  function formatAnswer({ type, value }) {
+    if (type === 'yesno') return t(value ? 'yes' : 'no');
+    return type === 'number' ? quantityFormat.format(value) : value;
+  }
 
   return {
     /** `2027-03-01` gives `Mar 1, 2027` in every time zone. */
@@ -25,6 +33,8 @@ function buildFormatters(language, timeZone) {
     /** Two decimals, without a unit. */
     formatHours: (hours) => hoursFormat.format(hours),
     formatQuantity: (quantity) => quantityFormat.format(quantity),
+    formatQuantityWithUnit: (quantity, unit) => [quantityFormat.format(quantity), unit].filter(Boolean).join(' '),
+    formatAnswer,
     /** Keeps the decimals that the string has, trailing zeros included. */
     formatDecimal: (decimal) =>
       new Intl.NumberFormat(language, { minimumFractionDigits: decimal.split('.')[1]?.length }).format(decimal),

@@ -1,6 +1,8 @@
 import { Logger, run, runOnce } from 'graphile-worker';
+import { buildPurchaseOrder, buildServiceReport } from '../services/documents/buildDocuments.js';
+import { deleteAttachmentFiles } from '../services/files/deleteFiles.js';
 import { sendMail } from '../services/mail/sendMail.js';
-import { createFileTasks } from './createFileTasks.js';
+import { sendDocument } from './sendDocument.js';
 import { sendMagicLink } from './sendMagicLink.js';
 
 const LOG_METHODS = { error: 'error', warning: 'warn', info: 'debug', debug: 'debug' };
@@ -19,7 +21,9 @@ function buildWorkerOptions(context) {
     taskList: {
       sendMail: (mail) => sendMail(context, mail),
       sendMagicLink: (payload) => sendMagicLink(context, payload),
-      ...createFileTasks(context),
+      sendServiceReport: (payload) => sendDocument(context, buildServiceReport, payload),
+      sendPurchaseOrder: (payload) => sendDocument(context, buildPurchaseOrder, payload),
+      deleteAttachmentFiles: (payload) => deleteAttachmentFiles(context, payload),
     },
   };
 }

@@ -6,6 +6,7 @@ import { fileURLToPath } from 'node:url';
 import fastifyStatic from '@fastify/static';
 import * as types from '@wrenchbook/domain/schemas/fieldTypes.js';
 import { object } from 'yup';
+import { getLogoId } from '../services/files/getLogoId.js';
 import { openLogo } from '../services/portal/branding.js';
 import { buildThemeCss } from './buildThemeCss.js';
 import { buildUrl } from './buildUrl.js';
@@ -27,7 +28,7 @@ export function getThemeUrl(company) {
 }
 
 export function getLogoUrl(company) {
-  return company?.logoUrl && `/portal/logos/${company.id}/${path.posix.basename(company.logoUrl)}`;
+  return company?.logoUrl && `/portal/logos/${company.id}/${getLogoId(company)}`;
 }
 
 function registerFontRoute(app, style) {

@@ -34,7 +34,7 @@ function findBrowserLanguage(request) {
 }
 
 /** A signed-in user reads pages in the same language as their mail. */
-export function getLanguage(request) {
+export function getPageLanguage(request) {
   const { user, company } = request.account ?? {};
   if (user) return user.language ?? company.language;
   return findBrowserLanguage(request) ?? company?.language ?? 'en';
@@ -44,7 +44,7 @@ export function getLanguage(request) {
 export function renderPage(reply, page, pageData) {
   const { request } = reply;
   const account = request.account ?? {};
-  const language = getLanguage(request);
+  const language = getPageLanguage(request);
 
   return reply.header('cache-control', 'no-store').viewAsync(`pages/${page}`, {
     ...createFormatters({ language, timeZone: account.company?.timeZone ?? 'UTC' }),

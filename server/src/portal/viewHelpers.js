@@ -9,6 +9,7 @@ import { getCalendarDate } from '@wrenchbook/domain/values/dates.js';
 import { PROGRESS_STEPS } from '@wrenchbook/domain/workOrders/customerProgress.js';
 import { getWorkOrderTitle, splitDescription } from '@wrenchbook/domain/workOrders/workOrderValues.js';
 import clsx from 'clsx';
+import { joinTexts } from '../i18n/joinTexts.js';
 import { getAssetUrl, getLogoUrl, getThemeUrl } from './assetRoutes.js';
 import { buildUrl } from './buildUrl.js';
 import { listTabs } from './navigation.js';
@@ -23,10 +24,6 @@ function renderIcon(name) {
 function getInitials(name) {
   const initials = name.split(/\s+/).map((word) => [...word][0]);
   return (initials.length > 1 ? initials[0] + initials.at(-1) : initials[0]).toUpperCase();
-}
-
-function joinTexts(...texts) {
-  return texts.filter(Boolean).join(' · ');
 }
 
 /** What every template finds on `it`, besides the data of its page. */

@@ -27,10 +27,10 @@ const FINISHED_WORK_ORDERS_QUERY = `
       FROM part_usages WHERE work_order_id = finished.id ORDER BY created_at, id
     ) AS parts
   FROM work_orders AS finished
-  WHERE equipment_id = unit.id AND status IN ('completed', 'closed')
+  WHERE equipment_id = equipment.id AND status IN ('completed', 'closed')
   ORDER BY completed_at DESC, id LIMIT ${HISTORY_LENGTH}`;
 
-/** Selects the units that both queries return, by looking up each result of `smallerQuery` in `largerQuery`. */
+/** Selects the equipment that both queries return, by looking up each result of `smallerQuery` in `largerQuery`. */
 function buildHistoryQuery(smallerQuery, largerQuery) {
   return buildJsonQuery(
     'equipmentHistory',
@@ -38,14 +38,14 @@ function buildHistoryQuery(smallerQuery, largerQuery) {
        SELECT coalesce(json_agg(history ORDER BY history."completedAt" DESC, history.id), '[]')
        FROM (${FINISHED_WORK_ORDERS_QUERY}) AS history
      ) AS "workOrders"
-     FROM equipment AS unit
+     FROM equipment
      WHERE ${buildMembership('id', smallerQuery)}
-       AND (SELECT true FROM (${largerQuery}) AS other WHERE equipment_id = unit.id LIMIT 1)`,
+       AND (SELECT true FROM (${largerQuery}) AS other WHERE equipment_id = equipment.id LIMIT 1)`,
   );
 }
 
 /**
- * Returns, in the form of `listChangedRows`, rows `{ id, workOrders }`: the last finished work orders of each unit on
+ * Returns, in the form of `listChangedRows`, rows `{ id, workOrders }`: the last finished work orders of the equipment on
  * the actor's open work orders, where that list may have changed in the sequence range. `id` is the equipment's id.
  */
 export function listChangedEquipmentHistories(db, { afterSequence, lastSequence }) {

@@ -3,7 +3,7 @@ import pg from 'pg';
 import { CHANGE_CHANNEL } from './changeLog.js';
 
 const RECONNECT_DELAY_MS = 1000;
-// The connection only receives, so nothing but keep-alive probes notices a peer that is gone.
+// The connection only receives, so a lost peer is detected only by keep-alive probes.
 const CONNECTION_OPTIONS = { keepAlive: true, keepAliveInitialDelayMillis: 30_000, connectionTimeoutMillis: 15_000 };
 
 /** Listens for committed changes from every server, and reconnects when the connection drops. */

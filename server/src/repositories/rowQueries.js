@@ -1,3 +1,4 @@
+import { canRead } from '@wrenchbook/domain/mutations/serializeRow.js';
 import { knex, runQuery } from './queryBuilder.js';
 import { buildReadCondition } from './readConditions.js';
 import { buildSearchCondition } from './searchConditions.js';
@@ -14,19 +15,29 @@ function addFilter(builder, entity, { field, operator, value }) {
   }
 }
 
+/** A cursor shows its instant, so a role that may not read `createdAt` gets the rows by id alone. */
+function addPageOrder(builder, role, entity, { order, after }) {
+  const operator = order === 'asc' ? '>' : '<';
+  if (canRead(role, entity, 'createdAt')) {
+    builder.orderBy('created_at', order).orderBy('id', order);
+    if (after) builder.whereRaw(`(created_at, id) ${operator} (?, ?)`, [after.instant, after.id]);
+  } else {
+    builder.orderBy('id', order);
+    if (after) builder.where('id', operator, after.id);
+  }
+}
+
 /**
- * Returns up to `limit` readable rows, by creation time in `order`, after the row `after` (`{ createdAt, id }`).
+ * Returns up to `limit` readable rows, by creation time in `order`, after the position `after` (`{ instant, id }`).
  * `filters` is `[{ field, operator, value }]`, and each of `searchTerms` must occur in the row's text.
  */
 export async function selectRowPage(db, role, entity, { filters, searchTerms, after, order, limit }) {
   const builder = knex(getTableName(entity))
     .select(knex.raw(buildVisibleSelectList(entity, role)))
     .whereRaw(buildReadCondition(role, entity))
-    .orderBy('created_at', order)
-    .orderBy('id', order)
+    .modify(addPageOrder, role, entity, { order, after })
     .limit(limit);
   for (const filter of filters) addFilter(builder, entity, filter);
   for (const term of searchTerms) builder.where(await buildSearchCondition(db, role, entity, term));
-  if (after) builder.whereRaw(`(created_at, id) ${order === 'asc' ? '>' : '<'} (?, ?)`, [after.createdAt, after.id]);
   return runQuery(db, builder);
 }

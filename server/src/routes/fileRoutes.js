@@ -3,7 +3,6 @@ import { withUploadForm } from '../http/withUploadForm.js';
 import { openDownload } from '../services/files/openDownload.js';
 import { storeUpload } from '../services/files/storeUpload.js';
 import { assertFileSize } from '../services/files/validateUpload.js';
-import { registerDocumentRoutes } from './documentRoutes.js';
 
 const MAX_FORM_OVERHEAD_BYTES = 1024 * 1024;
 
@@ -24,6 +23,4 @@ export function registerFileRoutes(app, context) {
     const { headers, body } = await openDownload(context, request.actor, request.params.id, request.query);
     return reply.headers(headers).send(body);
   });
-
-  registerDocumentRoutes(app, context);
 }

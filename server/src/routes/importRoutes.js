@@ -1,22 +1,16 @@
 import { readFile } from 'node:fs/promises';
-import { createRequiredError, createValidationError } from '@wrenchbook/domain/errors/DomainError.js';
+import { createRequiredError } from '@wrenchbook/domain/errors/DomainError.js';
 import { IMPORT_COLLECTIONS, MAX_IMPORT_BYTES } from '@wrenchbook/domain/imports/importLimits.js';
 import * as types from '@wrenchbook/domain/schemas/fieldTypes.js';
 import { object } from 'yup';
 import { parseJsonField } from '../http/parseJsonField.js';
 import { withUploadForm } from '../http/withUploadForm.js';
+import { assertKnownNames } from '../services/assertKnownNames.js';
 import { getImportRun } from '../services/imports/importRuns.js';
 import { assertImportAccess, importSpreadsheet } from '../services/imports/importSpreadsheet.js';
 import { createFileError } from '../services/imports/reading/createFileError.js';
 
 const importQuerySchema = object({ dryRun: types.flag, importId: types.id });
-
-/** A misspelled `dryRun` must not turn a preview into an import. */
-function assertKnownNames(values, knownNames) {
-  const unknownName = Object.keys(values).find((name) => !knownNames.includes(name));
-  if (!unknownName) return;
-  throw createValidationError(unknownName.slice(0, 100), 'invalid', `is not one of ${knownNames.join(', ')}`);
-}
 
 async function readImportForm({ fields, files: [file] }) {
   if (!file) throw createRequiredError('file');

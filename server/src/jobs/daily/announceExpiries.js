@@ -1,5 +1,6 @@
 import { getEquipmentTitle } from '@wrenchbook/domain/equipment/getEquipmentTitle.js';
 import { isEmployee } from '@wrenchbook/domain/users/roles.js';
+import { joinTexts } from '../../i18n/joinTexts.js';
 import { insertAnnouncedExpiries, listDueExpiries } from '../../repositories/dailyJobQueries.js';
 import { prefetchReferences } from '../../services/notifications/prefetchReferences.js';
 import { listActiveUsers } from '../../services/notifications/recipients.js';
@@ -8,7 +9,7 @@ import { processInBatches } from './processInBatches.js';
 
 const END_DATE_FIELDS = { warranty_ending: 'warrantyEnd', contract_ending: 'contractEnd' };
 
-/** The admins stand in for a technician who is missing, is deactivated or may not read all equipment. */
+/** Falls back to the admins when the technician is missing, is deactivated or may not read all equipment. */
 async function listTechnicians(transaction, equipment) {
   const [technician] = await listActiveUsers(transaction, [equipment.technicianId]);
   if (technician && isEmployee(technician.role)) return [technician];
@@ -30,7 +31,7 @@ async function buildMessage(transaction, expiry) {
     customerId: equipment.customerId,
     getContent: ({ t, formatDate }) => ({
       values: { equipment: getEquipmentTitle(equipment), date: formatDate(expiry.endDate) },
-      summary: [customer?.name, branch?.name, equipment.serial].filter(Boolean).join(' · '),
+      summary: joinTexts(customer?.name, branch?.name, equipment.serial),
       details: [
         { label: t('terms:field.equipmentId'), value: equipment.name },
         { label: t('terms:field.model'), value: equipment.model },

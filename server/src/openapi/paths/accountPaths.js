@@ -57,7 +57,7 @@ export const ACCOUNT_PATHS = {
     post: {
       ...PUBLIC_OPERATION,
       operationId: 'signInWithLink',
-      summary: 'Spend the token of a magic link or an invitation',
+      summary: 'Redeem the token of a magic link or an invitation',
       requestBody: describeJsonBody(convertInputSchema(linkTokenSchema)),
       responses: SESSION_RESPONSES,
     },
@@ -86,7 +86,7 @@ export const ACCOUNT_PATHS = {
       tags: ['users'],
       operationId: 'createInvitation',
       summary: 'Invite a user who has never signed in',
-      description: 'Roles: admin. Earlier invitations of the user become void.',
+      description: 'Roles: admin. Earlier invitations of the user are revoked.',
       responses: describeJsonResponses(200, 'The link, which is also emailed.', describeObject({ url: TEXT })),
     },
   },

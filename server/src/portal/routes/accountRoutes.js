@@ -1,16 +1,16 @@
 import { LANGUAGES } from '@wrenchbook/domain/schemas/fieldTypes.js';
 import { validateObject } from '@wrenchbook/domain/schemas/validateValue.js';
 import { MIN_PASSWORD_LENGTH, passwordSchema } from '@wrenchbook/domain/users/accountSchemas.js';
-import { isFreshFromLink, setPassword } from '../../services/accounts/passwords.js';
+import { canResetPassword, setPassword } from '../../services/accounts/passwords.js';
 import { updateRow } from '../../services/rows/writeRows.js';
 import { redirectWithFlash } from '../cookies.js';
 import { createFormHandler } from '../forms.js';
-import { getLanguage, renderPage } from '../rendering.js';
+import { getPageLanguage, renderPage } from '../rendering.js';
 import { endSession } from '../session.js';
 
 export function registerAccountRoutes(app, context) {
   function showAccount(request, reply) {
-    const defaults = { name: request.account.user.name, language: getLanguage(request) };
+    const defaults = { name: request.account.user.name, language: getPageLanguage(request) };
     return renderPage(reply, 'account', { defaults, languages: LANGUAGES });
   }
 
@@ -22,7 +22,7 @@ export function registerAccountRoutes(app, context) {
 
   function showPassword(request, reply) {
     return renderPage(reply, 'password', {
-      isFreshFromLink: isFreshFromLink(context, request.actor),
+      canResetPassword: canResetPassword(context, request.actor),
       minLength: MIN_PASSWORD_LENGTH,
     });
   }

@@ -25,7 +25,7 @@ export function registerSignInRoutes(app, context) {
     return renderPage(reply, 'linkSent', { email });
   }
 
-  /** Mail scanners open links, so this page only offers to spend the token. */
+  /** Mail scanners open links, so this page only offers to redeem the token. */
   async function showLink(request, reply) {
     const token = String(request.query.token);
     const link = await findLink(context, token);

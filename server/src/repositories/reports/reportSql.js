@@ -41,7 +41,7 @@ export function selectUserNames(idListColumn) {
 /** Orders the rows of `source` by `instantField` and id, and keeps those after the cursor position `after`. */
 export function selectInOrder(source, instantField, after) {
   const builder = knex.from(source).orderBy([instantField, 'id']);
-  return after ? builder.whereRaw('(??, id) > (?, ?)', [instantField, after.createdAt, after.id]) : builder;
+  return after ? builder.whereRaw('(??, id) > (?, ?)', [instantField, after.instant, after.id]) : builder;
 }
 
 /** Runs `sql`, which reads the rows of `detailQuery` as the table `details`. */

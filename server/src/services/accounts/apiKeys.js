@@ -3,7 +3,7 @@ import { buildCreate } from '@wrenchbook/domain/mutations/buildMutations.js';
 import { deriveId } from '@wrenchbook/domain/values/ids.js';
 import { insertApiKeySecret } from '../../repositories/apiKeySecrets.js';
 import { getRow } from '../rows/readRows.js';
-import { parseSubmission, tryMutation } from '../writes/applyMutations.js';
+import { applyAllOrThrow, parseSubmission } from '../writes/applyMutations.js';
 import { runWriteTransaction } from '../writes/runWriteTransaction.js';
 import { API_KEY_PREFIX, createToken, hashToken } from './tokens.js';
 
@@ -21,8 +21,7 @@ export async function createApiKey(context, actor, fields, { idempotencyKey } = 
   const key = API_KEY_PREFIX + createToken();
   const assignedFields = { keyPrefix: key.slice(0, VISIBLE_KEY_LENGTH) };
   await runWriteTransaction(context, actor, async (transaction) => {
-    const error = await tryMutation(transaction, { ...submission.mutation, assignedFields });
-    if (error) throw error;
+    await applyAllOrThrow(transaction, [{ ...submission.mutation, assignedFields }]);
     await insertApiKeySecret(transaction.db, { tokenHash: hashToken(key), companyId: actor.companyId, apiKeyId });
   });
   return { ...(await getRow(context, actor, 'apiKey', apiKeyId)), key };

@@ -19,7 +19,7 @@ import { createToken, hashToken } from './tokens.js';
 const LIFETIME_MINUTES = { magic_link: 15, invitation: 7 * 24 * 60 };
 const PASSWORD_RESET_MINUTES = 30;
 
-/** Stores a single-use token for `user` and returns the URL of the page that offers to spend it. */
+/** Stores a single-use token for `user` and returns the URL of the page that offers to redeem it. */
 export async function createLinkUrl({ config, getNow }, db, user, purpose) {
   const token = createToken();
   const expiresAt = addMinutes(getNow(), LIFETIME_MINUTES[purpose]);
@@ -33,7 +33,7 @@ export async function requestMagicLink(context, email) {
   await enqueueJobs(context.pool, 'sendMagicLink', [{ email }]);
 }
 
-/** Voids earlier invitations of the user, emails a new one and returns its `{ url }`. */
+/** Revokes earlier invitations of the user, emails a new one and returns its `{ url }`. */
 export async function createInvitation(context, actor, userId) {
   if (actor.role !== 'admin') throw createForbiddenError(actor, 'invite a user');
   const user = await getRow(context, actor, 'user', userId);
@@ -49,7 +49,7 @@ export async function createInvitation(context, actor, userId) {
   });
 }
 
-/** Spends a magic link or invitation token and returns `{ token, user }`. */
+/** Redeems a magic link or invitation token and returns `{ token, user }`. */
 export async function signInWithLink(context, token) {
   const invalidLinkError = new DomainError('link_invalid', 'token is unknown, expired or already used');
   const tokenHash = hashToken(token);

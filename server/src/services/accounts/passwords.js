@@ -37,14 +37,14 @@ async function assertCurrentPassword(context, actor, currentPassword) {
 }
 
 /** Whether the session of `actor` came from a link recently enough to set a password without the current one. */
-export function isFreshFromLink({ getNow }, actor) {
+export function canResetPassword({ getNow }, actor) {
   return Boolean(actor.passwordResetUntil) && actor.passwordResetUntil > getNow();
 }
 
 /** Needs the current password or a session fresh from a link. Ends the user's other sessions and unused links. */
 export async function setPassword(context, actor, { password, currentPassword }) {
   if (actor.apiKeyId) throw new DomainError('forbidden', 'an API key has no password');
-  if (!isFreshFromLink(context, actor)) await assertCurrentPassword(context, actor, currentPassword);
+  if (!canResetPassword(context, actor)) await assertCurrentPassword(context, actor, currentPassword);
 
   const passwordHash = await hashPassword(password);
   await withCompanyLock(context.pool, actor.companyId, async (db) => {

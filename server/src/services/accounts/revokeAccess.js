@@ -1,7 +1,7 @@
 import { deleteUserLinkTokens } from '../../repositories/linkTokens.js';
 import { deleteUserSessions } from '../../repositories/sessions.js';
 
-/** Deactivation ends a user's sessions and links; a new email address voids the links sent to the old one. */
+/** Deactivation ends a user's sessions and links; a new email address revokes the links sent to the old one. */
 export async function revokeAccess({ db }, changes) {
   for (const { entity, row, previousRow } of changes) {
     if (entity !== 'user' || !previousRow) continue;

@@ -1,7 +1,6 @@
-import { createForbiddenError } from '@wrenchbook/domain/errors/DomainError.js';
 import { serializeRow } from '@wrenchbook/domain/mutations/serializeRow.js';
-import { isOffice } from '@wrenchbook/domain/users/roles.js';
 import { deleteSession, findLastSessionUse, insertSession } from '../../repositories/sessions.js';
+import { assertOffice } from '../assertOffice.js';
 import { getRow } from '../rows/readRows.js';
 import { createToken, hashToken } from './tokens.js';
 
@@ -18,7 +17,7 @@ export async function signOut({ pool }, actor) {
 
 /** Tells the office when any device of a user last reached the server. */
 export async function getUserActivity(context, actor, userId) {
-  if (!isOffice(actor.role)) throw createForbiddenError(actor, "read a user's activity");
+  assertOffice(actor, "read a user's activity");
   const user = await getRow(context, actor, 'user', userId);
   return { lastSyncedAt: await findLastSessionUse(context.pool, user) };
 }

@@ -13,8 +13,8 @@ import {
 } from '../../repositories/reports/billingQueries.js';
 import { withReadTransaction } from '../../repositories/transactions.js';
 import { openTranslatedCsv } from '../reports/openReportCsv.js';
-import { DEFAULT_PAGE_SIZE, readReportScope } from '../reports/readReportScope.js';
-import { encodePageCursor } from '../rows/parseListQuery.js';
+import { readReportScope } from '../reports/readReportScope.js';
+import { buildPage, DEFAULT_PAGE_SIZE } from '../rows/pagination.js';
 import { findDueOrders, saveCheckpoint } from './dueOrderCache.js';
 
 const FILTER_NAMES = ['workOrderId'];
@@ -59,11 +59,10 @@ async function readBillingPage(db, scope, dueOrderIds) {
   const limit = scope.limit ?? DEFAULT_PAGE_SIZE;
   const dueScope = { ...scope, workOrderIds: dueOrderIds };
   const { workOrderIds, totals } = await summarizeDueOrders(db, dueScope, { after: scope.after, limit: limit + 1 });
-  const rows = await listBillingRows(db, workOrderIds.slice(0, limit), scope.currency);
-  const hasMore = workOrderIds.length > limit;
+  const rows = await listBillingRows(db, workOrderIds, scope.currency);
+
   return {
-    rows,
-    nextCursor: hasMore ? encodePageCursor({ createdAt: rows.at(-1).finishedAt, id: rows.at(-1).workOrderId }) : null,
+    ...buildPage(rows, limit, 'finishedAt', 'workOrderId'),
     totals: combineTotals(totals, scope.currency),
     overdrawnBanks: await listOverdrawnBanks(db, scope),
     zeroRateOrders: await listZeroRateOrders(db, scope),

@@ -4,7 +4,7 @@ import { validateMutation } from '@wrenchbook/domain/mutations/validateMutation.
 import { assertActionAccess } from '@wrenchbook/domain/mutations/writeAccess.js';
 import * as types from '@wrenchbook/domain/schemas/fieldTypes.js';
 import { object } from 'yup';
-import { tryMutation } from '../writes/applyMutations.js';
+import { applyAllOrThrow } from '../writes/applyMutations.js';
 import { prefetchRows } from '../writes/prefetchRows.js';
 import { runWriteTransaction } from '../writes/runWriteTransaction.js';
 import { listBillingRows } from './readBilling.js';
@@ -55,10 +55,7 @@ export async function recordBilling(context, actor, { invoiceReference, workOrde
   await runWriteTransaction(context, actor, async (transaction) => {
     await assertAmountsUnchanged(transaction, workOrders);
     await prefetchRows(transaction.source, mutations);
-    for (const mutation of mutations) {
-      const error = await tryMutation(transaction, mutation);
-      if (error) throw error;
-    }
+    await applyAllOrThrow(transaction, mutations);
   });
   return { billedCount: mutations.length };
 }

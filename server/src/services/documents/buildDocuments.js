@@ -1,5 +1,5 @@
-import { loadImages, loadLogo } from './loadImages.js';
-import { readPurchaseOrderRows, readServiceReportRows } from './readDocumentRows.js';
+import { loadImages, loadLetterheadLogo } from './loadImages.js';
+import { readChangesAfterSigning, readPurchaseOrderRows, readServiceReportRows } from './readDocumentRows.js';
 
 const SIGNATURE_OPTIONS = { format: 'png', maxSize: 800 };
 
@@ -10,7 +10,7 @@ function getPhotoOptions(photoCount) {
 
 /** Returns `{ fileName, bytes, mail }`, where `mail` is the message that accompanies the PDF. */
 async function buildDocument(context, kind, rows) {
-  const data = { ...rows, logo: await loadLogo(context, rows) };
+  const data = { ...rows, logo: await loadLetterheadLogo(context, rows.company) };
   const result = await context.pdfThread.runTask({ kind, data });
   // A Buffer arrives from a thread as a Uint8Array.
   return { ...result, bytes: Buffer.from(result.bytes) };
@@ -20,7 +20,10 @@ export async function buildServiceReport(context, actor, workOrderId) {
   const { view, ...rows } = await readServiceReportRows(context, actor, workOrderId);
   const photos = await loadImages(context, actor.companyId, view.photos, getPhotoOptions(view.photos.length));
   const signatures = await loadImages(context, actor.companyId, view.signatures, SIGNATURE_OPTIONS);
-  return buildDocument(context, 'serviceReport', { ...rows, view: { ...view, photos, signatures } });
+  const lastSignature = signatures.at(-1);
+  const changesAfterSigning = lastSignature && (await readChangesAfterSigning(context, rows.workOrder, lastSignature));
+  const reportView = { ...view, photos, signatures, changesAfterSigning };
+  return buildDocument(context, 'serviceReport', { ...rows, view: reportView });
 }
 
 export async function buildPurchaseOrder(context, actor, purchaseOrderId) {

@@ -1,3 +1,4 @@
+import { getLogoId } from '../files/getLogoId.js';
 import { renderImage } from '../files/images.js';
 
 // Leaves one of Node's four I/O threads to other requests.
@@ -21,6 +22,7 @@ export async function loadImages(context, companyId, attachments, options) {
   return results;
 }
 
-export async function loadLogo(context, { company, logoAttachment }) {
-  return logoAttachment && (await loadImage(context, company.id, logoAttachment, LOGO_OPTIONS)).image;
+export async function loadLetterheadLogo(context, company) {
+  if (!company.logoUrl) return null;
+  return (await loadImage(context, company.id, { id: getLogoId(company) }, LOGO_OPTIONS)).image;
 }

@@ -2,40 +2,28 @@ import { createForbiddenError, createRequiredError, DomainError } from '@wrenchb
 import { isPlaced } from '@wrenchbook/domain/purchasing/isPlaced.js';
 import { isEmployee, OFFICE_ROLES, WORKER_ROLES } from '@wrenchbook/domain/users/roles.js';
 import { assertParticipant } from '@wrenchbook/domain/workOrders/workOrderAccess.js';
-import { addHours } from 'date-fns/addHours';
-import { countAttempt } from '../../repositories/authAttempts.js';
 import { enqueueJobs } from '../../repositories/jobQueue.js';
-import { withReadTransaction } from '../../repositories/transactions.js';
-import { hashToken } from '../accounts/tokens.js';
+import { throttleAttempt } from '../accounts/throttle.js';
 import { getRow } from '../rows/readRows.js';
-import { findRow } from './readDocumentRows.js';
-
-const MAX_MAILS_PER_HOUR = 200;
+import { withRowReader } from '../rows/withRowReader.js';
 
 function assertMaySend(actor, allowedRoles, documentName) {
   if (actor.isReadOnly) throw new DomainError('forbidden', `a read-only API key may not email ${documentName}`);
   if (!allowedRoles.includes(actor.role)) throw createForbiddenError(actor, `email ${documentName}`);
 }
 
-async function throttleMail({ pool, getNow }, actor) {
-  const now = getNow();
-  const keyHash = hashToken(`documentMail:${actor.apiKeyId ?? actor.id}`);
-  if ((await countAttempt(pool, keyHash, now, addHours(now, 1))) <= MAX_MAILS_PER_HOUR) return;
-  throw new DomainError('rate_limited', `more than ${MAX_MAILS_PER_HOUR} emailed documents in an hour`);
-}
-
 async function enqueueDocumentMail(context, actor, taskName, payload) {
   if (!payload.to) throw createRequiredError('to');
-  await throttleMail(context, actor);
+  await throttleAttempt(context, 'documentMail', actor.apiKeyId ?? actor.id);
   await enqueueJobs(context.pool, taskName, [{ companyId: actor.companyId, ...payload }]);
   return { to: payload.to };
 }
 
-function findCustomerAddress({ pool }, actor, { contactId, customerId }) {
-  return withReadTransaction(pool, actor, async (db) => {
-    const contact = await findRow(db, actor, 'contact', contactId);
+function findCustomerAddress(context, actor, { contactId, customerId }) {
+  return withRowReader(context, actor, async (reader) => {
+    const contact = await reader.findRow('contact', contactId);
     if (contact?.email && !contact.archivedAt) return contact.email;
-    return (await findRow(db, actor, 'customer', customerId))?.email;
+    return (await reader.findRow('customer', customerId))?.email;
   });
 }
 

@@ -49,13 +49,3 @@ export async function storeUpload(context, actor, fields, file) {
   if (error) throw error;
   return { id: row.id, fileUrl: row.fileUrl, mime: row.mime, sizeBytes: row.sizeBytes };
 }
-
-/** Like `storeUpload`, for content that is a stream or an iterable of Buffers. */
-export async function storeUploadFromStream(context, actor, fields, stream) {
-  const file = await context.fileStore.writeTemporaryFile(stream);
-  try {
-    return await storeUpload(context, actor, fields, file);
-  } finally {
-    await context.fileStore.deleteTemporaryFile(file);
-  }
-}

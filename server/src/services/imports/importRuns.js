@@ -2,7 +2,7 @@ import { createNotFoundError } from '@wrenchbook/domain/errors/DomainError.js';
 import { isId } from '@wrenchbook/domain/values/ids.js';
 import { deleteExpiredImportRuns, findImportRun, upsertImportRun } from '../../repositories/importQueries.js';
 import { withCompanyLock, withReadTransaction } from '../../repositories/transactions.js';
-import { assertOffice } from '../reports/readOfficeSettings.js';
+import { assertOffice } from '../assertOffice.js';
 
 /** Stores `progress`, `{ processedCount, rowCount, result? }`, for an import whose client chose an `importId`. */
 export async function saveImportRun({ pool, getNow }, actor, importId, progress) {

@@ -1,4 +1,4 @@
-import path from 'node:path';
+import { getLogoId } from '../files/getLogoId.js';
 import { renderImage } from '../files/images.js';
 
 const MAX_DISPLAY_WIDTH = 96;
@@ -8,7 +8,7 @@ const PIXEL_RATIO = 3;
 /** Returns the company's logo as a PNG with its display size, `{ cid, content, width, height }`, or null. */
 export async function loadLogo(context, company) {
   if (!company.logoUrl) return null;
-  const filePath = context.fileStore.getPath(company.id, path.posix.basename(company.logoUrl));
+  const filePath = context.fileStore.getPath(company.id, getLogoId(company));
   const image = await renderImage(context, filePath, { format: 'png', maxSize: MAX_DISPLAY_WIDTH * PIXEL_RATIO });
   if (!image) return null;
 

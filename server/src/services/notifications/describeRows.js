@@ -1,5 +1,6 @@
 import { getEquipmentTitle } from '@wrenchbook/domain/equipment/getEquipmentTitle.js';
 import { getWorkOrderTitle } from '@wrenchbook/domain/workOrders/workOrderValues.js';
+import { joinTexts } from '../../i18n/joinTexts.js';
 
 const MAX_EXCERPT_LENGTH = 200;
 
@@ -27,5 +28,5 @@ export function describeRow({ t }, { entity, row, workOrder }) {
 /** Returns the customer and the title of `workOrder` on one line. */
 export async function summarizeWorkOrder({ unitOfWork }, workOrder) {
   const customer = await unitOfWork.getRow('customer', workOrder.customerId);
-  return [customer?.name, truncateText(getWorkOrderTitle(workOrder))].filter(Boolean).join(' · ');
+  return joinTexts(customer?.name, truncateText(getWorkOrderTitle(workOrder)));
 }

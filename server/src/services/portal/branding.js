@@ -22,7 +22,7 @@ export async function findOnlyCompany(context) {
   return companyId && getCompany(context, companyId);
 }
 
-/** Returns `{ company, purpose }` for a valid link token, or null. The token is not spent. */
+/** Returns `{ company, purpose }` for a valid link token, or null. The token is not redeemed. */
 export async function findLink(context, token) {
   const link = await findLinkToken(context.pool, hashToken(token), context.getNow());
   return link && { company: await getCompany(context, link.companyId), purpose: link.purpose };

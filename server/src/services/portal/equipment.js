@@ -1,7 +1,7 @@
 import { getEquipmentTitle } from '@wrenchbook/domain/equipment/getEquipmentTitle.js';
 import { compareByCreation } from '@wrenchbook/domain/values/sorting.js';
-import { listCustomerRows } from './listCustomerRows.js';
-import { withRowReader } from './withRowReader.js';
+import { listRows } from '../rows/readRows.js';
+import { withRowReader } from '../rows/withRowReader.js';
 
 async function readSummaries(reader, equipmentRows) {
   const listIds = (field) => equipmentRows.map((equipment) => equipment[field]);
@@ -16,7 +16,7 @@ async function readSummaries(reader, equipmentRows) {
 
 /** Returns `{ items, nextCursor }` of unarchived equipment. Each item is `{ equipment, customer, branch }`. */
 export async function listEquipmentSummaries(context, actor, query) {
-  const page = await listCustomerRows(context, actor, 'equipment', { ...query, archivedAt: '' });
+  const page = await listRows(context, actor, 'equipment', { ...query, archivedAt: '' });
   return { ...page, items: await withRowReader(context, actor, (reader) => readSummaries(reader, page.items)) };
 }
 

@@ -1,5 +1,5 @@
 import { getCalendarDate } from '@wrenchbook/domain/values/dates.js';
-import { withRowReader } from './withRowReader.js';
+import { withRowReader } from '../rows/withRowReader.js';
 
 /** Returns `{ company, user, customer, today }`. `customer` is null for staff; `today` is in the company's zone. */
 export function getAccount(context, actor) {

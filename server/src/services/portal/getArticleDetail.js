@@ -1,5 +1,5 @@
 import { compareByCreation } from '@wrenchbook/domain/values/sorting.js';
-import { withRowReader } from './withRowReader.js';
+import { withRowReader } from '../rows/withRowReader.js';
 
 export function getArticleDetail(context, actor, articleId) {
   return withRowReader(context, actor, async (reader) => {

@@ -2,7 +2,7 @@ import { buildStatement } from '@wrenchbook/domain/hoursBanks/buildStatement.js'
 import { filterUnexpiredBanks, getBankBalance, selectBank } from '@wrenchbook/domain/hoursBanks/hoursBankCharges.js';
 import { serializeHours } from '@wrenchbook/domain/values/decimals.js';
 import { compareByCreation } from '@wrenchbook/domain/values/sorting.js';
-import { withRowReader } from './withRowReader.js';
+import { withRowReader } from '../rows/withRowReader.js';
 
 const STATEMENT_PAGE_SIZE = 50;
 

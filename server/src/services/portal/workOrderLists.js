@@ -2,8 +2,8 @@ import { getProgressSummary } from '@wrenchbook/domain/workOrders/customerProgre
 import { isOpen } from '@wrenchbook/domain/workOrders/workOrderValues.js';
 import { selectLastCompletedWorkOrders } from '../../repositories/portalQueries.js';
 import { withReadTransaction } from '../../repositories/transactions.js';
-import { listCustomerRows } from './listCustomerRows.js';
-import { withRowReader } from './withRowReader.js';
+import { listRows } from '../rows/readRows.js';
+import { withRowReader } from '../rows/withRowReader.js';
 
 async function readProgressSummaries(reader, workOrders, now) {
   const openIds = workOrders.filter(isOpen).map((workOrder) => workOrder.id);
@@ -39,7 +39,7 @@ async function readSummaries(reader, workOrders, now) {
 
 /** Returns `{ items, nextCursor }`, newest first. Each item is a work order with what its list card shows. */
 export async function listWorkOrderSummaries(context, actor, query) {
-  const page = await listCustomerRows(context, actor, 'workOrder', { ...query, order: 'desc' });
+  const page = await listRows(context, actor, 'workOrder', { ...query, order: 'desc' });
   const items = await withRowReader(context, actor, (reader) => readSummaries(reader, page.items, context.getNow()));
   return { ...page, items };
 }

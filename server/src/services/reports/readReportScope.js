@@ -4,10 +4,10 @@ import * as types from '@wrenchbook/domain/schemas/fieldTypes.js';
 import { getCalendarDate } from '@wrenchbook/domain/values/dates.js';
 import { OPEN_STATUSES, WORK_ORDER_TYPES } from '@wrenchbook/domain/workOrders/workOrderValues.js';
 import { object } from 'yup';
-import { parseListQuery } from '../rows/parseListQuery.js';
-import { assertOffice, readOfficeSettings } from './readOfficeSettings.js';
-
-export const DEFAULT_PAGE_SIZE = 100;
+import { assertKnownNames } from '../assertKnownNames.js';
+import { assertOffice } from '../assertOffice.js';
+import { decodePageCursor } from '../rows/pagination.js';
+import { readOfficeSettings } from './readOfficeSettings.js';
 
 const commonParameters = {
   from: types.calendarDate,
@@ -34,8 +34,7 @@ export const reportQuerySchema = object({
 });
 
 function assertValidQuery(query, filterNames) {
-  const unknownName = Object.keys(query).find((name) => !(name in commonParameters) && !filterNames.includes(name));
-  if (unknownName) throw createValidationError(unknownName.slice(0, 100), 'invalid', 'is not a filter of this report');
+  assertKnownNames(query, [...Object.keys(commonParameters), ...filterNames]);
   if (query.from && query.to && query.to < query.from) {
     throw createValidationError('to', 'invalid', `must not be before from ${query.from}`);
   }
@@ -57,7 +56,7 @@ export async function readReportScope(context, actor, query, filterNames) {
     ...filters,
     ...settings,
     workOrderIds: workOrderId,
-    after: parseListQuery(actor, 'workOrder', { cursor }).after,
+    after: decodePageCursor(cursor),
     today: getCalendarDate(context.getNow(), settings.timeZone),
     periodStart: from && getDayStart(from, settings.timeZone),
     periodEnd: to && getDayStart(to, settings.timeZone, 1),

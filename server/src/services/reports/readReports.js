@@ -1,8 +1,8 @@
 import { runQuery } from '../../repositories/queryBuilder.js';
 import { selectInOrder } from '../../repositories/reports/reportSql.js';
 import { withReadTransaction } from '../../repositories/transactions.js';
-import { encodePageCursor } from '../rows/parseListQuery.js';
-import { DEFAULT_PAGE_SIZE, readReportScope } from './readReportScope.js';
+import { buildPage, DEFAULT_PAGE_SIZE } from '../rows/pagination.js';
+import { readReportScope } from './readReportScope.js';
 
 /** Returns `{ rows, totals }` for one of `GROUPED_REPORTS`. The totals include the rows past `query.limit`. */
 export async function getReport(context, actor, report, query) {
@@ -18,10 +18,5 @@ export async function listReportDetails(context, actor, report, query) {
   const limit = scope.limit ?? DEFAULT_PAGE_SIZE;
   const builder = selectInOrder(selectRows(scope).as('details'), instantField, scope.after).limit(limit + 1);
   const rows = await withReadTransaction(context.pool, actor, (db) => runQuery(db, builder));
-  if (rows.length <= limit) return { rows, nextCursor: null };
-  const lastRow = rows[limit - 1];
-  return {
-    rows: rows.slice(0, limit),
-    nextCursor: encodePageCursor({ createdAt: lastRow[instantField], id: lastRow.id }),
-  };
+  return buildPage(rows, limit, instantField);
 }

@@ -3,15 +3,14 @@ import { createForbiddenError, createValidationError } from '@wrenchbook/domain/
 import { canRead } from '@wrenchbook/domain/mutations/serializeRow.js';
 import * as types from '@wrenchbook/domain/schemas/fieldTypes.js';
 import { validateObject, validateValue } from '@wrenchbook/domain/schemas/validateValue.js';
-import { isInstant } from '@wrenchbook/domain/values/dates.js';
-import { isId } from '@wrenchbook/domain/values/ids.js';
 import { splitSearchTerms } from '@wrenchbook/domain/values/text.js';
 import { object } from 'yup';
+import { decodePageCursor, DEFAULT_PAGE_SIZE } from './pagination.js';
 
 const MAX_SEARCH_TERMS = 10;
 
 export const listOptionsSchema = object({
-  limit: types.defineInteger(1, 1000).default(100).required(),
+  limit: types.defineInteger(1, 1000).default(DEFAULT_PAGE_SIZE).required(),
   cursor: types.shortText,
   order: types.defineEnum(['asc', 'desc']).default('asc').required(),
   q: types.shortText,
@@ -19,16 +18,6 @@ export const listOptionsSchema = object({
 
 const ITEM_SCHEMAS = { idList: types.id, textList: types.shortText };
 const RANGE_OPERATORS = { From: '>=', To: '<=' };
-
-export function encodePageCursor(row) {
-  return Buffer.from(`${row.createdAt} ${row.id}`).toString('base64url');
-}
-
-function decodePageCursor(cursor) {
-  const [createdAt, id] = Buffer.from(cursor, 'base64url').toString().split(' ');
-  if (isInstant(createdAt) && isId(id)) return { createdAt: new Date(createdAt).toISOString(), id };
-  throw createValidationError('cursor', 'invalid', 'must be the nextCursor of an earlier response');
-}
 
 /** `dueDateFrom` and `dueDateTo` are the inclusive bounds of the date or instant field `dueDate`. */
 function findFilterTarget(entity, parameter) {
@@ -59,7 +48,7 @@ export function parseListQuery(actor, entity, query) {
   return {
     limit,
     order,
-    after: cursor ? decodePageCursor(cursor) : null,
+    after: decodePageCursor(cursor),
     searchTerms: splitSearchTerms(q ?? '').slice(0, MAX_SEARCH_TERMS),
     filters: Object.entries(filterParameters).map(([parameter, input]) => parseFilter(actor, entity, parameter, input)),
   };

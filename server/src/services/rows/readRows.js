@@ -4,7 +4,8 @@ import { isId } from '@wrenchbook/domain/values/ids.js';
 import { selectRowPage } from '../../repositories/rowQueries.js';
 import { listRowsByIds } from '../../repositories/syncQueries.js';
 import { withReadTransaction } from '../../repositories/transactions.js';
-import { encodePageCursor, parseListQuery } from './parseListQuery.js';
+import { buildPage } from './pagination.js';
+import { parseListQuery } from './parseListQuery.js';
 
 export function assertReadAccess(actor, entity) {
   if (!canRead(actor.role, entity)) throw createForbiddenError(actor, `read ${entity}`);
@@ -29,6 +30,6 @@ export async function listRows({ pool }, actor, entity, query) {
   const rows = await withReadTransaction(pool, actor, (db) =>
     selectRowPage(db, actor.role, entity, { ...options, limit: options.limit + 1 }),
   );
-  const items = rows.slice(0, options.limit);
-  return { items, nextCursor: rows.length > options.limit ? encodePageCursor(items.at(-1)) : null };
+  const page = buildPage(rows, options.limit, 'createdAt');
+  return { items: page.rows, nextCursor: page.nextCursor };
 }

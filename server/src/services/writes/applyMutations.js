@@ -37,6 +37,14 @@ export async function tryMutation({ unitOfWork, actor, now, outcomes }, mutation
   }
 }
 
+/** Applies validated `mutations` in a write transaction. The first rejection is thrown, which rolls all back. */
+export async function applyAllOrThrow(transaction, mutations) {
+  for (const mutation of mutations) {
+    const error = await tryMutation(transaction, mutation);
+    if (error) throw error;
+  }
+}
+
 function isRejected(submission) {
   return submission.error instanceof DomainError;
 }

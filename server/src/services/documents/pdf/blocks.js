@@ -26,10 +26,6 @@ export function buildIcon(iconPath, color) {
   return { svg: `<svg viewBox="0 0 24 24"><path d="${iconPath}" fill="${color}"/></svg>`, width: 12, marginTop: 1 };
 }
 
-export function formatQuantityWithUnit({ formatQuantity }, quantity, unit) {
-  return [formatQuantity(quantity), unit].filter(Boolean).join(' ');
-}
-
 /** A tinted row of equal columns. `panels` is `[{ label, lines }]`. */
 export function buildPanels({ colors, contentWidth }, panels) {
   const getPadding = () => PANEL_PADDING;

@@ -1,5 +1,5 @@
 import { calculateLineAmount, sumDecimals } from '@wrenchbook/domain/values/decimals.js';
-import { buildStack, buildTable, formatQuantityWithUnit, SECTION_GAP } from '../pdf/blocks.js';
+import { buildStack, buildTable, SECTION_GAP } from '../pdf/blocks.js';
 
 function buildHeaderCell(text, alignment) {
   return { text, style: 'panelLabel', alignment, marginBottom: 0 };
@@ -9,7 +9,7 @@ function buildPartCells(theme, { part, supplierSku, qtyOrdered }) {
   return [
     supplierSku ? { text: supplierSku, bold: true } : { text: '–', style: 'secondary' },
     buildStack([part.name, { text: theme.t('order.ownSku', { sku: part.sku }), style: 'caption' }]),
-    { text: formatQuantityWithUnit(theme, qtyOrdered, part.unit), style: 'value' },
+    { text: theme.formatQuantityWithUnit(qtyOrdered, part.unit), style: 'value' },
   ];
 }
 

@@ -45,28 +45,35 @@ function buildFileListSection(theme, files) {
   });
 }
 
-function buildSignatureRow({ t, formatInstant }, { image, signerName, createdAt }) {
+function buildSignatureRow({ t, colors, formatInstant }, { image, signerName, createdAt }, laterChanges) {
   const signedAt = { text: t('report.signedAt', { time: formatInstant(createdAt) }), style: 'caption' };
+  const warning = laterChanges && {
+    text: t(`report.changedAfterSigning.${laterChanges}`),
+    bold: true,
+    color: colors.tones.warning.text,
+    marginTop: 4,
+  };
   return [
     image ? { image: image.dataUrl, fit: SIGNATURE_SIZE } : '',
-    buildStack([buildBoldText(signerName), signedAt], { alignment: 'right', verticalAlignment: 'middle' }),
+    buildStack([buildBoldText(signerName), signedAt, warning], { alignment: 'right', verticalAlignment: 'middle' }),
   ];
 }
 
-function buildSignatureSection(theme, signatures) {
+function buildSignatureSection(theme, signatures, changesAfterSigning) {
+  const getLaterChanges = (signature) => (signature === signatures.at(-1) ? changesAfterSigning : null);
   return buildSection(theme, {
     title: theme.t('report.signature'),
     widths: [SIGNATURE_SIZE[0], '*'],
-    rows: signatures.map((signature) => buildSignatureRow(theme, signature)),
+    rows: signatures.map((signature) => buildSignatureRow(theme, signature, getLaterChanges(signature))),
   });
 }
 
 /** `photos` and `signatures` come from `loadImages`. A photo without an image is listed by name. */
-export function buildFileSections(theme, { photos, documents, signatures }) {
+export function buildFileSections(theme, { photos, documents, signatures, changesAfterSigning }) {
   const decodedPhotos = photos.filter((photo) => photo.image);
   const damagedPhotos = photos.filter((photo) => !photo.image);
   return [
-    buildSignatureSection(theme, signatures),
+    buildSignatureSection(theme, signatures, changesAfterSigning),
     buildPhotoSection(theme, decodedPhotos),
     buildFileListSection(theme, [...documents, ...damagedPhotos]),
   ];

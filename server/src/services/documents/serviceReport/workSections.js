@@ -1,6 +1,6 @@
 import { mdiCheckCircle, mdiCircleOutline } from '@mdi/js';
 import { groupBy } from '@wrenchbook/domain/values/groupBy.js';
-import { buildFreeText, buildIcon, buildSection, buildStack, formatQuantityWithUnit } from '../pdf/blocks.js';
+import { buildFreeText, buildIcon, buildSection, buildStack } from '../pdf/blocks.js';
 
 const BYLINE_WIDTH = 96;
 const NUMBER_WIDTH = 84;
@@ -50,7 +50,7 @@ function buildPartSection(theme, parts) {
     widths: ['*', NUMBER_WIDTH],
     rows: parts.map(({ name, quantity, unit }) => [
       name,
-      { text: formatQuantityWithUnit(theme, quantity, unit), style: 'value' },
+      { text: theme.formatQuantityWithUnit(quantity, unit), style: 'value' },
     ]),
   });
 }
@@ -71,16 +71,11 @@ function buildTaskSection(theme, checklistName, tasks) {
   });
 }
 
-function formatAnswer({ t, formatQuantity }, { type, value }) {
-  if (type === 'yesno') return t(value ? 'terms:yes' : 'terms:no');
-  return type === 'number' ? formatQuantity(value) : value;
-}
-
 function buildQuestionnaireSection(theme, { name, answers }) {
   return buildSection(theme, {
     title: name,
     widths: ['*', theme.contentWidth / 2],
-    rows: answers.map((answer) => [{ text: answer.label, style: 'secondary' }, formatAnswer(theme, answer)]),
+    rows: answers.map((answer) => [{ text: answer.label, style: 'secondary' }, theme.formatAnswer(answer)]),
   });
 }
 

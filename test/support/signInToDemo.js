@@ -1,5 +1,5 @@
 import { DEMO_LOGINS, DEMO_PASSWORD } from '../../dev/demo/demoLogins.js';
-import { createTestClient } from '../support/testClients.js';
+import { createTestClient } from './testClients.js';
 
 /** Returns the client of the demo company's user with `role`. */
 export async function signInToDemo(server, role) {

@@ -1,6 +1,6 @@
 import { listRowsByIds } from '../../repositories/syncQueries.js';
 import { withReadTransaction } from '../../repositories/transactions.js';
-import { readRow } from '../rows/readRows.js';
+import { readRow } from './readRows.js';
 
 function createRowReader(db, actor) {
   /** Returns the readable rows whose `field` is one of `ids`. Null ids are skipped. */
@@ -16,10 +16,10 @@ function createRowReader(db, actor) {
     return (await listRows(entity, 'id', [id]))[0] ?? null;
   }
 
-  return { db, listRows, getRowsById, findRow, getRow: (entity, id) => readRow(db, actor, entity, id) };
+  return { listRows, getRowsById, findRow, getRow: (entity, id) => readRow(db, actor, entity, id) };
 }
 
-/** Runs `readPage(reader)` on one snapshot of the rows and fields that `actor` may read. */
-export function withRowReader({ pool }, actor, readPage) {
-  return withReadTransaction(pool, actor, (db) => readPage(createRowReader(db, actor)));
+/** Runs `readRows(reader)` on one snapshot of the rows and fields that `actor` may read. */
+export function withRowReader({ pool }, actor, readRows) {
+  return withReadTransaction(pool, actor, (db) => readRows(createRowReader(db, actor)));
 }
