@@ -13,6 +13,13 @@ async function deriveCustomerId({ unitOfWork, action, actor, row }) {
   return (await unitOfWork.getRow('equipment', row.equipmentId))?.customerId ?? null;
 }
 
+/** The contact of a portal request is its author, so that the technician and the mail rules reach that person. */
+async function deriveContactId({ unitOfWork, action, actor, row }) {
+  if (action !== 'create' || actor.role !== 'portal') return row.contactId;
+  const contacts = await unitOfWork.listRows('contact', { customerId: actor.customerId });
+  return contacts.find((contact) => contact.portalUserId === actor.id && !contact.archivedAt)?.id ?? null;
+}
+
 /** A technician's write decides only whether that technician is assigned. */
 function deriveAssigneeIds({ actor, row, previousRow }) {
   if (actor.role !== 'technician') return row.assigneeIds;
@@ -50,5 +57,6 @@ export async function deriveWorkOrderFields(inputChange) {
   }
 
   const statusFields = deriveStatusFields(change, await deriveStatus(change));
-  return { customerId, assigneeIds, useHoursBank: await deriveUseHoursBank(change), ...statusFields };
+  const contactId = await deriveContactId(change);
+  return { customerId, contactId, assigneeIds, useHoursBank: await deriveUseHoursBank(change), ...statusFields };
 }

@@ -87,6 +87,17 @@ test('a staff note is internal by default', async () => {
   expect(note).toMatchObject({ authorId: worker.id, isCustomerVisible: false });
 });
 
+test("a portal user's request names that user's contact", async () => {
+  const { admin, customerId } = await setUpWorkOrder();
+  const portalUser = await admin.addUser('portal', { customerId });
+  await admin.create('contact', { customerId, name: 'Lee Chen', isPrimary: true });
+  const contact = await admin.create('contact', { customerId, name: 'Dana Whitlock', portalUserId: portalUser.id });
+
+  const workOrder = await portalUser.create('workOrder', { description: 'Cooler is warm' });
+
+  expect(workOrder.contactId).toBe(contact.id);
+});
+
 test("a portal user's note is customer-visible", async () => {
   const { admin, customerId, workOrderId } = await setUpWorkOrder();
   const portalUser = await admin.addUser('portal', { customerId });
