@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { ENTITY_DEFINITIONS } from '@wrenchbook/domain/entities.js';
+import { groupBy } from '@wrenchbook/domain/values/groupBy.js';
 import { setUpTestServer } from '../../test/support/setUpTestServer.js';
 import { getCollectionPath } from './support/getCollectionPath.js';
 import { MARKERS, populateCompany } from './support/populateCompany.js';
@@ -58,6 +59,12 @@ const HTTP_METHODS = { create: 'POST', update: 'PATCH', delete: 'DELETE' };
 
 const server = setUpTestServer();
 
+/** One function registers every collection's routes, so one entity per distinct row of the table covers them. */
+function listRestEntities() {
+  const entities = ENTITIES.filter((entity) => !['partDemand', 'apiKey'].includes(entity));
+  return [...groupBy(entities, (entity) => ROLE_TABLE[entity].join()).values()].map(([entity]) => entity);
+}
+
 // Both transports return the error of a refused write, or undefined.
 
 async function writeThroughSync(client, mutation) {
@@ -90,7 +97,7 @@ async function tryActions(company, sendWrite, client, entity) {
 
 describe.each([
   ['sync', writeThroughSync, ENTITIES],
-  ['REST', writeThroughRest, ENTITIES.filter((entity) => !['partDemand', 'apiKey'].includes(entity))],
+  ['REST', writeThroughRest, listRestEntities()],
 ])('through %s', (_, sendWrite, entities) => {
   let company;
 
