@@ -43,6 +43,10 @@ export async function buildApp(context) {
   });
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleNotFound);
+  // A phone's HTTP cache would keep a company's rows after sign-out. Assets and files replace this header.
+  app.addHook('onRequest', async (request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
   registerRequestParsing(app);
   registerAuthentication(app, context);
 

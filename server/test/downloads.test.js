@@ -75,6 +75,16 @@ test('a download is cached only for its user', async () => {
   expect(headers.get('vary')).toBe('Authorization, Cookie');
 });
 
+test.each([
+  ['/sync', 'no-store'],
+  ['/api/v1/customers', 'no-store'],
+  ['/api/v1/exports/customers', 'no-store'],
+  ['/portal/sign-in', 'no-store'],
+  ['/portal/assets/base.css', 'public, max-age=31536000, immutable'],
+])('%s has the Cache-Control %s', async (path, expectedValue) => {
+  expect((await admin.request('GET', path)).headers.get('cache-control')).toBe(expectedValue);
+});
+
 test('another origin may read a download', async () => {
   const { fileUrl } = await uploadFile(admin, { ownerId: workOrder.id });
 

@@ -1,7 +1,10 @@
 import { ENTITY_DEFINITIONS } from '@wrenchbook/domain/entities.js';
 import { buildCreate, buildUpdate } from '@wrenchbook/domain/mutations/buildMutations.js';
 import { ROLES } from '@wrenchbook/domain/users/roles.js';
+import { setUpPortalUser } from '../../test/support/portalClients.js';
 import { setUpTestServer } from '../../test/support/setUpTestServer.js';
+import { createWorkOrder } from '../../test/support/testClients.js';
+import { addLabor } from '../../test/support/testWork.js';
 import { buildStoredSelectList, getTableName } from '../src/repositories/tables.js';
 import { withReadTransaction } from '../src/repositories/transactions.js';
 import { getCollectionPath } from './support/getCollectionPath.js';
@@ -158,7 +161,19 @@ describe('marker values', () => {
 test("a portal user's labor entries have billable hours, and nothing that gives the worked hours", async () => {
   const [entry] = await company.clients.portal.list('labor-entries');
 
-  expect([entry.billableHours, entry.workedHours, entry.endedAt]).toEqual(['1.00', undefined, undefined]);
+  expect(entry.billableHours).toBe('1.00');
+  expect(['workedHours', 'endedAt', 'createdAt', 'updatedAt'].filter((field) => field in entry)).toEqual([]);
+});
+
+test('a portal user pages through labor entries, although their creation time is hidden', async () => {
+  const { admin, customerId, contact } = await setUpPortalUser(server);
+  const workOrder = await createWorkOrder(admin, { customerId });
+  const ids = [(await addLabor(admin, workOrder)).id, (await addLabor(admin, workOrder)).id];
+
+  const firstPage = await contact.get('/api/v1/labor-entries?limit=1');
+  const otherItems = await contact.list('labor-entries', { cursor: firstPage.nextCursor });
+
+  expect([...firstPage.items, ...otherItems].map(({ id }) => id)).toEqual(ids.sort());
 });
 
 test.each([
@@ -167,6 +182,8 @@ test.each([
   ['subcontractor', 'users?email=ines@example.com'],
   ['portal', `customers?notes=${MARKERS.internalText}`],
   ['portal', 'labor-entries?endedAtFrom=2026-11-02T09:30:00Z'],
+  ['portal', 'labor-entries?updatedAtFrom=2026-11-02T09:30:00Z'],
+  ['portal', 'hours-banks?updatedAtFrom=2026-11-02T09:30:00Z'],
 ])('%s cannot filter on a hidden field with %s', async (caller, query) => {
   expect(describeResponse(await company.clients[caller].request('GET', `/api/v1/${query}`))).toBe('403 forbidden');
 });

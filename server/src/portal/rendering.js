@@ -46,7 +46,7 @@ export function renderPage(reply, page, pageData) {
   const account = request.account ?? {};
   const language = getPageLanguage(request);
 
-  return reply.header('cache-control', 'no-store').viewAsync(`pages/${page}`, {
+  return reply.viewAsync(`pages/${page}`, {
     ...createFormatters({ language, timeZone: account.company?.timeZone ?? 'UTC' }),
     t: getTranslator(language, 'portal'),
     language,

@@ -5,7 +5,6 @@ function buildResponse({ fileName, bytes }) {
   const headers = {
     'content-type': 'application/pdf',
     'content-disposition': contentDisposition(fileName, { type: 'inline' }),
-    'cache-control': 'no-store',
   };
   return { headers, body: bytes };
 }

@@ -66,7 +66,6 @@ export function openCsvDownload(context, actor, download) {
     headers: {
       'content-type': 'text/csv; charset=utf-8',
       'content-disposition': contentDisposition(download.fileName),
-      'cache-control': 'no-store',
     },
     body,
   };
