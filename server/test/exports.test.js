@@ -39,12 +39,18 @@ test("an export has only the company's own rows, with names beside ids", async (
   ]);
 });
 
-test('text that looks like a formula stays text, and a negative number stays a number', async () => {
+test('text that looks like a formula stays text', async () => {
   const admin = await signUpCompany(server);
-  const part = await createPart(admin, { sku: '-5', name: '=1+1' });
-  await addPartUsage(admin, await createWorkOrder(admin), part, '2');
+  await createPart(admin, { sku: '-5', name: '=1+1' });
 
-  expect(await exportRows(admin, 'stock')).toMatchObject([{ partSku: "'-5", partName: "'=1+1", onHand: '-2' }]);
+  expect(await exportRows(admin, 'parts')).toMatchObject([{ sku: "'-5", name: "'=1+1" }]);
+});
+
+test('a negative number stays a number', async () => {
+  const admin = await signUpCompany(server);
+  await addPartUsage(admin, await createWorkOrder(admin), await createPart(admin), '2');
+
+  expect(await exportRows(admin, 'stock')).toMatchObject([{ onHand: '-2' }]);
 });
 
 test('a custom field is a column under its label', async () => {

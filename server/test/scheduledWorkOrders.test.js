@@ -147,7 +147,17 @@ test('work that exceeds one transaction is finished in the same run', async () =
   expect(await listDueDates()).toEqual(['2027-01-31', '2027-02-01', '2027-02-02']);
 });
 
-test('active assignees are assigned and notified, and deactivated ones dropped', async () => {
+test("the work order names the customer's primary contact", async () => {
+  await admin.create('contacts', { customerId: customer.id, name: 'Lee Chen' });
+  const contact = await admin.create('contacts', { customerId: customer.id, name: 'Dana Whitlock', isPrimary: true });
+  await createSchedule();
+
+  await runJobsOn('2027-01-31');
+
+  expect(await admin.list('work-orders')).toMatchObject([{ contactId: contact.id }]);
+});
+
+test('only active assignees are assigned', async () => {
   const technician = await addUser(admin, 'technician');
   await createSchedule({ assigneeIds: [technician.user.id, admin.user.id] });
   await admin.update('users', technician.user.id, { active: false });
@@ -155,6 +165,13 @@ test('active assignees are assigned and notified, and deactivated ones dropped',
   await runJobsOn('2027-01-31');
 
   expect(await admin.list('work-orders')).toMatchObject([{ status: 'assigned', assigneeIds: [admin.user.id] }]);
+});
+
+test('an assignee is notified', async () => {
+  await createSchedule({ assigneeIds: [admin.user.id] });
+
+  await runJobsOn('2027-01-31');
+
   expect(await admin.list('notifications')).toMatchObject([{ title: 'WO-00001 is assigned to you' }]);
 });
 

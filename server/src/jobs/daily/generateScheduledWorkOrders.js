@@ -27,7 +27,9 @@ async function loadActiveSchedules(transaction, scheduleIds) {
   await transaction.source.prefetchRows('maintenanceSchedule', scheduleIds);
   const rows = scheduleIds.map((id) => transaction.source.getCachedRow('maintenanceSchedule', id));
   const schedules = rows.filter((schedule) => schedule?.active);
-  await prefetchReferences(transaction, await prefetchReferences(transaction, schedules, 'equipment'), 'customer');
+  const equipmentRows = await prefetchReferences(transaction, schedules, 'equipment');
+  const customerIds = (await prefetchReferences(transaction, equipmentRows, 'customer')).map(({ id }) => id);
+  await transaction.source.prefetchLists('contact', 'customerId', customerIds);
   await prefetchReferences(transaction, schedules, 'checklistTemplate', 'templateId');
   await prefetchReferences(transaction, schedules, 'user', 'assigneeIds');
   return schedules;
