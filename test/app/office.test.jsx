@@ -110,6 +110,16 @@ describe('billing', () => {
     expect(await screen.findByLabelText('Due in USD $150.00')).toBeOnTheScreen();
   });
 
+  test('a reopened work order still lists its invoice', async () => {
+    const { admin, workOrder } = await setUpCompletedWork();
+    await admin.create('billing-records', { workOrderId: workOrder.id, laborAmount: '150', invoiceReference: 'INV-1' });
+    await admin.update('work-orders', workOrder.id, { status: 'in_progress' });
+
+    await press('Open 1', 'Cooler is warm');
+
+    expect(await screen.findByText('INV-1')).toBeOnTheScreen();
+  });
+
   test('work that arrives while the sheet is open records nothing and shows the new amount', async () => {
     const { admin, workOrder } = await setUpCompletedWork();
     await press('More', 'Ready to bill', 'Select all', 'Record billing');

@@ -52,6 +52,16 @@ describe('labor', () => {
     expect(await screen.findByText(/Miles: 42/)).toBeOnTheScreen();
   });
 
+  test('an entry shows its amount and its rate to the office', async () => {
+    const { admin, workOrder } = await setUpAssignedWorkOrder();
+    await admin.create('labor-entries', { workOrderId: workOrder.id, ...ONE_HOUR, billableHours: '1.5', rate: '90' });
+    await launchSignedIn(admin);
+
+    await press('Cooler is warm', 'Labor');
+
+    expect(await screen.findByRole('button', { name: '$90.00/h' })).toHaveTextContent(/\$135\.00/);
+  });
+
   test('negative billable hours get a message under the field', async () => {
     const { technician } = await setUpAssignedWorkOrder();
     await launchSignedIn(technician);

@@ -24,7 +24,7 @@ export const scenarios = [
     async run(app) {
       await app.goOffline();
       await app.press(SHOWCASE, 'Parts', 'Add parts');
-      await app.type('Name, part or supplier number', LONG_NAME);
+      await app.type('Name or part number', LONG_NAME);
       await app.press('New part');
       await app.type('Part number', 'MTR-333');
       await app.press('Save', `Add ${LONG_NAME}`);

@@ -1,9 +1,11 @@
 import { getCalendarDate } from '@wrenchbook/domain/values/dates.js';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useDatabaseValue } from './useRows.js';
 
+const MS_PER_MINUTE = 60_000;
+
 /** Returns the current ISO instant, and renders again every `intervalMs`. */
-export function useNow(intervalMs = 60_000) {
+export function useNow(intervalMs = MS_PER_MINUTE) {
   const [now, setNow] = useState(() => new Date().toISOString());
   useEffect(() => {
     const interval = setInterval(() => setNow(new Date().toISOString()), intervalMs);
@@ -12,9 +14,13 @@ export function useNow(intervalMs = 60_000) {
   return now;
 }
 
-/** Today's calendar date in the company's time zone. */
+function subscribeToMinutes(onMinute) {
+  const interval = setInterval(onMinute, MS_PER_MINUTE);
+  return () => clearInterval(interval);
+}
+
+/** Returns today's calendar date in the company's time zone, and renders again only when that date changes. */
 export function useToday() {
-  const now = useNow();
   const timeZone = useDatabaseValue((database) => database.getRow('company', database.getActor().companyId).timeZone);
-  return useMemo(() => getCalendarDate(now, timeZone), [now, timeZone]);
+  return useSyncExternalStore(subscribeToMinutes, () => getCalendarDate(new Date().toISOString(), timeZone));
 }

@@ -1,10 +1,6 @@
 import { compareByCreation, compareStrings } from '@wrenchbook/domain/values/sorting.js';
+import { getFinishedAt } from '@wrenchbook/domain/workOrders/workOrderDates.js';
 import { isOpen } from '@wrenchbook/domain/workOrders/workOrderValues.js';
-
-/** A cancelled work order has no `completedAt`, and its last change is the cancellation. */
-export function getFinishedAt(workOrder) {
-  return workOrder.completedAt ?? workOrder.updatedAt;
-}
 
 const getStatusRank = (workOrder) => (workOrder.status === 'in_progress' ? 0 : 1);
 

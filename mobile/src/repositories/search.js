@@ -1,11 +1,13 @@
 import { getEntityDefinition } from '@wrenchbook/domain/entities.js';
-import { compareStrings } from '@wrenchbook/domain/values/sorting.js';
+import { groupBy } from '@wrenchbook/domain/values/groupBy.js';
 import {
   buildSearchText,
   includesAllTerms,
   normalizeSearchText,
   splitSearchTerms,
 } from '@wrenchbook/domain/values/text.js';
+
+const SORT_KEY_DIGIT_COUNT = 15;
 
 // Rows are immutable, so a row's text is normalized once.
 const searchTextsByRow = new WeakMap();
@@ -24,10 +26,15 @@ export function filterByQuery(items, query) {
   return terms.length === 0 ? items : items.filter((item) => includesAllTerms(item.searchText, terms));
 }
 
-/** Returns `items` in alphabetical order. Comparing normalized keys is much faster on Hermes than `localeCompare`. */
+function buildSortKey(text) {
+  return normalizeSearchText(text).replace(/\d+/g, (digits) => digits.padStart(SORT_KEY_DIGIT_COUNT, '0'));
+}
+
+/**
+ * Returns `items` in alphabetical order, with numbers in numeric order: `Filter 2` before `Filter 19`.
+ * Sorting keys without a comparator is much faster on Hermes than `localeCompare`.
+ */
 export function sortByText(items, getText = (item) => item.name) {
-  return items
-    .map((item) => ({ item, key: normalizeSearchText(getText(item)) }))
-    .sort((first, second) => compareStrings(first.key, second.key))
-    .map(({ item }) => item);
+  const itemsByKey = groupBy(items, (item) => buildSortKey(getText(item)));
+  return [...itemsByKey.keys()].sort().flatMap((key) => itemsByKey.get(key));
 }

@@ -1,6 +1,7 @@
 import { toCalendarDate } from '@wrenchbook/domain/values/dates.js';
 import { groupBy } from '@wrenchbook/domain/values/groupBy.js';
 import { compareStrings } from '@wrenchbook/domain/values/sorting.js';
+import { getFinishedAt, isPastDue } from '@wrenchbook/domain/workOrders/workOrderDates.js';
 import { isOpen, PRIORITIES } from '@wrenchbook/domain/workOrders/workOrderValues.js';
 import { parseISO } from 'date-fns/parseISO';
 import { getSearchText } from './search.js';
@@ -17,10 +18,11 @@ export function findNextVisit(visits, today) {
   return nextVisits.sort((first, second) => compareStrings(first.startsAt, second.startsAt))[0];
 }
 
-function getOpenSection({ status, dueDate }, date, today) {
+function getOpenSection(workOrder, date, today) {
+  const { status } = workOrder;
   if (status === 'on_hold') return 'on_hold';
   if (date === today) return 'today';
-  if (dueDate && dueDate < today) return 'overdue';
+  if (isPastDue(workOrder, today)) return 'overdue';
   if (date) return 'upcoming';
   return status === 'in_progress' ? 'today' : 'unscheduled';
 }
@@ -28,8 +30,7 @@ function getOpenSection({ status, dueDate }, date, today) {
 /** Open work orders sort by day, visit time and priority; the others by when they were finished. */
 function buildEntry(workOrder, visits, today) {
   const { id, dueDate } = workOrder;
-  if (!isOpen(workOrder))
-    return { id, workOrder, section: workOrder.status, sortKey: workOrder.completedAt ?? workOrder.updatedAt };
+  if (!isOpen(workOrder)) return { id, workOrder, section: workOrder.status, sortKey: getFinishedAt(workOrder) };
 
   const visit = findNextVisit(visits, today);
   const visitDate = visit && toCalendarDate(new Date(visit.startsAt));

@@ -1,3 +1,4 @@
+import { getFinishedAt, isPastDue } from '@wrenchbook/domain/workOrders/workOrderDates.js';
 import { isOpen } from '@wrenchbook/domain/workOrders/workOrderValues.js';
 import { isToday } from 'date-fns/isToday';
 import { useTranslation } from 'react-i18next';
@@ -15,10 +16,10 @@ export function useWorkOrderTiming(workOrder) {
   const visit = findNextVisit(useRows('visit', { workOrderId: workOrder.id }), today);
   const creator = useRow('user', workOrder.createdBy);
   const { status, statusReason, dueDate, type } = workOrder;
-  const isOverdue = isOpen(workOrder) && Boolean(dueDate) && dueDate < today;
+  const isOverdue = isPastDue(workOrder, today);
 
   function describeTime() {
-    if (!isOpen(workOrder)) return formatDay(workOrder.completedAt ?? workOrder.updatedAt);
+    if (!isOpen(workOrder)) return formatDay(getFinishedAt(workOrder));
     if (visit) return (isToday(visit.startsAt) ? formatTimeRange : formatDayTimeRange)(visit.startsAt, visit.endsAt);
     if (!dueDate) return null;
     return dueDate === today

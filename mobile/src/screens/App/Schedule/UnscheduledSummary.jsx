@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { isPastDue } from '@wrenchbook/domain/workOrders/workOrderDates.js';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '#components/molecules/ListRow.jsx';
 import { RowGroup } from '#components/molecules/RowGroup.jsx';
@@ -14,7 +15,7 @@ export function UnscheduledSummary({ date }) {
   const { unscheduled } = useOpenWorkOrders();
   if (unscheduled.length === 0) return null;
 
-  const overdueCount = unscheduled.filter(({ dueDate }) => dueDate && dueDate < today).length;
+  const overdueCount = unscheduled.filter((workOrder) => isPastDue(workOrder, today)).length;
   const dueTodayCount = unscheduled.filter(({ dueDate }) => dueDate === today).length;
 
   return (

@@ -1,3 +1,4 @@
+import { getFinishedAt } from '@wrenchbook/domain/workOrders/workOrderDates.js';
 import { getWorkOrderTitle } from '@wrenchbook/domain/workOrders/workOrderValues.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,7 +12,6 @@ import { ListRow } from '#components/molecules/ListRow.jsx';
 import { useServiceReport } from '#components/organisms/attachments/useServiceReport.js';
 import { useFormatters } from '#hooks/useFormatters.js';
 import { joinDetails } from '#i18n/joinDetails.js';
-import { getFinishedAt } from '#repositories/requests.js';
 import { sizes } from '#themes/layout.js';
 
 function ReportButton({ workOrder }) {

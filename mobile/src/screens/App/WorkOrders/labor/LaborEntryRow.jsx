@@ -1,4 +1,4 @@
-import { hasOverlap } from '@wrenchbook/domain/labor/laborHours.js';
+import { hasOverlap, sumLabor } from '@wrenchbook/domain/labor/laborHours.js';
 import { isOffice } from '@wrenchbook/domain/users/roles.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -37,9 +37,12 @@ export function LaborEntryRow({ entry, currency, canEdit }) {
         </AppText>
       )}
       {Boolean(currency && entry.rate) && (
-        <AppText variant="caption" color="textSecondary">
-          {formatMoney(entry.rate, currency)}/h
-        </AppText>
+        <>
+          <AppText variant="small">{formatMoney(sumLabor([entry]).amount, currency)}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {formatMoney(entry.rate, currency)}/h
+          </AppText>
+        </>
       )}
     </Column>
   );

@@ -1,7 +1,7 @@
 import { isOffice } from '@wrenchbook/domain/users/roles.js';
-import { isOpen } from '@wrenchbook/domain/workOrders/workOrderValues.js';
+import { wasEverFinished } from '@wrenchbook/domain/workOrders/workOrderDates.js';
 import { ScrollContent } from '#components/organisms/ScrollContent.jsx';
-import { useCurrentUser } from '#hooks/useRows.js';
+import { useCurrentUser, useDatabaseValue } from '#hooks/useRows.js';
 import { ActivitySection } from './ActivitySection.jsx';
 import { BillingRecordsSection } from './BillingRecordsSection.jsx';
 import { BillingSection } from './BillingSection.jsx';
@@ -13,6 +13,9 @@ import { WorkOrderFacts } from './WorkOrderFacts.jsx';
 
 export function OverviewTab({ workOrder, canEdit }) {
   const { role } = useCurrentUser();
+  const wasFinished = useDatabaseValue((database) =>
+    wasEverFinished(workOrder, database.listRows('workOrderEvent', { workOrderId: workOrder.id })),
+  );
   return (
     <ScrollContent isRefreshable>
       <StatusMessage workOrder={workOrder} canEdit={canEdit} />
@@ -21,7 +24,7 @@ export function OverviewTab({ workOrder, canEdit }) {
       <WorkOrderFacts workOrder={workOrder} canEdit={canEdit} />
       <VisitsSection workOrder={workOrder} canEdit={canEdit} />
       <BillingSection workOrder={workOrder} canEdit={canEdit} />
-      {isOffice(role) && !isOpen(workOrder) && <BillingRecordsSection workOrder={workOrder} />}
+      {isOffice(role) && wasFinished && <BillingRecordsSection workOrder={workOrder} />}
       <ActivitySection workOrderId={workOrder.id} />
     </ScrollContent>
   );

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { isOffice } from '@wrenchbook/domain/users/roles.js';
-import { isOpen } from '@wrenchbook/domain/workOrders/workOrderValues.js';
+import { isPastDue } from '@wrenchbook/domain/workOrders/workOrderDates.js';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '#components/atoms/Badge.jsx';
 import { ContactButtons } from '#components/molecules/ContactButtons.jsx';
@@ -64,7 +64,7 @@ export function WorkOrderFacts({ workOrder, canEdit }) {
           icon="calendar-blank-outline"
           label={t('terms:field.dueDate')}
           value={formatDay(dueDate)}
-          badge={isOpen(workOrder) && dueDate < today && <Badge tone="error" label={t('overdue')} />}
+          badge={isPastDue(workOrder, today) && <Badge tone="error" label={t('overdue')} />}
         />
       )}
       {Boolean(customerReference) && (
