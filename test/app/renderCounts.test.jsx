@@ -14,8 +14,9 @@ const MIN_CLOCK_INTERVAL_MS = 1000;
 
 const listRenderedTexts = () => AppText.mock.calls.map(([props]) => props.children);
 
-/** Runs once, synchronously, each interval that the app has started since `setInterval` became a spy. */
-function runClockIntervals() {
+/** Sets the clock to `instant`, and runs once, synchronously, each interval that the app has started. */
+function tickClocks(instant) {
+  jest.setSystemTime(new Date(instant));
   const clockCalls = setInterval.mock.calls.filter(([, intervalMs]) => intervalMs >= MIN_CLOCK_INTERVAL_MS);
   act(() => clockCalls.forEach(([callback]) => callback()));
 }
@@ -31,10 +32,11 @@ describe('the work order list', () => {
     setDeviceTime('2025-01-13T09:00:00Z');
     await launchSignedIn(admin);
     await screen.findByText('Cooler is warm');
+    // The first tick also flushes the renders that the launch has left pending.
+    tickClocks('2025-01-13T09:00:01Z');
     AppText.mockClear();
 
-    jest.setSystemTime(new Date('2025-01-13T09:01:00Z'));
-    runClockIntervals();
+    tickClocks('2025-01-13T09:01:00Z');
 
     expect(listRenderedTexts()).toEqual(['0:01:00']);
   });

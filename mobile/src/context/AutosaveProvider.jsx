@@ -1,7 +1,5 @@
-import { createContext, useState } from 'react';
-
-/** The `saveDraft` functions of the mounted `useAutosave` inputs. */
-export const AutosaveContext = createContext(new Set());
+import { useState } from 'react';
+import { AutosaveContext } from './contexts.js';
 
 /** Lets `useSaveDrafts` reach the `useAutosave` inputs of one screen. */
 export function AutosaveProvider({ children }) {

@@ -17,3 +17,6 @@ export const SheetContext = createContext(false);
 
 /** True inside the detail pane of a split view. */
 export const DetailPaneContext = createContext(false);
+
+/** The `saveDraft` functions of the mounted `useAutosave` inputs. */
+export const AutosaveContext = createContext(new Set());

@@ -7,16 +7,14 @@ import { useSession, useSyncStore } from './useSession.js';
  * Returns `{ url, error, isUserRejected, retry }`; `url` and `error` are both empty while it runs.
  */
 export function useInvitation(userId) {
-  const { api, syncClient, triggerSync } = useSession();
+  const { api, runSyncOrThrow } = useSession();
   const rejection = useSyncStore((state) =>
     state.rejectedMutations.find(({ mutation }) => mutation.rowId === userId && mutation.action === 'create'),
   );
 
   async function sendInvitation() {
-    await triggerSync();
     // Without the sync, the server could still have the user's previous email address.
-    const { syncError } = syncClient.store.getState();
-    if (syncError) throw syncError;
+    await runSyncOrThrow();
     return api.post(`/api/v1/users/${userId}/invitation`);
   }
 

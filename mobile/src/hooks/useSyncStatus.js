@@ -28,5 +28,6 @@ export function useSyncStatus() {
     return { state: getState(syncState, pendingCount, rejectedCount), pendingCount, rejectedCount };
   });
   const label = t(`state.${status.state}`, { count: status.rejectedCount || status.pendingCount });
-  return { ...status, ...STATE_STYLES[status.state], label };
+  const isConnected = status.state !== 'offline' && status.state !== 'unreachable';
+  return { ...status, ...STATE_STYLES[status.state], label, isConnected };
 }

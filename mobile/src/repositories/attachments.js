@@ -27,3 +27,7 @@ export function groupAttachments(rows, uploads, userId) {
     signatures: items.filter((item) => item.kind === 'signature'),
   };
 }
+
+export function hasWaitingUpload(uploads, ownerId) {
+  return uploads.some(({ fields, status }) => fields.ownerId === ownerId && status === 'waiting');
+}

@@ -1,4 +1,5 @@
 import { buildUpdate, isEmptyUpdate } from '@wrenchbook/domain/mutations/buildMutations.js';
+import { compareByCreation } from '@wrenchbook/domain/values/sorting.js';
 
 /** Returns the `sortIndex` that puts a new row after all `rows`. */
 export function getNextSortIndex(rows) {
@@ -17,4 +18,12 @@ export function buildReorderMutations(entity, rows) {
   return rows
     .map((row, sortIndex) => buildUpdate(entity, row, { sortIndex }))
     .filter((mutation) => !isEmptyUpdate(mutation));
+}
+
+export function sortOldestFirst(rows) {
+  return [...rows].sort(compareByCreation);
+}
+
+export function sortNewestFirst(rows) {
+  return sortOldestFirst(rows).reverse();
 }

@@ -1,6 +1,7 @@
 import { getRemainingQuantity } from '@wrenchbook/domain/purchasing/purchaseOrderValues.js';
 import { serializeQuantity } from '@wrenchbook/domain/values/decimals.js';
 import { compareByCreation } from '@wrenchbook/domain/values/sorting.js';
+import { sortOldestFirst } from './ordering.js';
 
 /** Returns `[{ id, workOrder, quantity }]` for those of `plannedParts` that are still needed. */
 export function listPlannedDemand(database, plannedParts) {
@@ -17,8 +18,7 @@ export function listPlannedDemand(database, plannedParts) {
 
 /** Returns `[{ id, purchaseOrder, quantity }]` for what remains of `lines` on purchase orders in `statuses`. */
 export function listPurchaseSupply(database, lines, statuses) {
-  return [...lines]
-    .sort(compareByCreation)
+  return sortOldestFirst(lines)
     .map((line) => ({
       id: line.id,
       purchaseOrder: database.getRow('purchaseOrder', line.purchaseOrderId),

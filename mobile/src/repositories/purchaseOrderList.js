@@ -1,14 +1,12 @@
 import { isReceivable, PURCHASE_ORDER_STATUSES } from '@wrenchbook/domain/purchasing/purchaseOrderValues.js';
 import { selectSupplierId } from '@wrenchbook/domain/purchasing/reordering.js';
 import { groupBy } from '@wrenchbook/domain/values/groupBy.js';
-import { compareByCreation } from '@wrenchbook/domain/values/sorting.js';
 import { splitIntoSections } from './listSections.js';
+import { sortNewestFirst } from './ordering.js';
 import { getSearchText } from './search.js';
 import { selectMainWarehouse } from './warehouseDefaults.js';
 
 const RECENT_ORDER_COUNT = 3;
-
-const sortNewestFirst = (rows) => [...rows].sort(compareByCreation).reverse();
 
 /** Returns one section per status, newest first, with `{ id, purchaseOrder, searchText }` entries. */
 export function buildPurchaseOrderSections({ purchaseOrders, purchaseOrderLines, suppliers, partCatalog }) {

@@ -14,7 +14,7 @@ const PERIOD_GETTERS = {
 
 export const NAMED_PERIODS = Object.keys(PERIOD_GETTERS);
 
-export const NO_REPORT_CONDITIONS = { technicianId: null, customerId: null, type: null, warehouseId: null };
+const NO_REPORT_CONDITIONS = { technicianId: null, customerId: null, type: null, warehouseId: null };
 
 /** `period` is one of NAMED_PERIODS, or `custom` with the inclusive calendar dates `from` and `to`. */
 export const DEFAULT_REPORT_FILTER = { period: 'thisMonth', from: null, to: null, ...NO_REPORT_CONDITIONS };

@@ -15,6 +15,7 @@ import { isOpen, PRIORITIES } from '@wrenchbook/domain/workOrders/workOrderValue
 import { differenceInMinutes } from 'date-fns';
 import { buildInterval, getDayInterval, getWorkday, roundUpToHalfHour } from './scheduleTimes.js';
 import { sortByText } from './search.js';
+import { isOwnerOrOffice } from './users.js';
 
 const LAST_DATE = '9999-12-31';
 
@@ -91,8 +92,9 @@ export function partitionOpenWorkOrders(workOrders, user, { visits, now }) {
 }
 
 export function canChangeVisit(user, visit, workOrder) {
-  const isOwnVisit = visit.technicianId === user.id;
-  return canWrite(user.role, 'visit', 'update') && canWorkOn(user, workOrder) && (isOffice(user.role) || isOwnVisit);
+  return (
+    canWrite(user.role, 'visit', 'update') && canWorkOn(user, workOrder) && isOwnerOrOffice(user, visit.technicianId)
+  );
 }
 
 /** Returns the update that unassigns `previousId`. It follows the visit's update, which has assigned `nextId`. */

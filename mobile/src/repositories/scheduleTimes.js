@@ -16,6 +16,7 @@ import {
 
 export const WEEK_OPTIONS = { weekStartsOn: 1 };
 export const DAYS_PER_WEEK = 7;
+export const DEFAULT_VISIT_MINUTES = 60;
 const WORKDAY_START_HOUR = 8;
 const WORKDAY_END_HOUR = 17;
 

@@ -33,8 +33,15 @@ export async function openSession({ serverUrl, token, user }, adapters, onUnauth
   }
 
   const { triggerSync } = backgroundSync;
+
+  /** Like `triggerSync`, but rejects with the error of a failed run. */
+  async function runSyncOrThrow() {
+    await triggerSync();
+    const { syncError } = syncClient.store.getState();
+    if (syncError) throw syncError;
+  }
+
   return {
-    accountKey,
     serverUrl,
     token,
     user,
@@ -43,6 +50,7 @@ export async function openSession({ serverUrl, token, user }, adapters, onUnauth
     syncClient,
     downloadDirectory,
     triggerSync,
+    runSyncOrThrow,
     close,
     clearLocalData,
   };

@@ -1,8 +1,8 @@
-import { parseDecimal, serializeQuantity } from '@wrenchbook/domain/values/decimals.js';
-import Big from 'big.js';
+import { serializeQuantity } from '@wrenchbook/domain/values/decimals.js';
 import * as Haptics from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { parseTypedQuantity } from '#hooks/forms/parseTypedQuantity.js';
 import { useDecimalInput } from '#hooks/forms/useDecimalInput.js';
 import { useStyles } from '#hooks/useTheme.js';
 import { radius, sizes } from '#themes/layout.js';
@@ -11,17 +11,17 @@ import { IconButton } from '../atoms/IconButton.jsx';
 import { SheetAwareInput } from './SheetAwareInput.jsx';
 
 /** A quantity with minus and plus buttons. `value` is text, which may be an unfinished number while the user types. */
-export function Stepper({ label, value, onChange, step = 1, min = 0, max, hasError = false }) {
+export function Stepper({ label, value, onChange, max, hasError = false }) {
   const { t } = useTranslation();
   const styles = useStyles(buildStyles);
   const { fontScale } = useWindowDimensions();
   const decimalInput = useDecimalInput(value, onChange);
-  const current = parseDecimal(String(value ?? '')) ?? new Big(0);
+  const current = parseTypedQuantity(String(value ?? ''));
 
   function handleStep(difference) {
     const next = current.plus(difference);
     Haptics.selectionAsync();
-    if (next.lt(min)) onChange(serializeQuantity(min));
+    if (next.lt(0)) onChange('0');
     else onChange(serializeQuantity(max !== undefined && next.gt(max) ? max : next));
   }
 
@@ -30,8 +30,8 @@ export function Stepper({ label, value, onChange, step = 1, min = 0, max, hasErr
       <IconButton
         icon="minus"
         label={t('decrease', { label })}
-        disabled={current.lte(min)}
-        onPress={() => handleStep(-step)}
+        disabled={current.lte(0)}
+        onPress={() => handleStep(-1)}
       />
       <SheetAwareInput
         aria-label={label}
@@ -46,7 +46,7 @@ export function Stepper({ label, value, onChange, step = 1, min = 0, max, hasErr
         icon="plus"
         label={t('increase', { label })}
         disabled={max !== undefined && current.gte(max)}
-        onPress={() => handleStep(step)}
+        onPress={() => handleStep(1)}
       />
     </View>
   );

@@ -1,5 +1,7 @@
+import { translateError } from '@wrenchbook/domain/errors/translateError.js';
 import { useTranslation } from 'react-i18next';
 import { useOverlay } from '#hooks/useOverlay.js';
+import { InlineMessage } from '../molecules/InlineMessage.jsx';
 import { CustomFieldInputs } from './CustomFieldInputs.jsx';
 import { DiscardSheet } from './DiscardSheet.jsx';
 import { Sheet } from './Sheet.jsx';
@@ -18,6 +20,7 @@ export function FormSheet({ form, submitLabel, onClose, children, ...sheetProps 
     <Sheet primaryAction={primaryAction} onDismiss={handleDismiss} canSwipeDown={!form.isDirty} {...sheetProps}>
       {children}
       {form.customFieldDefinitions && <CustomFieldInputs form={form} />}
+      {form.requestError && <InlineMessage tone="error" message={translateError(t, form.requestError)} />}
     </Sheet>
   );
 }

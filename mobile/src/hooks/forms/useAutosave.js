@@ -2,7 +2,7 @@ import { translateError } from '@wrenchbook/domain/errors/translateError.js';
 import { useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
-import { AutosaveContext } from '#context/AutosaveProvider.jsx';
+import { AutosaveContext } from '#context/contexts.js';
 import { createMutex } from '#sync/createMutex.js';
 import { useToast } from '../useToast.js';
 

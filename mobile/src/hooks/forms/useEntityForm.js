@@ -1,4 +1,3 @@
-import { getTypedValueSchema } from '@wrenchbook/domain/customFields/typedValues.js';
 import { getEntityDefinition } from '@wrenchbook/domain/entities.js';
 import { buildCreate, buildUpdate } from '@wrenchbook/domain/mutations/buildMutations.js';
 import { canWrite } from '@wrenchbook/domain/mutations/writeAccess.js';
@@ -6,18 +5,9 @@ import { createId } from '@wrenchbook/domain/values/ids.js';
 import { useRef, useState } from 'react';
 import { useCurrentUser } from '../useRows.js';
 import { useSession } from '../useSession.js';
+import { buildCustomFieldSchemas } from './buildCustomFieldSchemas.js';
 import { useCustomFieldDefinitions } from './useCustomFieldDefinitions.js';
 import { useForm } from './useForm.js';
-
-/** A choice in `storedValues` stays valid after its option has been removed. */
-export function buildCustomFieldSchemas(definitions, storedValues = {}) {
-  const entries = definitions.map((definition) => {
-    const options = [...(definition.options ?? []), storedValues[definition.key]].filter(Boolean);
-    const schema = getTypedValueSchema({ ...definition, options });
-    return [`customFields.${definition.key}`, definition.required ? schema.required() : schema];
-  });
-  return Object.fromEntries(entries);
-}
 
 /**
  * A form that creates a row of `entity`, or edits `row`, with the entity's own schemas and custom fields.

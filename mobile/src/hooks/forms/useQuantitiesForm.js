@@ -1,14 +1,8 @@
 import * as types from '@wrenchbook/domain/schemas/fieldTypes.js';
 import { parseDecimal } from '@wrenchbook/domain/values/decimals.js';
-import Big from 'big.js';
 import { useForm } from './useForm.js';
 
 const QUANTITY_SCHEMA = types.positiveQuantity.required();
-
-/** Returns typed `text` as a Big: zero while it is empty or not a number. */
-export function parseTypedQuantity(text) {
-  return parseDecimal(text ?? '') ?? new Big(0);
-}
 
 function listEnteredIds(quantities) {
   const isBlankOrZero = (text) => text.trim() === '' || parseDecimal(text)?.eq(0);

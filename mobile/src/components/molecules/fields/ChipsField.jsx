@@ -1,3 +1,4 @@
+import { toggleItem } from '#repositories/toggleItem.js';
 import { Chip } from '../../atoms/Chip.jsx';
 import { ChipGroup } from '../ChipGroup.jsx';
 import { FieldFrame } from './FieldFrame.jsx';
@@ -11,7 +12,7 @@ export function ChipsField({ label, hint, error, value, onChange, options, isMul
 
   function handlePress(option) {
     if (!isMultiple) onChange(isClearable && isSelected(option) ? null : option.value);
-    else onChange(isSelected(option) ? value.filter((item) => item !== option.value) : [...value, option.value]);
+    else onChange(toggleItem(value, option.value));
   }
 
   return (

@@ -7,13 +7,18 @@ import { FieldFrame } from '../../molecules/fields/FieldFrame.jsx';
 import { ConfirmSheet } from '../ConfirmSheet.jsx';
 import { PhotoGrid } from './PhotoGrid.jsx';
 import { TileIcon } from './TileIcon.jsx';
-import { usePhotoPicker } from './usePhotoPicker.js';
+import { usePhotoSources } from './usePhotoSources.js';
 
 /** Collects photos for a row that is not saved yet. `value` is an array of files for `useAddFiles`. */
 export function PhotosField({ value, onChange, ...frameProps }) {
   const { t } = useTranslation('attachments');
   const showOverlay = useOverlay();
-  const pickPhotos = usePhotoPicker();
+  const { choosePhotos } = usePhotoSources();
+
+  async function handleAdd() {
+    const files = await choosePhotos(() => true);
+    onChange([...value, ...files]);
+  }
 
   async function handleRemove(file) {
     const texts = { title: t('removePhotoTitle'), confirmLabel: t('common:remove') };
@@ -24,7 +29,7 @@ export function PhotosField({ value, onChange, ...frameProps }) {
 
   return (
     <FieldFrame {...frameProps}>
-      <PhotoGrid onAdd={async () => onChange([...value, ...(await pickPhotos())])}>
+      <PhotoGrid onAdd={handleAdd}>
         {value.map((file, index) => (
           <Touchable
             key={file.uri}

@@ -12,9 +12,8 @@ import { Sheet } from '../Sheet.jsx';
 export function UnsentWorkSheet({ workOrderId, onClose }) {
   const { t } = useTranslation('attachments');
   const { database } = useSession().syncClient;
-  const { state, tone, icon, label } = useSyncStatus();
+  const { isConnected, tone, icon, label } = useSyncStatus();
   const count = useSyncStore((syncState) => countUnsentReportChanges(database, syncState, workOrderId));
-  const isConnected = state !== 'offline' && state !== 'unreachable';
 
   useEffect(() => {
     if (count === 0) onClose(true);

@@ -11,7 +11,7 @@ import { DecimalField } from '../../molecules/fields/DecimalField.jsx';
 import { RecordField } from '../../molecules/fields/RecordField.jsx';
 import { TextField } from '../../molecules/fields/TextField.jsx';
 import { FormSheet } from '../FormSheet.jsx';
-import { useConfirmedDelete } from '../useConfirmedDelete.js';
+import { useDeleteAction } from '../inventory/useDeleteAction.js';
 
 const FIELD_NAMES = ['workOrderId', 'technicianId', 'startedAt', 'endedAt', 'billableHours', 'description', 'rate'];
 
@@ -35,7 +35,7 @@ export function LaborEntrySheet({ mode, entry, workOrderId, onClose }) {
   const { t } = useTranslation('labor');
   const { formatHours, formatDayTime, formatDayTimeRange } = useFormatters();
   const user = useCurrentUser();
-  const deleteConfirmed = useConfirmedDelete();
+  const deleteAction = useDeleteAction('laborEntry', entry, { title: t('deleteTitle') }, onClose);
   const form = useEntityForm({
     entity: 'laborEntry',
     row: entry,
@@ -51,10 +51,6 @@ export function LaborEntrySheet({ mode, entry, workOrderId, onClose }) {
     form.setValues(isFollowing ? { ...times, billableHours: findWorkedHours({ ...form.values, ...times }) } : times);
   }
 
-  async function handleDelete() {
-    if (await deleteConfirmed('laborEntry', entry.id, { title: t('deleteTitle') })) onClose();
-  }
-
   const messages = {
     stopped: () => formatDayTimeRange(entry.startedAt, entry.endedAt),
     forgotten: () => t('forgottenMessage', { start: formatDayTime(entry.startedAt) }),
@@ -65,7 +61,7 @@ export function LaborEntrySheet({ mode, entry, workOrderId, onClose }) {
       form={form}
       title={t(`sheetTitle.${mode}`)}
       message={messages[mode]?.()}
-      secondaryAction={mode === 'edit' && { label: t('common:delete'), variant: 'danger', onPress: handleDelete }}
+      secondaryAction={mode === 'edit' && deleteAction}
       onClose={onClose}
     >
       {mode === 'new' && isOffice(user.role) && (

@@ -1,9 +1,9 @@
 import { canWrite } from '@wrenchbook/domain/mutations/writeAccess.js';
-import { isOffice } from '@wrenchbook/domain/users/roles.js';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '#hooks/useFormatters.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useCurrentUser, useIsPending, useRow } from '#hooks/useRows.js';
+import { isOwnerOrOffice } from '#repositories/users.js';
 import { AppText } from '../../atoms/AppText.jsx';
 import { Avatar } from '../../atoms/Avatar.jsx';
 import { Badge } from '../../atoms/Badge.jsx';
@@ -21,8 +21,7 @@ export function NoteCard({ note, canEdit }) {
   const isPending = useIsPending('note', note.id);
   // Subcontractors do not hold the rows of portal users.
   const authorName = author?.name ?? t(note.authorId ? 'terms:entity.customer' : 'automatic');
-  const isEditable =
-    canEdit && canWrite(user.role, 'note', 'update') && (isOffice(user.role) || note.authorId === user.id);
+  const isEditable = canEdit && canWrite(user.role, 'note', 'update') && isOwnerOrOffice(user, note.authorId);
   const hasVisibilityBadge = note.isCustomerVisible && user.role !== 'portal';
 
   return (

@@ -4,13 +4,13 @@ import { useCurrentUser } from '#hooks/useRows.js';
 import { SwitchField } from '../../molecules/fields/SwitchField.jsx';
 import { TextField } from '../../molecules/fields/TextField.jsx';
 import { FormSheet } from '../FormSheet.jsx';
-import { useConfirmedDelete } from '../useConfirmedDelete.js';
+import { useDeleteAction } from '../inventory/useDeleteAction.js';
 
 /** Edits `note`, or adds one to `workOrderId`. */
 export function NoteSheet({ note, workOrderId = note.workOrderId, onClose }) {
   const { t } = useTranslation('workOrders');
   const { role } = useCurrentUser();
-  const deleteConfirmed = useConfirmedDelete();
+  const deleteAction = useDeleteAction('note', note, { title: t('notes.deleteTitle') }, onClose);
   const form = useEntityForm({
     entity: 'note',
     row: note,
@@ -19,15 +19,11 @@ export function NoteSheet({ note, workOrderId = note.workOrderId, onClose }) {
     onSaved: onClose,
   });
 
-  async function handleDelete() {
-    if (await deleteConfirmed('note', note.id, { title: t('notes.deleteTitle') })) onClose();
-  }
-
   return (
     <FormSheet
       form={form}
       title={t(note ? 'notes.edit' : 'notes.new')}
-      secondaryAction={note && { label: t('common:delete'), variant: 'danger', onPress: handleDelete }}
+      secondaryAction={deleteAction}
       onClose={onClose}
     >
       <TextField kind="multiline" autoFocus={!note} {...form.getField('body')} label={t('terms:entity.note')} />

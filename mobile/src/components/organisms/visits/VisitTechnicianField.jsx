@@ -1,4 +1,4 @@
-import { isAssignable, isOffice } from '@wrenchbook/domain/users/roles.js';
+import { isAssignable } from '@wrenchbook/domain/users/roles.js';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '#hooks/useNow.js';
 import { useOverlay } from '#hooks/useOverlay.js';
@@ -7,7 +7,8 @@ import { useVisits } from '#hooks/useSchedule.js';
 import { useScheduleFormatters } from '#hooks/useScheduleFormatters.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 import { buildTechnicianDay } from '#repositories/schedule.js';
-import { getSearchText, sortByText } from '#repositories/search.js';
+import { getSearchText } from '#repositories/search.js';
+import { sortFieldStaffFirst } from '#repositories/users.js';
 import { PickerField } from '../../molecules/fields/PickerField.jsx';
 import { PickerSheet } from '../PickerSheet.jsx';
 
@@ -22,9 +23,7 @@ export function VisitTechnicianField({ visitId, date, value, onChange, ...fieldP
   const describeAvailability = (user) => formatAvailability(buildTechnicianDay(user, schedule));
 
   async function handlePress() {
-    const workers = sortByText(users.filter(isAssignable));
-    const fieldStaff = workers.filter((user) => !isOffice(user.role));
-    const options = [...fieldStaff, ...workers.filter((user) => isOffice(user.role))].map((user) => ({
+    const options = sortFieldStaffFirst(users.filter(isAssignable)).map((user) => ({
       value: user.id,
       title: user.name,
       subtitle: joinDetails(describeAvailability(user), user.role !== 'technician' && t(`value.${user.role}`)),

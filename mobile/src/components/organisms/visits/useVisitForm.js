@@ -9,10 +9,9 @@ import { useCurrentUser } from '#hooks/useRows.js';
 import { useVisits } from '#hooks/useSchedule.js';
 import { useSession } from '#hooks/useSession.js';
 import { buildUnassignment, listOpenVisits, suggestVisitTimes } from '#repositories/schedule.js';
-import { buildInterval } from '#repositories/scheduleTimes.js';
+import { buildInterval, DEFAULT_VISIT_MINUTES } from '#repositories/scheduleTimes.js';
 
 const FIELD_NAMES = ['workOrderId', 'technicianId', 'startsAt', 'endsAt'];
-export const DEFAULT_VISIT_MINUTES = 60;
 
 /**
  * The form of `VisitSheet`. A new visit follows its technician's first free time of the day, until the user or

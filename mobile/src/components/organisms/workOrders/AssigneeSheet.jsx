@@ -1,10 +1,11 @@
-import { isAssignable, isOffice } from '@wrenchbook/domain/users/roles.js';
+import { isAssignable } from '@wrenchbook/domain/users/roles.js';
 import { isOpen } from '@wrenchbook/domain/workOrders/workOrderValues.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRows } from '#hooks/useRows.js';
 import { joinDetails } from '#i18n/joinDetails.js';
-import { sortByText } from '#repositories/search.js';
+import { toggleItem } from '#repositories/toggleItem.js';
+import { sortFieldStaffFirst } from '#repositories/users.js';
 import { Avatar } from '../../atoms/Avatar.jsx';
 import { CheckRow } from '../../molecules/CheckRow.jsx';
 import { RowGroup } from '../../molecules/RowGroup.jsx';
@@ -16,11 +17,7 @@ export function AssigneeSheet({ assigneeIds, onClose }) {
   const [selectedIds, setSelectedIds] = useState(assigneeIds);
   const openWorkOrders = useRows('workOrder').filter(isOpen);
   const candidates = useRows('user').filter((user) => isAssignable(user) || assigneeIds.includes(user.id));
-  const users = sortByText(candidates, (user) => `${isOffice(user.role) ? 1 : 0} ${user.name}`);
-
-  function handleToggle(id) {
-    setSelectedIds(selectedIds.includes(id) ? selectedIds.filter((other) => other !== id) : [...selectedIds, id]);
-  }
+  const users = sortFieldStaffFirst(candidates);
 
   return (
     <Sheet
@@ -40,7 +37,7 @@ export function AssigneeSheet({ assigneeIds, onClose }) {
               titleLines={2}
               subtitle={joinDetails(t(`terms:value.${role}`), t('assign.openJobs', { count }))}
               isChecked={selectedIds.includes(id)}
-              onPress={() => handleToggle(id)}
+              onPress={() => setSelectedIds(toggleItem(selectedIds, id))}
             />
           );
         })}

@@ -1,9 +1,9 @@
-import { STATUS_TONES } from '@wrenchbook/domain/branding/colorTokens.js';
 import { getWorkOrderTitle } from '@wrenchbook/domain/workOrders/workOrderValues.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsPending } from '#hooks/useRows.js';
 import { useAppTheme } from '#hooks/useTheme.js';
+import { getStatusColor } from '#themes/getStatusColor.js';
 import { spacing } from '#themes/layout.js';
 import { resolveColor } from '#themes/resolveColor.js';
 import { AppText } from '../../atoms/AppText.jsx';
@@ -12,11 +12,6 @@ import { Panel } from '../../atoms/Panel.jsx';
 import { Row } from '../../atoms/Row.jsx';
 import { StatusBadge } from '../../atoms/StatusBadge.jsx';
 import { AssigneeAvatars } from './AssigneeAvatars.jsx';
-
-/** Returns the color token or tone that marks `status` in stripes and bars. */
-export function getStatusColor(status) {
-  return status === 'in_progress' ? 'accent' : STATUS_TONES[status];
-}
 
 /** The look of a work order in a list. `subtitle` says where it is and `footnote` when; `trailing` replaces the avatars. */
 export function StripedCard({

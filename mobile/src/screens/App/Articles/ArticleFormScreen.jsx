@@ -2,12 +2,10 @@ import { ARTICLE_AUDIENCES } from '@wrenchbook/domain/articles/article.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { CheckRow } from '#components/molecules/CheckRow.jsx';
-import { FieldFrame } from '#components/molecules/fields/FieldFrame.jsx';
+import { RadioField } from '#components/molecules/fields/RadioField.jsx';
 import { TextField } from '#components/molecules/fields/TextField.jsx';
 import { TextListField } from '#components/molecules/fields/TextListField.jsx';
 import { InlineMessage } from '#components/molecules/InlineMessage.jsx';
-import { RowGroup } from '#components/molecules/RowGroup.jsx';
 import { FormScreen } from '#components/organisms/FormScreen.jsx';
 import { useEntityForm } from '#hooks/forms/useEntityForm.js';
 import { useEnumOptions } from '#hooks/forms/useEnumOptions.js';
@@ -16,28 +14,10 @@ import { includesTag, listTags } from '#repositories/articleSearch.js';
 
 const MAX_SUGGESTED_TAGS = 6;
 
-function AudienceField({ label, value, onChange }) {
-  const options = useEnumOptions(ARTICLE_AUDIENCES);
-  return (
-    <FieldFrame label={label}>
-      <RowGroup>
-        {options.map((option) => (
-          <CheckRow
-            key={option.value}
-            role="radio"
-            title={option.label}
-            isChecked={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
-      </RowGroup>
-    </FieldFrame>
-  );
-}
-
 export function ArticleFormScreen({ navigation, route }) {
   const { t } = useTranslation('articles');
   const article = useRow('article', route.params?.articleId);
+  const audienceOptions = useEnumOptions(ARTICLE_AUDIENCES);
   const articles = useRows('article');
   const existingTags = useMemo(() => listTags(articles), [articles]);
   const form = useEntityForm({
@@ -64,7 +44,7 @@ export function ArticleFormScreen({ navigation, route }) {
         suggestions={suggestedTags}
         {...form.getField('tags')}
       />
-      <AudienceField {...form.getField('audience')} />
+      <RadioField options={audienceOptions} {...form.getField('audience')} />
       {!article && <InlineMessage icon="paperclip" message={t('form.filesHint')} />}
     </FormScreen>
   );

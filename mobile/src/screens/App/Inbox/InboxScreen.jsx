@@ -1,5 +1,4 @@
 import { buildUpdate } from '@wrenchbook/domain/mutations/buildMutations.js';
-import { compareByCreation } from '@wrenchbook/domain/values/sorting.js';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '#components/molecules/EmptyState.jsx';
 import { SectionHeader } from '#components/molecules/SectionHeader.jsx';
@@ -8,13 +7,14 @@ import { Screen } from '#components/organisms/Screen.jsx';
 import { useOpenNotification } from '#hooks/useOpenNotification.js';
 import { useRows } from '#hooks/useRows.js';
 import { useSave } from '#hooks/useSave.js';
+import { sortNewestFirst } from '#repositories/ordering.js';
 import { NotificationCard } from './NotificationCard.jsx';
 
 export function InboxScreen() {
   const { t } = useTranslation('inbox');
   const save = useSave();
   const openNotification = useOpenNotification();
-  const notifications = [...useRows('notification')].sort(compareByCreation).reverse();
+  const notifications = sortNewestFirst(useRows('notification'));
   const unreadNotifications = notifications.filter((notification) => !notification.read);
 
   function handleMarkAllRead() {

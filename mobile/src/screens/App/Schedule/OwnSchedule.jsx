@@ -5,13 +5,12 @@ import { EmptyState } from '#components/molecules/EmptyState.jsx';
 import { RowGroup } from '#components/molecules/RowGroup.jsx';
 import { Section } from '#components/molecules/Section.jsx';
 import { ScrollContent } from '#components/organisms/ScrollContent.jsx';
-import { SplitView } from '#components/organisms/SplitView.jsx';
 import { useListSelection } from '#hooks/useListSelection.js';
 import { useNow } from '#hooks/useNow.js';
 import { useCurrentUser, useRows } from '#hooks/useRows.js';
 import { useVisits } from '#hooks/useSchedule.js';
 import { buildTechnicianDay, listTeamDays } from '#repositories/schedule.js';
-import { WorkOrderDetail } from '../WorkOrders/detail/WorkOrderScreen.jsx';
+import { WorkOrderSplitView } from '../WorkOrders/list/WorkOrderSplitView.jsx';
 import { DayAgenda } from './DayAgenda.jsx';
 import { ScheduleFrame } from './ScheduleFrame.jsx';
 import { TechnicianRow } from './TechnicianRow.jsx';
@@ -41,14 +40,7 @@ export function OwnSchedule({ dateProps }) {
     : [];
 
   return (
-    <SplitView
-      detail={selectedId && <WorkOrderDetail key={selectedId} workOrderId={selectedId} />}
-      placeholder={{
-        icon: 'clipboard-text-outline',
-        title: t('workOrders:selectTitle'),
-        message: t('workOrders:selectMessage'),
-      }}
-    >
+    <WorkOrderSplitView selectedId={selectedId}>
       <ScheduleFrame
         dateProps={dateProps}
         visits={schedule.visits.filter((visit) => visit.technicianId === user.id)}
@@ -76,6 +68,6 @@ export function OwnSchedule({ dateProps }) {
           </Section>
         </ScrollContent>
       </ScheduleFrame>
-    </SplitView>
+    </WorkOrderSplitView>
   );
 }

@@ -6,11 +6,11 @@ import { AppText } from '#components/atoms/AppText.jsx';
 import { Icon } from '#components/atoms/Icon.jsx';
 import { IconButton } from '#components/atoms/IconButton.jsx';
 import { RowFrame } from '#components/molecules/RowFrame.jsx';
-import { getStatusColor } from '#components/organisms/workOrders/StripedCard.jsx';
 import { useFormatters } from '#hooks/useFormatters.js';
 import { useIsPending, useRow } from '#hooks/useRows.js';
 import { useAppTheme } from '#hooks/useTheme.js';
 import { joinDetails } from '#i18n/joinDetails.js';
+import { getStatusColor } from '#themes/getStatusColor.js';
 import { radius, spacing } from '#themes/layout.js';
 import { resolveColor } from '#themes/resolveColor.js';
 

@@ -1,12 +1,11 @@
 import { canWrite } from '@wrenchbook/domain/mutations/writeAccess.js';
 import { isOffice } from '@wrenchbook/domain/users/roles.js';
 import { clipInterval } from '@wrenchbook/domain/visits/availability.js';
-import { DEFAULT_VISIT_MINUTES } from '#components/organisms/visits/useVisitForm.js';
 import { VisitSheet } from '#components/organisms/visits/VisitSheet.jsx';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useCurrentUser } from '#hooks/useRows.js';
 import { canChangeVisit } from '#repositories/schedule.js';
-import { buildInterval } from '#repositories/scheduleTimes.js';
+import { buildInterval, DEFAULT_VISIT_MINUTES } from '#repositories/scheduleTimes.js';
 
 /** What the schedule's rows do when pressed. `openWorkOrder` receives an id. */
 export function useVisitActions(date, openWorkOrder) {

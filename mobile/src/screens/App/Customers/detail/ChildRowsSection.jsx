@@ -17,8 +17,11 @@ export function ChildRowsSection({ entity, customerId, CreateSheet, renderRow })
   const { role } = useCurrentUser();
   const showOverlay = useOverlay();
   const sortedRows = sortByText(useRows(entity, { customerId }));
-  const primaryRows = sortedRows.filter((row) => row.isPrimary);
-  const activeRows = [...primaryRows, ...sortedRows.filter((row) => !row.isPrimary && !row.archivedAt)];
+  const unarchivedRows = sortedRows.filter((row) => !row.archivedAt);
+  const activeRows = [
+    ...unarchivedRows.filter((row) => row.isPrimary),
+    ...unarchivedRows.filter((row) => !row.isPrimary),
+  ];
   const archivedRows = sortedRows.filter((row) => row.archivedAt);
   const firstCount = Math.min(activeRows.length, FIRST_ROW_COUNT);
   const { rows } = usePagedRows([...activeRows, ...archivedRows], renderRow, firstCount);

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { DecimalField } from '#components/molecules/fields/DecimalField.jsx';
 import { InlineMessage } from '#components/molecules/InlineMessage.jsx';
 import { FormSheet } from '#components/organisms/FormSheet.jsx';
-import { useConfirmedDelete } from '#components/organisms/useConfirmedDelete.js';
+import { useDeleteAction } from '#components/organisms/inventory/useDeleteAction.js';
 import { useEntityForm } from '#hooks/forms/useEntityForm.js';
 import { useToday } from '#hooks/useNow.js';
 import { isBankExpired } from '#repositories/hoursBanks.js';
@@ -11,7 +11,8 @@ import { isBankExpired } from '#repositories/hoursBanks.js';
 export function TopUpSheet({ bank, topUp, onClose }) {
   const { t } = useTranslation('customers');
   const today = useToday();
-  const deleteConfirmed = useConfirmedDelete();
+  const confirmation = { title: t('bank.deleteTopUp'), message: t('bank.deleteTopUpMessage') };
+  const deleteAction = useDeleteAction('hoursBankTopUp', topUp, confirmation, onClose);
   const form = useEntityForm({
     entity: 'hoursBankTopUp',
     row: topUp,
@@ -20,16 +21,11 @@ export function TopUpSheet({ bank, topUp, onClose }) {
     onSaved: onClose,
   });
 
-  async function handleDelete() {
-    const sheetProps = { title: t('bank.deleteTopUp'), message: t('bank.deleteTopUpMessage') };
-    if (await deleteConfirmed('hoursBankTopUp', topUp.id, sheetProps)) onClose();
-  }
-
   return (
     <FormSheet
       form={form}
       title={t(topUp ? 'bank.editTopUp' : 'bank.topUp')}
-      secondaryAction={topUp && { label: t('common:delete'), variant: 'danger', onPress: handleDelete }}
+      secondaryAction={deleteAction}
       onClose={onClose}
     >
       {isBankExpired(bank, today) && <InlineMessage tone="warning" message={t('bank.expiredWarning')} />}

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { canWrite } from '@wrenchbook/domain/mutations/writeAccess.js';
-import { compareByCreation } from '@wrenchbook/domain/values/sorting.js';
 import { useTranslation } from 'react-i18next';
 import { Section } from '#components/molecules/Section.jsx';
 import { useCurrentUser, useRows } from '#hooks/useRows.js';
+import { sortOldestFirst } from '#repositories/ordering.js';
 import { MaintenanceScheduleRow } from './MaintenanceScheduleRow.jsx';
 
 export function MaintenanceSection({ equipmentId }) {
   const { t } = useTranslation('equipment');
   const { role } = useCurrentUser();
   const navigation = useNavigation();
-  const schedules = [...useRows('maintenanceSchedule', { equipmentId })].sort(compareByCreation);
+  const schedules = sortOldestFirst(useRows('maintenanceSchedule', { equipmentId }));
   const addAction = canWrite(role, 'maintenanceSchedule', 'create') && {
     label: t('schedule.add'),
     onPress: () => navigation.navigate('MaintenanceScheduleForm', { equipmentId }),

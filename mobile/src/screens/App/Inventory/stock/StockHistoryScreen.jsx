@@ -1,4 +1,3 @@
-import { compareByCreation } from '@wrenchbook/domain/values/sorting.js';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '#components/molecules/EmptyState.jsx';
 import { OnlinePagesFooter } from '#components/molecules/OnlinePagesFooter.jsx';
@@ -8,6 +7,7 @@ import { Screen } from '#components/organisms/Screen.jsx';
 import { useOnlinePages } from '#hooks/useOnlineQuery.js';
 import { useRefetchWhenSynced } from '#hooks/useRefetchWhenSynced.js';
 import { useRow, useRows } from '#hooks/useRows.js';
+import { sortNewestFirst } from '#repositories/ordering.js';
 import { MovementRow } from './MovementRow.jsx';
 
 /** The stock changes of `partId`: those still on this phone, then the server's, newest first. */
@@ -23,7 +23,7 @@ export function StockHistoryScreen({ route }) {
 
   const unsentMovements = localMovements.filter(({ id }) => !pages.items.some((movement) => movement.id === id));
   const sections = [
-    { id: 'unsent', entries: unsentMovements.sort(compareByCreation).reverse() },
+    { id: 'unsent', entries: sortNewestFirst(unsentMovements) },
     { id: 'recorded', entries: pages.items },
   ];
 

@@ -1,5 +1,5 @@
 import { buildUpdate } from '@wrenchbook/domain/mutations/buildMutations.js';
-import { isAssignable, isOffice } from '@wrenchbook/domain/users/roles.js';
+import { isAssignable } from '@wrenchbook/domain/users/roles.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '#components/atoms/Avatar.jsx';
@@ -9,16 +9,16 @@ import { Sheet } from '#components/organisms/Sheet.jsx';
 import { useCurrentUser, useRows } from '#hooks/useRows.js';
 import { useSave } from '#hooks/useSave.js';
 import { joinDetails } from '#i18n/joinDetails.js';
-import { sortByText } from '#repositories/search.js';
+import { canManageRole, sortFieldStaffFirst } from '#repositories/users.js';
 
 /** Chooses the users whose default is `warehouse`. Field staff come first, each with their current default. */
 export function DefaultUsersSheet({ warehouse, onClose }) {
   const { t } = useTranslation('inventory');
   const save = useSave();
   const warehouses = useRows('warehouse');
-  const isAdmin = useCurrentUser().role === 'admin';
-  const editableUsers = useRows('user').filter((user) => isAssignable(user) && (isAdmin || user.role !== 'admin'));
-  const users = sortByText(editableUsers, ({ role, name }) => `${isOffice(role) ? 1 : 0} ${name}`);
+  const currentUser = useCurrentUser();
+  const editableUsers = useRows('user').filter((user) => isAssignable(user) && canManageRole(currentUser, user.role));
+  const users = sortFieldStaffFirst(editableUsers);
   const [choicesByUserId, setChoicesByUserId] = useState({});
 
   const hasAsDefault = (user) => user.defaultWarehouseId === warehouse.id;

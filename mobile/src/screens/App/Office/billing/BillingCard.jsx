@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '#components/atoms/AppText.jsx';
-import { Badge } from '#components/atoms/Badge.jsx';
 import { Icon } from '#components/atoms/Icon.jsx';
 import { LinkButton } from '#components/atoms/LinkButton.jsx';
 import { Row } from '#components/atoms/Row.jsx';
 import { Touchable } from '#components/atoms/Touchable.jsx';
+import { BadgeRow } from '#components/molecules/BadgeRow.jsx';
 import { RowFrame } from '#components/molecules/RowFrame.jsx';
 import { RowGroup } from '#components/molecules/RowGroup.jsx';
 import { RowFigure } from '#components/organisms/inventory/RowFigure.jsx';
@@ -32,7 +32,7 @@ export function BillingCard({ row, isSelected, isExpanded, onToggleSelected, onT
     },
     row.hasOverdrawnBank && { tone: 'warning', label: t('billing.overdrawnBank') },
     row.hasZeroRate && { tone: 'warning', label: t('billing.zeroRate') },
-  ].filter(Boolean);
+  ];
 
   const checkbox = (
     <Icon name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'} color={isSelected ? 'primary' : 'outline'} />
@@ -55,13 +55,7 @@ export function BillingCard({ row, isSelected, isExpanded, onToggleSelected, onT
             customerReference && t('billing.reference', { reference: customerReference }),
           )}
         </AppText>
-        {badges.length > 0 && (
-          <Row isWrapping gap="xs" style={styles.badges}>
-            {badges.map((badge) => (
-              <Badge key={badge.label} {...badge} />
-            ))}
-          </Row>
-        )}
+        <BadgeRow badges={badges} />
       </RowFrame>
       <Row>
         <Touchable aria-expanded={isExpanded} onPress={onToggleExpanded} style={styles.expander}>
@@ -80,6 +74,5 @@ export function BillingCard({ row, isSelected, isExpanded, onToggleSelected, onT
 const styles = StyleSheet.create({
   heading: { alignItems: 'flex-start' },
   customer: { flex: 1, minWidth: 0 },
-  badges: { marginTop: spacing.xs },
   expander: { flex: 1, minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 });

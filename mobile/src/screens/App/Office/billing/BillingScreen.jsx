@@ -10,6 +10,7 @@ import { Screen } from '#components/organisms/Screen.jsx';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useToast } from '#hooks/useToast.js';
 import { joinDetails } from '#i18n/joinDetails.js';
+import { toggleItem } from '#repositories/toggleItem.js';
 import { QueryPlaceholder } from '../QueryPlaceholder.jsx';
 import { getReportPath } from '../reports/useReports.js';
 import { useAmountsFormatter } from '../useAmountsFormatter.js';
@@ -24,7 +25,6 @@ import { RecordBillingSheet } from './RecordBillingSheet.jsx';
 const MAX_SELECTED_COUNT = 100;
 
 const getWorkOrderId = (row) => row.workOrderId;
-const toggleId = (ids, id) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]);
 
 export function BillingScreen() {
   const { t } = useTranslation('office');
@@ -43,7 +43,7 @@ export function BillingScreen() {
   const hasSelection = selectedRows.length > 0;
 
   function handleToggleSelected(workOrderId) {
-    const nextIds = toggleId(selectedRows.map(getWorkOrderId), workOrderId);
+    const nextIds = toggleItem(selectedRows.map(getWorkOrderId), workOrderId);
     if (nextIds.length > MAX_SELECTED_COUNT)
       showErrorMessage(t('billing.selectionLimit', { count: MAX_SELECTED_COUNT }));
     else setSelectedIds(nextIds);
@@ -75,7 +75,7 @@ export function BillingScreen() {
         isSelected={selectedIds.includes(row.workOrderId)}
         isExpanded={expandedIds.includes(row.workOrderId)}
         onToggleSelected={() => handleToggleSelected(row.workOrderId)}
-        onToggleExpanded={() => setExpandedIds(toggleId(expandedIds, row.workOrderId))}
+        onToggleExpanded={() => setExpandedIds(toggleItem(expandedIds, row.workOrderId))}
       />
     );
   }

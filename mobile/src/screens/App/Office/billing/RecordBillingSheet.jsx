@@ -1,6 +1,5 @@
 import { sumByCurrency } from '@wrenchbook/domain/billing/sumByCurrency.js';
 import { getEntityDefinition } from '@wrenchbook/domain/entities.js';
-import { translateError } from '@wrenchbook/domain/errors/translateError.js';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '#components/molecules/fields/TextField.jsx';
 import { InlineMessage } from '#components/molecules/InlineMessage.jsx';
@@ -48,7 +47,6 @@ export function RecordBillingSheet({ rows, onClose }) {
         <InlineMessage tone="warning" message={t('billing.severalCustomers', { count: customerCount })} />
       )}
       <TextField kind="code" hint={t('billing.recordHint')} {...form.getField('invoiceReference')} />
-      {form.requestError && <InlineMessage tone="error" message={translateError(t, form.requestError)} />}
     </FormSheet>
   );
 }

@@ -1,6 +1,4 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '#components/atoms/ActionButton.jsx';
 import { AppText } from '#components/atoms/AppText.jsx';
 import { Badge } from '#components/atoms/Badge.jsx';
 import { Icon } from '#components/atoms/Icon.jsx';
@@ -8,6 +6,7 @@ import { Panel } from '#components/atoms/Panel.jsx';
 import { ListRow } from '#components/molecules/ListRow.jsx';
 import { Section } from '#components/molecules/Section.jsx';
 import { StatRow } from '#components/molecules/StatRow.jsx';
+import { usePagedRows } from '#components/molecules/usePagedRows.jsx';
 import { useFormatters } from '#hooks/useFormatters.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 
@@ -15,21 +14,8 @@ const FIRST_ROW_COUNT = 5;
 const MORE_ROW_COUNT = 50;
 
 function ExpandingSection({ title, items, renderItem }) {
-  const { t } = useTranslation();
-  const [visibleCount, setVisibleCount] = useState(FIRST_ROW_COUNT);
-
-  return (
-    <Section title={title}>
-      {items.slice(0, visibleCount).map(renderItem)}
-      {items.length > visibleCount && (
-        <ActionButton
-          variant="text"
-          label={t('showMore')}
-          onPress={() => setVisibleCount(visibleCount + MORE_ROW_COUNT)}
-        />
-      )}
-    </Section>
-  );
+  const { rows } = usePagedRows(items, renderItem, FIRST_ROW_COUNT, MORE_ROW_COUNT);
+  return <Section title={title}>{rows}</Section>;
 }
 
 /** The counts of an import's `summary`, and its rows by cause. `stage` is planned for a preview, and done after it. */

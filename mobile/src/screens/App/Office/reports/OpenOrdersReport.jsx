@@ -3,10 +3,10 @@ import { RowFrame } from '#components/molecules/RowFrame.jsx';
 import { Section } from '#components/molecules/Section.jsx';
 import { ScrollContent } from '#components/organisms/ScrollContent.jsx';
 import { joinDetails } from '#i18n/joinDetails.js';
+import { describeAge } from './describeAge.js';
 import { OpenOrdersCard } from './OpenOrdersCard.jsx';
 import { ReportBar } from './ReportBar.jsx';
 import { ReportScope } from './ReportScope.jsx';
-import { describeAge } from './useParamsDescription.js';
 
 /** The parameters that select the orders behind each of the report's age counts. */
 const AGE_RANGES = {

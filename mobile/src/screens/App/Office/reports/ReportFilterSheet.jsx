@@ -1,4 +1,3 @@
-import { WORKER_ROLES } from '@wrenchbook/domain/users/roles.js';
 import { WORK_ORDER_TYPES } from '@wrenchbook/domain/workOrders/workOrderValues.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,8 +15,7 @@ import {
   NAMED_PERIODS,
   setNamedPeriod,
 } from '#repositories/reportFilters.js';
-
-const isWorker = (user) => WORKER_ROLES.includes(user.role);
+import { isWorker } from '#repositories/users.js';
 
 /** Edits the filter of `reportName`, or of all reports without one. Closes with the new filter. */
 export function ReportFilterSheet({ reportName, initialFilter, onClose }) {

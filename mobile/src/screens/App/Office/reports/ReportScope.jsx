@@ -11,8 +11,8 @@ export function ReportScope({ data, reportName }) {
   const { t } = useTranslation('office');
   const { formatDayTime } = useFormatters();
   const { period, conditions } = useParamsDescription(data.result[reportName].params);
-  const { state } = useSyncStatus();
-  const isStale = data.isStored || state === 'offline' || state === 'unreachable';
+  const { isConnected } = useSyncStatus();
+  const isStale = data.isStored || !isConnected;
   const scope = joinDetails(period, conditions);
 
   return (

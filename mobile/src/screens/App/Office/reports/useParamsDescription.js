@@ -2,11 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '#hooks/useFormatters.js';
 import { useRow } from '#hooks/useRows.js';
 import { joinDetails } from '#i18n/joinDetails.js';
-
-export function describeAge(t, { minAgeDays, maxAgeDays }) {
-  if (maxAgeDays === undefined) return t('office:reports.ageOver', { days: minAgeDays - 1 });
-  return t('office:reports.ageRange', { min: minAgeDays, max: maxAgeDays });
-}
+import { describeAge } from './describeAge.js';
 
 /** Returns the `period` and the `conditions` of a report's `params` as text. Either may be empty. */
 export function useParamsDescription(params) {

@@ -1,4 +1,4 @@
-import { sortVisits } from '@wrenchbook/domain/workOrders/customerProgress.js';
+import { sortByStart } from '@wrenchbook/domain/visits/availability.js';
 import { useTranslation } from 'react-i18next';
 import { DetailRow } from '#components/molecules/DetailRow.jsx';
 import { Section } from '#components/molecules/Section.jsx';
@@ -21,7 +21,7 @@ export function RequestFacts({ workOrder }) {
   const branch = useRow('branch', workOrder.branchId);
   const equipment = useRow('equipment', workOrder.equipmentId);
   const assigneeNames = useRowsByIds('user', workOrder.assigneeIds).map((user) => user.name);
-  const visits = sortVisits(useRows('visit', { workOrderId: workOrder.id }));
+  const visits = sortByStart(useRows('visit', { workOrderId: workOrder.id }));
   const { customerReference } = workOrder;
 
   return (

@@ -1,4 +1,3 @@
-import { compareByCreation } from '@wrenchbook/domain/values/sorting.js';
 import { useTranslation } from 'react-i18next';
 import { Column } from '#components/atoms/Column.jsx';
 import { Section } from '#components/molecules/Section.jsx';
@@ -6,13 +5,14 @@ import { SectionHeader } from '#components/molecules/SectionHeader.jsx';
 import { usePagedRows } from '#components/molecules/usePagedRows.jsx';
 import { NoteCard } from '#components/organisms/notes/NoteCard.jsx';
 import { useRows } from '#hooks/useRows.js';
+import { sortNewestFirst } from '#repositories/ordering.js';
 
 const FIRST_NOTE_COUNT = 3;
 
 /** The notes that the customer may read, newest first. `addAction` is an optional `{ label, onPress }`. */
 export function RequestNotes({ workOrderId, addAction }) {
   const { t } = useTranslation('portal');
-  const notes = [...useRows('note', { workOrderId })].sort(compareByCreation).reverse();
+  const notes = sortNewestFirst(useRows('note', { workOrderId }));
   const { rows } = usePagedRows(notes, (note) => <NoteCard key={note.id} note={note} />, FIRST_NOTE_COUNT);
 
   if (notes.length === 0) {

@@ -1,8 +1,6 @@
-import { translateError } from '@wrenchbook/domain/errors/translateError.js';
 import * as types from '@wrenchbook/domain/schemas/fieldTypes.js';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '#components/molecules/fields/TextField.jsx';
-import { InlineMessage } from '#components/molecules/InlineMessage.jsx';
 import { FormSheet } from '#components/organisms/FormSheet.jsx';
 import { useOnlineForm } from '#hooks/forms/useOnlineForm.js';
 import { useRow } from '#hooks/useRows.js';
@@ -34,7 +32,6 @@ export function EmailOrderSheet({ purchaseOrder, onClose }) {
       onClose={onClose}
     >
       <TextField kind="email" {...form.getField('to')} label={t('terms:field.email')} />
-      {form.requestError && <InlineMessage tone="error" message={translateError(t, form.requestError)} />}
     </FormSheet>
   );
 }

@@ -10,8 +10,8 @@ import { Row } from '#components/atoms/Row.jsx';
 import { StatusBadge } from '#components/atoms/StatusBadge.jsx';
 import { useFormatters } from '#hooks/useFormatters.js';
 import { usePartFormatters } from '#hooks/usePartFormatters.js';
-import { useRowsWithParts } from '#hooks/usePurchaseOrder.js';
 import { useCurrentUser, useRow, useRows } from '#hooks/useRows.js';
+import { useRowsWithParts } from '#hooks/useRowsWithParts.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 import { spacing } from '#themes/layout.js';
 

@@ -16,23 +16,11 @@ import { useDetailActions } from '#components/organisms/useDetailActions.js';
 import { useOrderLines } from '#hooks/usePurchaseOrder.js';
 import { useCurrentUser, useDatabaseValue, useRow } from '#hooks/useRows.js';
 import { listWaitingWorkOrders } from '#repositories/partOrders.js';
+import { listMenuActionNames, selectNextActionName } from '#repositories/purchaseOrderActions.js';
 import { DeliveriesSection } from '../receiving/DeliveriesSection.jsx';
 import { OrderLineRow } from './OrderLineRow.jsx';
 import { PurchaseOrderFacts } from './PurchaseOrderFacts.jsx';
 import { usePurchaseOrderActions } from './usePurchaseOrderActions.js';
-
-const MENU_NAMES_BY_STATUS = {
-  draft: ['share', 'cancel', 'delete'],
-  sent: ['share', 'email', 'cancel'],
-  partially_received: ['share', 'email', 'closeRest'],
-  received: ['share'],
-  cancelled: [],
-};
-
-function selectNextActionName(purchaseOrder, lines) {
-  if (purchaseOrder.status === 'draft') return lines.length > 0 ? 'send' : 'addLines';
-  return isReceivable(purchaseOrder) ? 'receive' : null;
-}
 
 function PurchaseOrderContent({ purchaseOrder }) {
   const { t } = useTranslation('purchasing');
@@ -53,7 +41,7 @@ function PurchaseOrderContent({ purchaseOrder }) {
   const toolbarActions = useDetailActions({
     title,
     onEdit: canManage && (() => navigation.navigate('PurchaseOrderForm', { purchaseOrderId: purchaseOrder.id })),
-    menuActions: canManage ? MENU_NAMES_BY_STATUS[purchaseOrder.status].map((name) => actions[name]) : [],
+    menuActions: canManage ? listMenuActionNames(purchaseOrder).map((name) => actions[name]) : [],
   });
   const { label, onPress } = actions.addLines;
 

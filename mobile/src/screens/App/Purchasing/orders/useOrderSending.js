@@ -5,15 +5,13 @@ import { useShareDownload } from '#hooks/useShareDownload.js';
 
 /** Returns the steps that send `purchaseOrder`. The server builds its PDF, so all but `markSent` need a connection. */
 export function useOrderSending({ id }) {
-  const { api, syncClient, triggerSync } = useSession();
+  const { api, syncClient, runSyncOrThrow } = useSession();
   const [shareDownload] = useShareDownload();
   const getPurchaseOrder = () => syncClient.database.getRow('purchaseOrder', id);
 
   /** Rejects unless the server has the order as this device shows it. */
   async function syncOrder() {
-    await triggerSync();
-    const { syncError } = syncClient.store.getState();
-    if (syncError) throw syncError;
+    await runSyncOrThrow();
     if (!getPurchaseOrder()) throw createNotFoundError('purchaseOrder', id);
   }
 

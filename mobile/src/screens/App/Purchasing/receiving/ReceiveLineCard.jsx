@@ -9,7 +9,7 @@ import { Row } from '#components/atoms/Row.jsx';
 import { ListRow } from '#components/molecules/ListRow.jsx';
 import { RowGroup } from '#components/molecules/RowGroup.jsx';
 import { QuantityRow } from '#components/organisms/inventory/QuantityRow.jsx';
-import { parseTypedQuantity } from '#hooks/forms/useQuantitiesForm.js';
+import { parseTypedQuantity } from '#hooks/forms/parseTypedQuantity.js';
 import { usePartFormatters } from '#hooks/usePartFormatters.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 

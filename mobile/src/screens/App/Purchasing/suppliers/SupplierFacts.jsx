@@ -1,27 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { ContactButtons } from '#components/molecules/ContactButtons.jsx';
 import { DetailRow } from '#components/molecules/DetailRow.jsx';
-import { RowGroup } from '#components/molecules/RowGroup.jsx';
 import { ArchivedMessage } from '#components/organisms/ArchivedMessage.jsx';
 import { CustomFieldValues } from '#components/organisms/CustomFieldValues.jsx';
+import { ContactFacts } from '../../Customers/contacts/ContactFacts.jsx';
 
 export function SupplierFacts({ supplier }) {
-  const { name, phone, email, address, notes } = supplier;
+  const { address, notes } = supplier;
   const { t } = useTranslation('terms');
 
   return (
     <>
       <ArchivedMessage entity="supplier" row={supplier} />
-      <RowGroup>
-        {Boolean(phone) && (
-          <DetailRow label={t('field.phone')} value={phone} accessory={<ContactButtons contact={{ name, phone }} />} />
-        )}
-        {Boolean(email) && (
-          <DetailRow label={t('field.email')} value={email} accessory={<ContactButtons contact={{ name, email }} />} />
-        )}
+      <ContactFacts contact={supplier}>
         {Boolean(address) && <DetailRow label={t('field.address')} value={address} />}
         {Boolean(notes) && <DetailRow label={t('field.notes')} value={notes} />}
-      </RowGroup>
+      </ContactFacts>
       <CustomFieldValues entity="supplier" row={supplier} />
     </>
   );

@@ -1,9 +1,7 @@
 import { apiKey } from '@wrenchbook/domain/apiKeys/apiKey.js';
-import { translateError } from '@wrenchbook/domain/errors/translateError.js';
 import { useTranslation } from 'react-i18next';
 import { ChipsField } from '#components/molecules/fields/ChipsField.jsx';
 import { TextField } from '#components/molecules/fields/TextField.jsx';
-import { InlineMessage } from '#components/molecules/InlineMessage.jsx';
 import { FormSheet } from '#components/organisms/FormSheet.jsx';
 import { useOnlineForm } from '#hooks/forms/useOnlineForm.js';
 import { useOverlay } from '#hooks/useOverlay.js';
@@ -39,7 +37,6 @@ export function NewApiKeySheet({ createApiKey, onClose }) {
         {...form.getField('isReadOnly')}
         label={t('team.access')}
       />
-      {form.requestError && <InlineMessage tone="error" message={translateError(t, form.requestError)} />}
     </FormSheet>
   );
 }

@@ -4,7 +4,7 @@ import { SelectField } from '#components/molecules/fields/SelectField.jsx';
 import { SwitchField } from '#components/molecules/fields/SwitchField.jsx';
 import { TextField } from '#components/molecules/fields/TextField.jsx';
 import { FormSheet } from '#components/organisms/FormSheet.jsx';
-import { useConfirmedDelete } from '#components/organisms/useConfirmedDelete.js';
+import { useDeleteAction } from '#components/organisms/inventory/useDeleteAction.js';
 import { useEntityForm } from '#hooks/forms/useEntityForm.js';
 import { useEnumOptions } from '#hooks/forms/useEnumOptions.js';
 import { RecipientsField } from './RecipientsField.jsx';
@@ -13,7 +13,7 @@ import { getValuesForEvent, isExpiryEvent } from './ruleEvents.js';
 /** Edits `rule`, or creates one that starts with `event`. */
 export function NotificationRuleSheet({ rule, event = NOTIFICATION_EVENTS[0], onClose }) {
   const { t } = useTranslation('settings');
-  const deleteConfirmed = useConfirmedDelete();
+  const deleteAction = useDeleteAction('notificationRule', rule, { title: t('rules.deleteTitle') }, onClose);
   const eventOptions = useEnumOptions(NOTIFICATION_EVENTS);
   const form = useEntityForm({
     entity: 'notificationRule',
@@ -24,15 +24,11 @@ export function NotificationRuleSheet({ rule, event = NOTIFICATION_EVENTS[0], on
   });
   const isExpiry = isExpiryEvent(form.values.event);
 
-  async function handleDelete() {
-    if (await deleteConfirmed('notificationRule', rule.id, { title: t('rules.deleteTitle') })) onClose();
-  }
-
   return (
     <FormSheet
       form={form}
       title={t(rule ? 'rules.edit' : 'rules.new')}
-      secondaryAction={rule && { label: t('common:delete'), variant: 'danger', onPress: handleDelete }}
+      secondaryAction={deleteAction}
       onClose={onClose}
     >
       <SelectField

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { CheckRow } from '#components/molecules/CheckRow.jsx';
 import { FieldFrame } from '#components/molecules/fields/FieldFrame.jsx';
 import { RowGroup } from '#components/molecules/RowGroup.jsx';
+import { toggleItem } from '#repositories/toggleItem.js';
 
 /** The recipient kinds of a rule. Who each kind stands for depends on `isExpiry`. */
 export function RecipientsField({ isExpiry, value, onChange, ...frameProps }) {
   const { t } = useTranslation('settings');
-  const toggleKind = (kind) =>
-    onChange(value.includes(kind) ? value.filter((other) => other !== kind) : [...value, kind]);
 
   return (
     <FieldFrame {...frameProps}>
@@ -19,7 +18,7 @@ export function RecipientsField({ isExpiry, value, onChange, ...frameProps }) {
             title={t(`terms:value.${kind}`)}
             subtitle={isExpiry ? t(`rules.expiryRecipient.${kind}`) : t(`rules.workOrderRecipient.${kind}`)}
             isChecked={value.includes(kind)}
-            onPress={() => toggleKind(kind)}
+            onPress={() => onChange(toggleItem(value, kind))}
           />
         ))}
       </RowGroup>

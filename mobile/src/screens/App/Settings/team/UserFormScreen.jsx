@@ -1,15 +1,16 @@
 import { WORKER_ROLES } from '@wrenchbook/domain/users/roles.js';
 import { useTranslation } from 'react-i18next';
-import { InlineMessage } from '#components/molecules/InlineMessage.jsx';
+import { RadioField } from '#components/molecules/fields/RadioField.jsx';
 import { RecordField } from '#components/molecules/fields/RecordField.jsx';
 import { TextField } from '#components/molecules/fields/TextField.jsx';
+import { InlineMessage } from '#components/molecules/InlineMessage.jsx';
 import { FormScreen } from '#components/organisms/FormScreen.jsx';
 import { WarehouseField } from '#components/organisms/inventory/WarehouseField.jsx';
 import { InvitationSheet } from '#components/organisms/InvitationSheet.jsx';
 import { useEntityForm } from '#hooks/forms/useEntityForm.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useCurrentUser, useRow } from '#hooks/useRows.js';
-import { RoleField } from './RoleField.jsx';
+import { canManageRole } from '#repositories/users.js';
 
 const FIELD_NAMES = ['name', 'email', 'role', 'customerId', 'defaultWarehouseId'];
 
@@ -22,6 +23,11 @@ export function UserFormScreen({ navigation, route }) {
   const user = useRow('user', userId);
   const isAdmin = currentUser.role === 'admin';
   const isSelf = currentUser.id === userId;
+  const roleOptions = WORKER_ROLES.filter((role) => canManageRole(currentUser, role)).map((role) => ({
+    value: role,
+    label: t(`terms:value.${role}`),
+    hint: t(`team.roleHint.${role}`),
+  }));
 
   function handleSaved(id) {
     navigation.goBack();
@@ -49,9 +55,7 @@ export function UserFormScreen({ navigation, route }) {
       <TextField kind="name" {...form.getField('name')} />
       <TextField kind="email" hint={t('team.emailHint')} {...form.getField('email')} />
       {isSelf && <InlineMessage tone="neutral" icon="lock-outline" message={t('team.ownRole')} />}
-      {!isSelf && !isPortalUser && (
-        <RoleField roles={WORKER_ROLES.filter((role) => isAdmin || role !== 'admin')} {...form.getField('role')} />
-      )}
+      {!isSelf && !isPortalUser && <RadioField options={roleOptions} {...form.getField('role')} />}
       {isPortalUser ? (
         <RecordField
           entity="customer"

@@ -13,6 +13,7 @@ import { useOpenWork } from '#hooks/useOpenWork.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useCurrentUser, useRow } from '#hooks/useRows.js';
 import { useSave } from '#hooks/useSave.js';
+import { canManageRole } from '#repositories/users.js';
 import { LastSyncRow } from './LastSyncRow.jsx';
 import { OpenWorkRow } from './OpenWorkRow.jsx';
 import { UserActions } from './UserActions.jsx';
@@ -31,7 +32,7 @@ export function UserScreen({ navigation, route }) {
   if (!user) return <MissingRecordScreen entity="user" />;
 
   const isAdmin = currentUser.role === 'admin';
-  const canEdit = isAdmin || user.role !== 'admin';
+  const canEdit = canManageRole(currentUser, user.role);
   const hasOpenWork = openWork.workOrders.length > 0;
   const openForm = () => navigation.navigate('UserForm', { userId });
   const reactivateUser = () =>

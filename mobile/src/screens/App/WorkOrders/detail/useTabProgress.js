@@ -1,6 +1,7 @@
 import { useRows } from '#hooks/useRows.js';
 import { useSyncStore } from '#hooks/useSession.js';
 import { useCompletionBlockers } from '#hooks/useWorkOrder.js';
+import { hasWaitingUpload } from '#repositories/attachments.js';
 
 /** Returns, by tab name, `{ openCount, isDone }`: the required items left, and whether the tab's work is recorded. */
 export function useTabProgress(workOrder) {
@@ -11,9 +12,7 @@ export function useTabProgress(workOrder) {
   const tasks = useRows('workOrderTask', filter);
   const responses = useRows('questionnaireResponse', filter);
   const attachments = useRows('attachment', filter);
-  const hasUpload = useSyncStore(({ uploads }) =>
-    uploads.some(({ fields, status }) => fields.ownerId === workOrder.id && status === 'waiting'),
-  );
+  const hasUpload = useSyncStore(({ uploads }) => hasWaitingUpload(uploads, workOrder.id));
 
   const countOpen = (kind) => blockers.filter((blocker) => blocker.kind === kind).length;
   const areAllDone = (rows, isDone) => rows.length > 0 && rows.every(isDone);

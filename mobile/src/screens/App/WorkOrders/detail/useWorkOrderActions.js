@@ -10,6 +10,7 @@ import { useOverlay } from '#hooks/useOverlay.js';
 import { useSave } from '#hooks/useSave.js';
 import { useSession } from '#hooks/useSession.js';
 import { useToast } from '#hooks/useToast.js';
+import { hasWaitingUpload } from '#repositories/attachments.js';
 import { readCompletionBlockers } from '#repositories/checklists.js';
 import { useSignAction } from '../files/useSignAction.js';
 import { BlockersSheet } from './BlockersSheet.jsx';
@@ -61,7 +62,7 @@ export function useWorkOrderActions(workOrder, openTab) {
   /** A closed work order would refuse the files that are still on this phone. */
   async function handleClose() {
     const { uploads } = syncClient.store.getState();
-    if (uploads.some(({ fields, status }) => fields.ownerId === workOrderId && status === 'waiting')) {
+    if (hasWaitingUpload(uploads, workOrderId)) {
       showErrorMessage(t('filesStillSending'));
     } else if (await confirmAction('close')) {
       await saveFields({ status: 'closed' }, 'close');

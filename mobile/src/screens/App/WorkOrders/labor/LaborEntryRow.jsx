@@ -1,5 +1,4 @@
 import { hasOverlap, sumLabor } from '@wrenchbook/domain/labor/laborHours.js';
-import { isOffice } from '@wrenchbook/domain/users/roles.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '#components/atoms/AppText.jsx';
@@ -12,6 +11,7 @@ import { useCustomFieldLines } from '#hooks/useCustomFieldLines.js';
 import { useFormatters } from '#hooks/useFormatters.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useCurrentUser, useRow, useRows } from '#hooks/useRows.js';
+import { isOwnerOrOffice } from '#repositories/users.js';
 
 /** `currency` is null for roles that may not see rates. */
 export function LaborEntryRow({ entry, currency, canEdit }) {
@@ -23,7 +23,7 @@ export function LaborEntryRow({ entry, currency, canEdit }) {
   const customFieldLines = useCustomFieldLines('laborEntry', entry);
   const isOverlapping = hasOverlap(entry, useRows('laborEntry', { technicianId: entry.technicianId }));
   const { startedAt, endedAt, workedHours, billableHours } = entry;
-  const isEditable = canEdit && (isOffice(user.role) || entry.technicianId === user.id);
+  const isEditable = canEdit && isOwnerOrOffice(user, entry.technicianId);
   const timeText = endedAt
     ? formatDayTimeRange(startedAt, endedAt)
     : t('startedAt', { time: formatInstant(startedAt) });

@@ -4,10 +4,11 @@ import { ActionButton } from '#components/atoms/ActionButton.jsx';
 import { AppText } from '#components/atoms/AppText.jsx';
 import { Column } from '#components/atoms/Column.jsx';
 import { Panel } from '#components/atoms/Panel.jsx';
-import { ElapsedTime, formatDuration } from '#components/organisms/labor/ElapsedTime.jsx';
+import { ElapsedTime } from '#components/organisms/labor/ElapsedTime.jsx';
 import { useTimer } from '#components/organisms/labor/useTimer.js';
 import { useAsyncAction } from '#hooks/useAsyncAction.js';
 import { useFormatters } from '#hooks/useFormatters.js';
+import { formatDuration } from '#i18n/formatDuration.js';
 
 const DIGIT_PROPS = { variant: 'timer', align: 'center', maxFontSizeMultiplier: 1 };
 

@@ -9,9 +9,8 @@ import { RecordField } from '#components/molecules/fields/RecordField.jsx';
 import { Sheet } from '#components/organisms/Sheet.jsx';
 import { useEnumOptions } from '#hooks/forms/useEnumOptions.js';
 import { useCurrentUser } from '#hooks/useRows.js';
+import { isWorker } from '#repositories/users.js';
 import { EMPTY_FILTER } from '#repositories/workOrderFilters.js';
-
-const isWorker = (user) => user.role !== 'portal';
 
 export function FilterSheet({ initialFilter, onClose }) {
   const { t } = useTranslation('workOrders');

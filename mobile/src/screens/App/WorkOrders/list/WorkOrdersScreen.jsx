@@ -10,7 +10,6 @@ import { OnlinePagesFooter } from '#components/molecules/OnlinePagesFooter.jsx';
 import { SearchBar } from '#components/molecules/SearchBar.jsx';
 import { SectionHeader } from '#components/molecules/SectionHeader.jsx';
 import { RecordList } from '#components/organisms/RecordList.jsx';
-import { SplitView } from '#components/organisms/SplitView.jsx';
 import { TabScreen } from '#components/organisms/TabScreen.jsx';
 import { WorkOrderCard } from '#components/organisms/workOrders/WorkOrderCard.jsx';
 import { useListSelection } from '#hooks/useListSelection.js';
@@ -19,9 +18,9 @@ import { useScrollReset } from '#hooks/useScrollReset.js';
 import { useWorkOrderList } from '#hooks/useWorkOrderList.js';
 import { EMPTY_FILTER } from '#repositories/workOrderFilters.js';
 import { spacing } from '#themes/layout.js';
-import { WorkOrderDetail } from '../detail/WorkOrderScreen.jsx';
 import { FirstWorkOrderPrompt } from './FirstWorkOrderPrompt.jsx';
 import { ViewChips } from './ViewChips.jsx';
+import { WorkOrderSplitView } from './WorkOrderSplitView.jsx';
 
 const getItemType = (item) => (item.workOrder ? 'card' : 'header');
 
@@ -64,10 +63,7 @@ export function WorkOrdersScreen({ navigation }) {
   );
 
   return (
-    <SplitView
-      detail={selectedId && <WorkOrderDetail key={selectedId} workOrderId={selectedId} />}
-      placeholder={{ icon: 'clipboard-text-outline', title: t('selectTitle'), message: t('selectMessage') }}
-    >
+    <WorkOrderSplitView selectedId={selectedId}>
       <TabScreen
         title={t('title')}
         toolbarContent={<SearchBar value={query} onChange={setQuery} placeholder={t('searchPlaceholder')} canScan />}
@@ -95,7 +91,7 @@ export function WorkOrdersScreen({ navigation }) {
           />
         )}
       </TabScreen>
-    </SplitView>
+    </WorkOrderSplitView>
   );
 }
 

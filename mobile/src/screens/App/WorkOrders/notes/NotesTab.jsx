@@ -1,4 +1,3 @@
-import { compareByCreation } from '@wrenchbook/domain/values/sorting.js';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '#components/atoms/ActionButton.jsx';
 import { EmptyState } from '#components/molecules/EmptyState.jsx';
@@ -7,12 +6,13 @@ import { NoteSheet } from '#components/organisms/notes/NoteSheet.jsx';
 import { RecordList } from '#components/organisms/RecordList.jsx';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useRows } from '#hooks/useRows.js';
+import { sortNewestFirst } from '#repositories/ordering.js';
 import { ReadOnlyMessage } from '../detail/ReadOnlyMessage.jsx';
 
 export function NotesTab({ workOrder, canEdit }) {
   const { t } = useTranslation('workOrders');
   const showOverlay = useOverlay();
-  const notes = [...useRows('note', { workOrderId: workOrder.id })].sort(compareByCreation).reverse();
+  const notes = sortNewestFirst(useRows('note', { workOrderId: workOrder.id }));
   const addAction = {
     label: t('notes.add'),
     icon: 'plus',

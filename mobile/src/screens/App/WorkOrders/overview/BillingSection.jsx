@@ -1,9 +1,8 @@
-import { findCoverage } from '@wrenchbook/domain/equipment/coverage.js';
 import { filterUnexpiredBanks, getBankBalance, selectBank } from '@wrenchbook/domain/hoursBanks/hoursBankCharges.js';
 import { buildUpdate } from '@wrenchbook/domain/mutations/buildMutations.js';
 import { canRead } from '@wrenchbook/domain/mutations/serializeRow.js';
 import { canWrite } from '@wrenchbook/domain/mutations/writeAccess.js';
-import { getCalendarDate } from '@wrenchbook/domain/values/dates.js';
+import { findCoverageAtCreation } from '@wrenchbook/domain/workOrders/workOrderDates.js';
 import { useTranslation } from 'react-i18next';
 import { Column } from '#components/atoms/Column.jsx';
 import { DetailRow } from '#components/molecules/DetailRow.jsx';
@@ -35,7 +34,7 @@ export function BillingSection({ workOrder, canEdit }) {
   if (!workOrder.customerId || !canRead(role, 'workOrder', 'laborBillingType')) return null;
 
   const canChange = canEdit && canWrite(role, 'workOrder', 'update', 'laborBillingType');
-  const coverage = findCoverage(equipment, getCalendarDate(workOrder.createdAt, timeZone));
+  const coverage = findCoverageAtCreation(workOrder, equipment, timeZone);
   const isLaborChargeable = workOrder.laborBillingType === 'chargeable';
   const hasSuggestion = canChange && coverage && isLaborChargeable && workOrder.partsBillingType === 'chargeable';
   const bank = selectBank(filterUnexpiredBanks(banks, today));

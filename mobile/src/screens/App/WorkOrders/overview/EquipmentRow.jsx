@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { findCoverage } from '@wrenchbook/domain/equipment/coverage.js';
 import { getEquipmentTitle } from '@wrenchbook/domain/equipment/getEquipmentTitle.js';
-import { getCalendarDate } from '@wrenchbook/domain/values/dates.js';
+import { findCoverageAtCreation } from '@wrenchbook/domain/workOrders/workOrderDates.js';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '#components/atoms/Badge.jsx';
 import { DetailRow } from '#components/molecules/DetailRow.jsx';
@@ -12,7 +11,7 @@ export function EquipmentRow({ equipment, workOrder }) {
   const { t } = useTranslation('workOrders');
   const { timeZone } = useCompany();
   const navigation = useNavigation();
-  const coverage = findCoverage(equipment, getCalendarDate(workOrder.createdAt, timeZone));
+  const coverage = findCoverageAtCreation(workOrder, equipment, timeZone);
 
   return (
     <DetailRow

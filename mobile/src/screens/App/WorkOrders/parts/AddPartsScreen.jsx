@@ -11,7 +11,7 @@ import { WarehouseSelector } from '#components/organisms/inventory/WarehouseSele
 import { WarehouseSheet } from '#components/organisms/inventory/WarehouseSheet.jsx';
 import { Screen } from '#components/organisms/Screen.jsx';
 import { ScrollContent } from '#components/organisms/ScrollContent.jsx';
-import { parseTypedQuantity } from '#hooks/forms/useQuantitiesForm.js';
+import { parseTypedQuantity } from '#hooks/forms/parseTypedQuantity.js';
 import { useSourceWarehouse } from '#hooks/useInventory.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useCurrentUser, useRow, useRows } from '#hooks/useRows.js';

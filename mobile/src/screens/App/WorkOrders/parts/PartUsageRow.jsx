@@ -1,4 +1,3 @@
-import { isOffice } from '@wrenchbook/domain/users/roles.js';
 import { calculateLineAmount } from '@wrenchbook/domain/values/decimals.js';
 import { ListRow } from '#components/molecules/ListRow.jsx';
 import { RowFigure } from '#components/organisms/inventory/RowFigure.jsx';
@@ -7,6 +6,7 @@ import { useOverlay } from '#hooks/useOverlay.js';
 import { usePartFormatters } from '#hooks/usePartFormatters.js';
 import { useCurrentUser, useRow } from '#hooks/useRows.js';
 import { joinDetails } from '#i18n/joinDetails.js';
+import { isOwnerOrOffice } from '#repositories/users.js';
 import { PartUsageSheet } from './PartUsageSheet.jsx';
 
 export function PartUsageRow({ usage, canEdit, hasPrices }) {
@@ -18,7 +18,7 @@ export function PartUsageRow({ usage, canEdit, hasPrices }) {
   const technician = useRow('user', usage.technicianId);
 
   const isOwn = usage.technicianId === user.id;
-  const isEditable = canEdit && (isOwn || isOffice(user.role));
+  const isEditable = canEdit && isOwnerOrOffice(user, usage.technicianId);
   const amount = hasPrices && formatAmount(calculateLineAmount(usage.quantity, usage.unitPrice));
   const customFieldLines = useCustomFieldLines('partUsage', usage);
 

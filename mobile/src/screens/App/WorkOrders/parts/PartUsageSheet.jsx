@@ -6,8 +6,8 @@ import { QuantityField } from '#components/organisms/inventory/QuantityField.jsx
 import { ShortageWarning } from '#components/organisms/inventory/ShortageWarning.jsx';
 import { useDeleteAction } from '#components/organisms/inventory/useDeleteAction.js';
 import { WarehouseField } from '#components/organisms/inventory/WarehouseField.jsx';
+import { parseTypedQuantity } from '#hooks/forms/parseTypedQuantity.js';
 import { useEntityForm } from '#hooks/forms/useEntityForm.js';
-import { parseTypedQuantity } from '#hooks/forms/useQuantitiesForm.js';
 import { useCompany, useCurrentUser, useRow } from '#hooks/useRows.js';
 
 export function PartUsageSheet({ usage, onClose }) {

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { canRead } from '@wrenchbook/domain/mutations/serializeRow.js';
 import { canWrite } from '@wrenchbook/domain/mutations/writeAccess.js';
 import { calculateLineAmount, sumDecimals } from '@wrenchbook/domain/values/decimals.js';
-import { compareByCreation } from '@wrenchbook/domain/values/sorting.js';
 import { isOpen } from '@wrenchbook/domain/workOrders/workOrderValues.js';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '#components/atoms/ActionButton.jsx';
@@ -12,6 +11,7 @@ import { TotalCard } from '#components/organisms/inventory/TotalCard.jsx';
 import { ScrollContent } from '#components/organisms/ScrollContent.jsx';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useCurrentUser, useRows } from '#hooks/useRows.js';
+import { sortOldestFirst } from '#repositories/ordering.js';
 import { ReadOnlyMessage } from '../detail/ReadOnlyMessage.jsx';
 import { ExtraChargeRow } from './ExtraChargeRow.jsx';
 import { ExtraChargeSheet } from './ExtraChargeSheet.jsx';
@@ -19,17 +19,15 @@ import { PartUsageRow } from './PartUsageRow.jsx';
 import { PlannedPartRow } from './PlannedPartRow.jsx';
 import { PlanProgress } from './PlanProgress.jsx';
 
-const sortByCreation = (rows) => [...rows].sort(compareByCreation);
-
 export function PartsTab({ workOrder, canEdit }) {
   const { id: workOrderId, partsBillingType } = workOrder;
   const { t } = useTranslation('inventory');
   const { role } = useCurrentUser();
   const navigation = useNavigation();
   const showOverlay = useOverlay();
-  const plannedParts = sortByCreation(useRows('plannedPart', { workOrderId }));
-  const usages = sortByCreation(useRows('partUsage', { workOrderId }));
-  const charges = sortByCreation(useRows('extraCharge', { workOrderId }));
+  const plannedParts = sortOldestFirst(useRows('plannedPart', { workOrderId }));
+  const usages = sortOldestFirst(useRows('partUsage', { workOrderId }));
+  const charges = sortOldestFirst(useRows('extraCharge', { workOrderId }));
 
   const hasPrices = canRead(role, 'partUsage', 'unitPrice');
   const canPlan = canEdit && isOpen(workOrder) && canWrite(role, 'plannedPart', 'create');

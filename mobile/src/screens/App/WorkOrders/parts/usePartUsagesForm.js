@@ -1,8 +1,8 @@
 import { createRequiredError } from '@wrenchbook/domain/errors/DomainError.js';
 import { buildCreate } from '@wrenchbook/domain/mutations/buildMutations.js';
 import { useTranslation } from 'react-i18next';
+import { buildCustomFieldSchemas } from '#hooks/forms/buildCustomFieldSchemas.js';
 import { useCustomFieldDefinitions } from '#hooks/forms/useCustomFieldDefinitions.js';
-import { buildCustomFieldSchemas } from '#hooks/forms/useEntityForm.js';
 import { useQuantitiesForm } from '#hooks/forms/useQuantitiesForm.js';
 import { useRow } from '#hooks/useRows.js';
 import { useSession } from '#hooks/useSession.js';

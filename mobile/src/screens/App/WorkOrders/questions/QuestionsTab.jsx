@@ -1,11 +1,11 @@
 import { buildCreate } from '@wrenchbook/domain/mutations/buildMutations.js';
 import { canWrite } from '@wrenchbook/domain/mutations/writeAccess.js';
-import { compareByCreation } from '@wrenchbook/domain/values/sorting.js';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '#components/atoms/ActionButton.jsx';
 import { AppText } from '#components/atoms/AppText.jsx';
 import { EmptyState } from '#components/molecules/EmptyState.jsx';
 import { useCurrentUser, useRows } from '#hooks/useRows.js';
+import { sortOldestFirst } from '#repositories/ordering.js';
 import { RequirementsContent } from '../requirements/RequirementsContent.jsx';
 import { useAddTemplateAction } from '../requirements/useAddTemplateAction.js';
 import { QuestionnaireSection } from './QuestionnaireSection.jsx';
@@ -14,7 +14,7 @@ export function QuestionsTab({ workOrder, canEdit }) {
   const { t } = useTranslation('checklists');
   const { role } = useCurrentUser();
   const workOrderId = workOrder.id;
-  const responses = [...useRows('questionnaireResponse', { workOrderId })].sort(compareByCreation);
+  const responses = sortOldestFirst(useRows('questionnaireResponse', { workOrderId }));
   const hasResponses = responses.length > 0;
   const canAdd = canEdit && canWrite(role, 'questionnaireResponse', 'create');
   const addAction = useAddTemplateAction({

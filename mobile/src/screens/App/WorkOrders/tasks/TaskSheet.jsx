@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SwitchField } from '#components/molecules/fields/SwitchField.jsx';
 import { TextField } from '#components/molecules/fields/TextField.jsx';
 import { FormSheet } from '#components/organisms/FormSheet.jsx';
-import { useConfirmedDelete } from '#components/organisms/useConfirmedDelete.js';
+import { useDeleteAction } from '#components/organisms/inventory/useDeleteAction.js';
 import { useEntityForm } from '#hooks/forms/useEntityForm.js';
 import { useCurrentUser } from '#hooks/useRows.js';
 
@@ -11,7 +11,8 @@ import { useCurrentUser } from '#hooks/useRows.js';
 export function TaskSheet({ task, initialValues, onClose }) {
   const { t } = useTranslation('checklists');
   const { role } = useCurrentUser();
-  const deleteConfirmed = useConfirmedDelete();
+  const confirmation = { title: t('removeTitle', { label: task?.label }), confirmLabel: t('common:remove') };
+  const deleteAction = useDeleteAction('workOrderTask', task, confirmation, onClose);
   const form = useEntityForm({
     entity: 'workOrderTask',
     row: task,
@@ -20,16 +21,11 @@ export function TaskSheet({ task, initialValues, onClose }) {
     onSaved: onClose,
   });
 
-  async function handleRemove() {
-    const texts = { title: t('removeTitle', { label: task.label }), confirmLabel: t('common:remove') };
-    if (await deleteConfirmed('workOrderTask', task.id, texts)) onClose();
-  }
-
   return (
     <FormSheet
       form={form}
       title={t(task ? 'tasks.edit' : 'tasks.new')}
-      secondaryAction={task && { label: t('common:remove'), variant: 'danger', onPress: handleRemove }}
+      secondaryAction={deleteAction}
       onClose={onClose}
     >
       <TextField
