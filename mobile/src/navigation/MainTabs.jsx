@@ -1,8 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { EMPLOYEE_ROLES, ROLES, WORKER_ROLES } from '@wrenchbook/domain/users/roles.js';
 import { useTranslation } from 'react-i18next';
+import { useNotificationAlerts } from '#hooks/notifications/useNotificationAlerts.js';
 import { useLayout } from '#hooks/useLayout.js';
-import { useNotificationAlerts } from '#hooks/useNotificationAlerts.js';
 import { useCurrentUser } from '#hooks/useRows.js';
 import { MoreScreen } from '#screens/App/Account/MoreScreen.jsx';
 import { CustomersScreen } from '#screens/App/Customers/CustomersScreen.jsx';

@@ -1,7 +1,7 @@
 import * as Haptics from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDescriptorSummary } from '#hooks/useDescriptorSummary.js';
+import { useDescriptorSummary } from '#hooks/formatting/useDescriptorSummary.js';
 import { moveItem } from '#repositories/ordering.js';
 import { spacing } from '#themes/layout.js';
 import { IconButton } from '../atoms/IconButton.jsx';

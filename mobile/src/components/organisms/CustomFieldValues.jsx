@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { useTypedValueFormatter } from '#hooks/formatting/useTypedValueFormatter.js';
 import { useCustomFieldDefinitions } from '#hooks/forms/useCustomFieldDefinitions.js';
-import { useTypedValueFormatter } from '#hooks/useTypedValueFormatter.js';
 import { DetailRow } from '../molecules/DetailRow.jsx';
 import { Section } from '../molecules/Section.jsx';
 

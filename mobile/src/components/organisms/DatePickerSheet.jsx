@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { useAdapters } from '#hooks/useEnvironment.js';
-import { useFormatters } from '#hooks/useFormatters.js';
 import { useAppTheme } from '#hooks/useTheme.js';
 import { ActionButton } from '../atoms/ActionButton.jsx';
 import { Sheet } from './Sheet.jsx';

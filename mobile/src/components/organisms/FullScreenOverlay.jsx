@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useBackHandler } from '#hooks/useBackHandler.js';
+import { useBackHandler } from '#hooks/routing/useBackHandler.js';
 import { useStyles } from '#hooks/useTheme.js';
 import { AppBar } from '../molecules/AppBar.jsx';
 

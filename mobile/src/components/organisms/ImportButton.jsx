@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '#components/atoms/ActionButton.jsx';
-import { useHasRoute } from '#hooks/useHasRoute.js';
+import { useHasRoute } from '#hooks/routing/useHasRoute.js';
 
 /** Opens the spreadsheet import of `collection`. It renders nothing for roles that may not import. */
 export function ImportButton({ collection }) {

@@ -1,8 +1,8 @@
 import { translateError } from '@wrenchbook/domain/errors/translateError.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useInvitation } from '#hooks/accounts/useInvitation.js';
 import { useCopyText } from '#hooks/useCopyText.js';
-import { useInvitation } from '#hooks/useInvitation.js';
 import { useCurrentUser, useRow } from '#hooks/useRows.js';
 import { isConnectionError } from '#services/api/apiErrors.js';
 import { InlineMessage } from '../molecules/InlineMessage.jsx';

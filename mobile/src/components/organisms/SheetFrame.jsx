@@ -5,7 +5,7 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SheetContext } from '#context/contexts.js';
-import { useBackHandler } from '#hooks/useBackHandler.js';
+import { useBackHandler } from '#hooks/routing/useBackHandler.js';
 import { useStyles } from '#hooks/useTheme.js';
 import { radius, spacing } from '#themes/layout.js';
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { PasswordField } from '#components/molecules/fields/PasswordField.jsx';
 import { TextField } from '#components/molecules/fields/TextField.jsx';
 import { OnlineSubmitButton } from '#components/molecules/OnlineSubmitButton.jsx';
+import { useAuthRequests } from '#hooks/accounts/useAuthRequests.js';
 import { useOnlineForm } from '#hooks/forms/useOnlineForm.js';
-import { useAuthRequests } from '#hooks/useAuthRequests.js';
 import { AuthLayout } from './AuthLayout.jsx';
 
 const INITIAL_VALUES = { companyName: '', name: '', email: '', password: '' };

@@ -1,7 +1,7 @@
 import { toCalendarDate } from '@wrenchbook/domain/values/dates.js';
 import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '#hooks/useFormatters.js';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { DatePickerSheet } from '../../organisms/DatePickerSheet.jsx';
 import { PickerField } from './PickerField.jsx';

@@ -1,7 +1,7 @@
 import { set } from 'date-fns/set';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useFormatters } from '#hooks/useFormatters.js';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { Row } from '../../atoms/Row.jsx';
 import { DatePickerSheet } from '../../organisms/DatePickerSheet.jsx';

@@ -13,7 +13,6 @@ export function SelectField({
   onChange,
   options,
   isClearable = false,
-  style,
   'aria-label': name = label,
 }) {
   const { t } = useTranslation();
@@ -22,7 +21,7 @@ export function SelectField({
   const text = options.find((option) => option.value === value)?.label;
 
   return (
-    <FieldFrame label={label} hint={hint} error={error} style={style}>
+    <FieldFrame label={label} hint={hint} error={error}>
       <ChoicePicker
         label={name}
         options={options}

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession, useSyncStore } from '#hooks/useSession.js';
 import { useSyncStatus } from '#hooks/useSyncStatus.js';
-import { countUnsentReportChanges } from '#repositories/unsentReportChanges.js';
+import { countUnsentReportChanges } from '#repositories/workOrders/unsentReportChanges.js';
 import { ActionButton } from '../../atoms/ActionButton.jsx';
 import { Column } from '../../atoms/Column.jsx';
 import { InlineMessage } from '../../molecules/InlineMessage.jsx';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { useShareDownload } from '#hooks/online/useShareDownload.js';
 import { useAsyncAction } from '#hooks/useAsyncAction.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useSession } from '#hooks/useSession.js';
-import { useShareDownload } from '#hooks/useShareDownload.js';
 import { useToast } from '#hooks/useToast.js';
-import { countUnsentReportChanges } from '#repositories/unsentReportChanges.js';
+import { countUnsentReportChanges } from '#repositories/workOrders/unsentReportChanges.js';
 import { UnsentWorkSheet } from './UnsentWorkSheet.jsx';
 
 /** The service report of `workOrder`. The server builds it, so the work on this phone must be sent first. */

@@ -6,9 +6,9 @@ import { Badge } from '#components/atoms/Badge.jsx';
 import { Panel } from '#components/atoms/Panel.jsx';
 import { ProgressBar } from '#components/atoms/ProgressBar.jsx';
 import { Row } from '#components/atoms/Row.jsx';
-import { useFormatters } from '#hooks/useFormatters.js';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { useToday } from '#hooks/useNow.js';
-import { isBankExpired, isBankOverdrawn } from '#repositories/hoursBanks.js';
+import { isBankExpired, isBankOverdrawn } from '#repositories/customers/hoursBanks.js';
 import { spacing } from '#themes/layout.js';
 
 /** The balance and expiry of an hours bank. */

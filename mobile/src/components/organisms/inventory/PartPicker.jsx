@@ -4,15 +4,15 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NoMatches } from '#components/molecules/NoMatches.jsx';
 import { SearchBar } from '#components/molecules/SearchBar.jsx';
-import { usePartCatalog } from '#hooks/useInventory.js';
+import { usePartCatalog } from '#hooks/inventory/useInventory.js';
+import { useScrollReset } from '#hooks/lists/useScrollReset.js';
 import { useCurrentUser, useRows } from '#hooks/useRows.js';
-import { useScrollReset } from '#hooks/useScrollReset.js';
+import { buildPickerSections } from '#repositories/inventory/partCatalog.js';
 import { filterSections } from '#repositories/listSections.js';
-import { buildPickerSections } from '#repositories/partCatalog.js';
 import { DiscardGuard } from '../DiscardGuard.jsx';
+import { GroupedList } from '../GroupedList.jsx';
 import { Screen } from '../Screen.jsx';
 import { FirstPartPrompt } from './FirstPartPrompt.jsx';
-import { GroupedList } from './GroupedList.jsx';
 
 /**
  * A screen that searches the catalog and takes a quantity for any number of parts, in a `useQuantitiesForm` form.

@@ -1,5 +1,5 @@
-import { useOnHand } from '#hooks/useInventory.js';
-import { usePartFormatters } from '#hooks/usePartFormatters.js';
+import { usePartFormatters } from '#hooks/formatting/usePartFormatters.js';
+import { useOnHand } from '#hooks/inventory/useInventory.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 import { QuantityRow } from './QuantityRow.jsx';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { InlineMessage } from '#components/molecules/InlineMessage.jsx';
-import { useOnHand } from '#hooks/useInventory.js';
-import { usePartFormatters } from '#hooks/usePartFormatters.js';
+import { usePartFormatters } from '#hooks/formatting/usePartFormatters.js';
+import { useOnHand } from '#hooks/inventory/useInventory.js';
 
 /** Warns when taking `quantity` of `part` would leave `warehouse` below zero, and renders nothing otherwise. */
 export function ShortageWarning({ part, warehouse, quantity }) {

@@ -4,7 +4,7 @@ import { RecordField } from '#components/molecules/fields/RecordField.jsx';
 import { useEntityForm } from '#hooks/forms/useEntityForm.js';
 import { CreatableRecordField } from '../CreatableRecordField.jsx';
 import { FormSheet } from '../FormSheet.jsx';
-import { useDeleteAction } from './useDeleteAction.js';
+import { useDeleteAction } from '../useDeleteAction.js';
 
 /** Edits `supplierPart`, or adds a number for `partId` or from `supplierId`. */
 export function SupplierPartSheet({ supplierPart, partId, supplierId, onClose }) {

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '#components/atoms/AppText.jsx';
 import { Panel } from '#components/atoms/Panel.jsx';
 import { Row } from '#components/atoms/Row.jsx';
-import { usePartFormatters } from '#hooks/usePartFormatters.js';
+import { usePartFormatters } from '#hooks/formatting/usePartFormatters.js';
 
 /** An `amount` in the company's currency, after its `label` and an optional `badge`. */
 export function TotalCard({ label, amount, badge }) {

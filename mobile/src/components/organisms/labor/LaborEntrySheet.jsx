@@ -3,15 +3,15 @@ import { isAssignable, isOffice } from '@wrenchbook/domain/users/roles.js';
 import { addHours } from 'date-fns/addHours';
 import { startOfMinute } from 'date-fns/startOfMinute';
 import { useTranslation } from 'react-i18next';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { useEntityForm } from '#hooks/forms/useEntityForm.js';
-import { useFormatters } from '#hooks/useFormatters.js';
 import { useCurrentUser } from '#hooks/useRows.js';
 import { DateTimeField } from '../../molecules/fields/DateTimeField.jsx';
 import { DecimalField } from '../../molecules/fields/DecimalField.jsx';
 import { RecordField } from '../../molecules/fields/RecordField.jsx';
 import { TextField } from '../../molecules/fields/TextField.jsx';
 import { FormSheet } from '../FormSheet.jsx';
-import { useDeleteAction } from '../inventory/useDeleteAction.js';
+import { useDeleteAction } from '../useDeleteAction.js';
 
 const FIELD_NAMES = ['workOrderId', 'technicianId', 'startedAt', 'endedAt', 'billableHours', 'description', 'rate'];
 

@@ -1,6 +1,6 @@
 import { canWrite } from '@wrenchbook/domain/mutations/writeAccess.js';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '#hooks/useFormatters.js';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useCurrentUser, useIsPending, useRow } from '#hooks/useRows.js';
 import { isOwnerOrOffice } from '#repositories/users.js';

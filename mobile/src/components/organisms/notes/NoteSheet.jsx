@@ -4,7 +4,7 @@ import { useCurrentUser } from '#hooks/useRows.js';
 import { SwitchField } from '../../molecules/fields/SwitchField.jsx';
 import { TextField } from '../../molecules/fields/TextField.jsx';
 import { FormSheet } from '../FormSheet.jsx';
-import { useDeleteAction } from '../inventory/useDeleteAction.js';
+import { useDeleteAction } from '../useDeleteAction.js';
 
 /** Edits `note`, or adds one to `workOrderId`. */
 export function NoteSheet({ note, workOrderId = note.workOrderId, onClose }) {

@@ -1,12 +1,12 @@
 import { isAssignable } from '@wrenchbook/domain/users/roles.js';
 import { useTranslation } from 'react-i18next';
+import { useScheduleFormatters } from '#hooks/formatting/useScheduleFormatters.js';
 import { useNow } from '#hooks/useNow.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useRow, useRows } from '#hooks/useRows.js';
-import { useVisits } from '#hooks/useSchedule.js';
-import { useScheduleFormatters } from '#hooks/useScheduleFormatters.js';
+import { useVisits } from '#hooks/workOrders/useSchedule.js';
 import { joinDetails } from '#i18n/joinDetails.js';
-import { buildTechnicianDay } from '#repositories/schedule.js';
+import { buildTechnicianDay } from '#repositories/schedule/schedule.js';
 import { getSearchText } from '#repositories/search.js';
 import { sortFieldStaffFirst } from '#repositories/users.js';
 import { PickerField } from '../../molecules/fields/PickerField.jsx';

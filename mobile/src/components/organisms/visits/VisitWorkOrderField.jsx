@@ -2,10 +2,10 @@ import { getWorkOrderTitle } from '@wrenchbook/domain/workOrders/workOrderValues
 import { useTranslation } from 'react-i18next';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useRow } from '#hooks/useRows.js';
-import { useOpenWorkOrders } from '#hooks/useSchedule.js';
 import { useSession } from '#hooks/useSession.js';
+import { useOpenWorkOrders } from '#hooks/workOrders/useSchedule.js';
 import { joinDetails } from '#i18n/joinDetails.js';
-import { addSearchTexts } from '#repositories/workOrderList.js';
+import { addSearchTexts } from '#repositories/workOrders/workOrderList.js';
 import { PickerField } from '../../molecules/fields/PickerField.jsx';
 import { PickerSheet } from '../PickerSheet.jsx';
 

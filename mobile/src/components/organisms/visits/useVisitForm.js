@@ -6,10 +6,10 @@ import { useState } from 'react';
 import { useEntityForm } from '#hooks/forms/useEntityForm.js';
 import { useNow, useToday } from '#hooks/useNow.js';
 import { useCurrentUser } from '#hooks/useRows.js';
-import { useVisits } from '#hooks/useSchedule.js';
 import { useSession } from '#hooks/useSession.js';
-import { buildUnassignment, listOpenVisits, suggestVisitTimes } from '#repositories/schedule.js';
-import { buildInterval, DEFAULT_VISIT_MINUTES } from '#repositories/scheduleTimes.js';
+import { useVisits } from '#hooks/workOrders/useSchedule.js';
+import { buildUnassignment, listOpenVisits, suggestVisitTimes } from '#repositories/schedule/schedule.js';
+import { buildInterval, DEFAULT_VISIT_MINUTES } from '#repositories/schedule/scheduleTimes.js';
 
 const FIELD_NAMES = ['workOrderId', 'technicianId', 'startsAt', 'endsAt'];
 

@@ -2,11 +2,11 @@ import { getFinishedAt, isPastDue } from '@wrenchbook/domain/workOrders/workOrde
 import { isOpen } from '@wrenchbook/domain/workOrders/workOrderValues.js';
 import { isToday } from 'date-fns/isToday';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '#hooks/useFormatters.js';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { useToday } from '#hooks/useNow.js';
 import { useRow, useRows } from '#hooks/useRows.js';
 import { joinDetails } from '#i18n/joinDetails.js';
-import { findNextVisit } from '#repositories/workOrderList.js';
+import { findNextVisit } from '#repositories/workOrders/workOrderList.js';
 
 /** Returns `{ text, isOverdue }`: when a work order is next due or was finished, and what it is waiting for. */
 export function useWorkOrderTiming(workOrder) {

@@ -5,7 +5,7 @@ import { RowGroup } from '#components/molecules/RowGroup.jsx';
 import { Section } from '#components/molecules/Section.jsx';
 import { ScrollContent } from '#components/organisms/ScrollContent.jsx';
 import { TabScreen } from '#components/organisms/TabScreen.jsx';
-import { useHasRoute } from '#hooks/useHasRoute.js';
+import { useHasRoute } from '#hooks/routing/useHasRoute.js';
 import { useCompany, useCurrentUser } from '#hooks/useRows.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 

@@ -3,7 +3,7 @@ import { AppText } from '#components/atoms/AppText.jsx';
 import { Column } from '#components/atoms/Column.jsx';
 import { Row } from '#components/atoms/Row.jsx';
 import { useStyles } from '#hooks/useTheme.js';
-import { parseArticleBody } from '#repositories/articleBody.js';
+import { parseArticleBody } from '#repositories/articles/articleBody.js';
 import { radius, spacing } from '#themes/layout.js';
 
 const LINE_HEIGHT = 26;

@@ -5,7 +5,7 @@ import { Column } from '#components/atoms/Column.jsx';
 import { Panel } from '#components/atoms/Panel.jsx';
 import { BadgeRow } from '#components/molecules/BadgeRow.jsx';
 import { joinDetails } from '#i18n/joinDetails.js';
-import { getExcerpt } from '#repositories/articleSearch.js';
+import { getExcerpt } from '#repositories/articles/articleSearch.js';
 import { useAudienceBadge } from './useAudienceBadge.js';
 
 export function ArticleCard({ article, fileCount, query }) {

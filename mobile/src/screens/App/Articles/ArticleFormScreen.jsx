@@ -10,7 +10,7 @@ import { FormScreen } from '#components/organisms/FormScreen.jsx';
 import { useEntityForm } from '#hooks/forms/useEntityForm.js';
 import { useEnumOptions } from '#hooks/forms/useEnumOptions.js';
 import { useRow, useRows } from '#hooks/useRows.js';
-import { includesTag, listTags } from '#repositories/articleSearch.js';
+import { includesTag, listTags } from '#repositories/articles/articleSearch.js';
 
 const MAX_SUGGESTED_TAGS = 6;
 

@@ -16,7 +16,7 @@ import { Screen } from '#components/organisms/Screen.jsx';
 import { ScrollContent } from '#components/organisms/ScrollContent.jsx';
 import { useDetailActions } from '#components/organisms/useDetailActions.js';
 import { useRemovalActions } from '#components/organisms/useRemovalActions.js';
-import { useFormatters } from '#hooks/useFormatters.js';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { useCurrentUser, useIsPending, useRow, useRows } from '#hooks/useRows.js';
 import { spacing } from '#themes/layout.js';
 import { ArticleBody } from './ArticleBody.jsx';

@@ -10,9 +10,9 @@ import { SearchBar } from '#components/molecules/SearchBar.jsx';
 import { SectionHeader } from '#components/molecules/SectionHeader.jsx';
 import { RecordList } from '#components/organisms/RecordList.jsx';
 import { Screen } from '#components/organisms/Screen.jsx';
+import { useScrollReset } from '#hooks/lists/useScrollReset.js';
 import { useCurrentUser, useRows } from '#hooks/useRows.js';
-import { useScrollReset } from '#hooks/useScrollReset.js';
-import { buildArticleIndex, includesTag, listTags, searchArticles } from '#repositories/articleSearch.js';
+import { buildArticleIndex, includesTag, listTags, searchArticles } from '#repositories/articles/articleSearch.js';
 import { ArticleCard } from './ArticleCard.jsx';
 
 // Rarer tags are found through the search.

@@ -5,8 +5,8 @@ import { TextField } from '#components/molecules/fields/TextField.jsx';
 import { FormScreen } from '#components/organisms/FormScreen.jsx';
 import { useEntityForm } from '#hooks/forms/useEntityForm.js';
 import { useCompany, useRow } from '#hooks/useRows.js';
+import { getRequiredCoordinates } from '#repositories/customers/coordinates.js';
 import { CoordinateFields } from './location/CoordinateFields.jsx';
-import { getRequiredCoordinates } from './location/coordinates.js';
 
 const FIELD_NAMES = ['name', 'phone', 'email', 'address', 'latitude', 'longitude', 'defaultRate', 'currency', 'notes'];
 

@@ -10,10 +10,10 @@ import { ImportButton } from '#components/organisms/ImportButton.jsx';
 import { RecordList } from '#components/organisms/RecordList.jsx';
 import { SplitView } from '#components/organisms/SplitView.jsx';
 import { TabScreen } from '#components/organisms/TabScreen.jsx';
-import { useCustomerList } from '#hooks/useCustomerList.js';
-import { useListSelection } from '#hooks/useListSelection.js';
+import { useCustomerList } from '#hooks/customers/useCustomerList.js';
+import { useScrollReset } from '#hooks/lists/useScrollReset.js';
+import { useListSelection } from '#hooks/routing/useListSelection.js';
 import { useRow } from '#hooks/useRows.js';
-import { useScrollReset } from '#hooks/useScrollReset.js';
 import { CustomerCard } from './CustomerCard.jsx';
 import { CustomerDetail } from './detail/CustomerScreen.jsx';
 

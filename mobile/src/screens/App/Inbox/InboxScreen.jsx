@@ -4,7 +4,7 @@ import { EmptyState } from '#components/molecules/EmptyState.jsx';
 import { SectionHeader } from '#components/molecules/SectionHeader.jsx';
 import { RecordList } from '#components/organisms/RecordList.jsx';
 import { Screen } from '#components/organisms/Screen.jsx';
-import { useOpenNotification } from '#hooks/useOpenNotification.js';
+import { useOpenNotification } from '#hooks/notifications/useOpenNotification.js';
 import { useRows } from '#hooks/useRows.js';
 import { useSave } from '#hooks/useSave.js';
 import { sortNewestFirst } from '#repositories/ordering.js';

@@ -4,7 +4,7 @@ import { AppText } from '#components/atoms/AppText.jsx';
 import { Column } from '#components/atoms/Column.jsx';
 import { IconTile } from '#components/atoms/IconTile.jsx';
 import { Panel } from '#components/atoms/Panel.jsx';
-import { useFormatters } from '#hooks/useFormatters.js';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { useStyles } from '#hooks/useTheme.js';
 import { radius, spacing } from '#themes/layout.js';
 

@@ -5,7 +5,7 @@ import { SearchBar } from '#components/molecules/SearchBar.jsx';
 import { SegmentedControl } from '#components/molecules/SegmentedControl.jsx';
 import { SplitView } from '#components/organisms/SplitView.jsx';
 import { TabScreen } from '#components/organisms/TabScreen.jsx';
-import { useListSelection } from '#hooks/useListSelection.js';
+import { useListSelection } from '#hooks/routing/useListSelection.js';
 import { PurchaseOrderList } from '#screens/App/Purchasing/orders/PurchaseOrderList.jsx';
 import { PurchaseOrderDetail } from '#screens/App/Purchasing/orders/PurchaseOrderScreen.jsx';
 import { SupplierList } from '#screens/App/Purchasing/suppliers/SupplierList.jsx';

@@ -1,6 +1,4 @@
-import { EMPLOYEE_ROLES, OFFICE_ROLES, WORKER_ROLES } from '@wrenchbook/domain/users/roles.js';
-import { AddPartsScreen } from '#screens/App/WorkOrders/parts/AddPartsScreen.jsx';
-import { PlanPartsScreen } from '#screens/App/WorkOrders/parts/PlanPartsScreen.jsx';
+import { EMPLOYEE_ROLES, OFFICE_ROLES } from '@wrenchbook/domain/users/roles.js';
 import { PartFigureScreen } from './parts/PartFigureScreen.jsx';
 import { PartFormScreen } from './parts/PartFormScreen.jsx';
 import { PartScreen } from './parts/PartScreen.jsx';
@@ -9,8 +7,6 @@ import { RestockScreen } from './warehouses/RestockScreen.jsx';
 import { WarehouseScreen } from './warehouses/WarehouseScreen.jsx';
 
 export const inventoryRoutes = [
-  { name: 'AddParts', component: AddPartsScreen, roles: WORKER_ROLES, isModal: true },
-  { name: 'PlanParts', component: PlanPartsScreen, roles: EMPLOYEE_ROLES, isModal: true },
   { name: 'Part', component: PartScreen, roles: EMPLOYEE_ROLES },
   { name: 'PartForm', component: PartFormScreen, roles: OFFICE_ROLES, isModal: true },
   { name: 'PartFigure', component: PartFigureScreen, roles: EMPLOYEE_ROLES },

@@ -1,6 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useRefetchWhenSynced } from '#hooks/useRefetchWhenSynced.js';
+import { useRefetchWhenSynced } from '#hooks/online/useRefetchWhenSynced.js';
 import { useSession } from '#hooks/useSession.js';
 
 /** Reads a paged report. Returns TanStack Query's result, with the `rows` of all pages so far. */

@@ -1,5 +1,5 @@
+import { useShareDownload } from '#hooks/online/useShareDownload.js';
 import { useToday } from '#hooks/useNow.js';
-import { useShareDownload } from '#hooks/useShareDownload.js';
 
 const MAX_NAME_LENGTH = 60;
 

@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '#components/molecules/EmptyState.jsx';
 import { NoMatches } from '#components/molecules/NoMatches.jsx';
 import { OnlinePagesFooter } from '#components/molecules/OnlinePagesFooter.jsx';
+import { QueryPlaceholder } from '#components/molecules/QueryPlaceholder.jsx';
 import { SearchBar } from '#components/molecules/SearchBar.jsx';
 import { RecordList } from '#components/organisms/RecordList.jsx';
 import { Screen } from '#components/organisms/Screen.jsx';
-import { useDebouncedValue } from '#hooks/useDebouncedValue.js';
-import { useNewWorkAction } from '#hooks/useNewWorkAction.js';
-import { useOnlinePages } from '#hooks/useOnlineQuery.js';
-import { useRefetchWhenSynced } from '#hooks/useRefetchWhenSynced.js';
-import { useScrollReset } from '#hooks/useScrollReset.js';
-import { QueryPlaceholder } from '../Office/QueryPlaceholder.jsx';
+import { useDebouncedValue } from '#hooks/lists/useDebouncedValue.js';
+import { useScrollReset } from '#hooks/lists/useScrollReset.js';
+import { useOnlinePages } from '#hooks/online/useOnlineQuery.js';
+import { useRefetchWhenSynced } from '#hooks/online/useRefetchWhenSynced.js';
+import { useNewWorkAction } from '#hooks/workOrders/useNewWorkAction.js';
 import { RequestCard } from './list/RequestCard.jsx';
 
 /** Every request of the customer, read from the server because the phone holds only the recent ones. */

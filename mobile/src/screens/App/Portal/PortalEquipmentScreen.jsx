@@ -4,12 +4,12 @@ import { EmptyState } from '#components/molecules/EmptyState.jsx';
 import { FloatingButton } from '#components/molecules/FloatingButton.jsx';
 import { NoMatches } from '#components/molecules/NoMatches.jsx';
 import { SearchBar } from '#components/molecules/SearchBar.jsx';
+import { EquipmentCardList } from '#components/organisms/equipment/EquipmentCardList.jsx';
 import { TabScreen } from '#components/organisms/TabScreen.jsx';
-import { useEquipmentList } from '#hooks/useEquipmentList.js';
-import { useListSelection } from '#hooks/useListSelection.js';
-import { useNewWorkAction } from '#hooks/useNewWorkAction.js';
+import { useEquipmentList } from '#hooks/equipment/useEquipmentList.js';
+import { useListSelection } from '#hooks/routing/useListSelection.js';
 import { useCompany } from '#hooks/useRows.js';
-import { EquipmentCardList } from '../Equipment/list/EquipmentCardList.jsx';
+import { useNewWorkAction } from '#hooks/workOrders/useNewWorkAction.js';
 import { EquipmentSplitView } from '../Equipment/list/EquipmentSplitView.jsx';
 
 export function PortalEquipmentScreen() {

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '#components/molecules/EmptyState.jsx';
 import { FloatingButton } from '#components/molecules/FloatingButton.jsx';
+import { HoursBankCards } from '#components/organisms/hoursBanks/HoursBankCards.jsx';
+import { HoursBankStatement } from '#components/organisms/hoursBanks/HoursBankStatement.jsx';
 import { ScrollContent } from '#components/organisms/ScrollContent.jsx';
 import { TabScreen } from '#components/organisms/TabScreen.jsx';
-import { useNewWorkAction } from '#hooks/useNewWorkAction.js';
 import { useCompany, useRows } from '#hooks/useRows.js';
-import { HoursBankCards } from '../Customers/hoursBanks/HoursBankCards.jsx';
-import { HoursBankStatement } from '../Customers/hoursBanks/HoursBankStatement.jsx';
+import { useNewWorkAction } from '#hooks/workOrders/useNewWorkAction.js';
 
 export function PortalHoursScreen() {
   const { t } = useTranslation('customers');

@@ -6,12 +6,12 @@ import { useServiceReport } from '#components/organisms/attachments/useServiceRe
 import { NoteSheet } from '#components/organisms/notes/NoteSheet.jsx';
 import { Screen } from '#components/organisms/Screen.jsx';
 import { ScrollContent } from '#components/organisms/ScrollContent.jsx';
+import { SummaryCard } from '#components/organisms/workOrders/SummaryCard.jsx';
 import { WorkOrderLoadingScreen } from '#components/organisms/workOrders/WorkOrderLoadingScreen.jsx';
-import { useNewWorkAction } from '#hooks/useNewWorkAction.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useCompany } from '#hooks/useRows.js';
-import { useWorkOrder } from '#hooks/useWorkOrder.js';
-import { SummaryCard } from '../WorkOrders/overview/SummaryCard.jsx';
+import { useNewWorkAction } from '#hooks/workOrders/useNewWorkAction.js';
+import { useWorkOrder } from '#hooks/workOrders/useWorkOrder.js';
 import { ProgressCard } from './detail/ProgressCard.jsx';
 import { RequestFacts } from './detail/RequestFacts.jsx';
 import { RequestNotes } from './detail/RequestNotes.jsx';

@@ -1,7 +1,7 @@
 import { getProgressSummary } from '@wrenchbook/domain/workOrders/customerProgress.js';
 import { isSameDay } from 'date-fns';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '#hooks/useFormatters.js';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { useNow } from '#hooks/useNow.js';
 import { useRow, useRows } from '#hooks/useRows.js';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '#components/atoms/AppText.jsx';
 import { Badge } from '#components/atoms/Badge.jsx';
-import { useScheduleFormatters } from '#hooks/useScheduleFormatters.js';
+import { useScheduleFormatters } from '#hooks/formatting/useScheduleFormatters.js';
 
 /** Warns of overlapping visits in a technician's `day`, or else says when they are free. */
 export function AvailabilityLabel({ day, align }) {

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { AppText } from '#components/atoms/AppText.jsx';
 import { Touchable } from '#components/atoms/Touchable.jsx';
-import { useScheduleFormatters } from '#hooks/useScheduleFormatters.js';
+import { useScheduleFormatters } from '#hooks/formatting/useScheduleFormatters.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 import { sizes, spacing } from '#themes/layout.js';
 import { VisitRow } from './VisitRow.jsx';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { FloatingButton } from '#components/molecules/FloatingButton.jsx';
 import { TabScreen } from '#components/organisms/TabScreen.jsx';
-import { useScheduleFormatters } from '#hooks/useScheduleFormatters.js';
+import { useScheduleFormatters } from '#hooks/formatting/useScheduleFormatters.js';
 import { WeekStrip } from './WeekStrip.jsx';
 
 /** The toolbar with the week of `dateProps` (`{ date, today, onChange }`), and the button that books a visit. */

@@ -8,8 +8,8 @@ import { SyncRefreshControl } from '#components/organisms/SyncRefreshControl.jsx
 import { useLayout } from '#hooks/useLayout.js';
 import { useNow } from '#hooks/useNow.js';
 import { useRows } from '#hooks/useRows.js';
-import { useVisits } from '#hooks/useSchedule.js';
-import { listTeamDays } from '#repositories/schedule.js';
+import { useVisits } from '#hooks/workOrders/useSchedule.js';
+import { listTeamDays } from '#repositories/schedule/schedule.js';
 import { sizes, spacing } from '#themes/layout.js';
 import { ScheduleFrame } from './ScheduleFrame.jsx';
 import { TeamList } from './TeamList.jsx';

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '#components/atoms/AppText.jsx';
 import { Column } from '#components/atoms/Column.jsx';
 import { RowGroup } from '#components/molecules/RowGroup.jsx';
-import { useScheduleFormatters } from '#hooks/useScheduleFormatters.js';
-import { getTimelineInterval } from '#repositories/scheduleTimes.js';
+import { useScheduleFormatters } from '#hooks/formatting/useScheduleFormatters.js';
+import { getTimelineInterval } from '#repositories/schedule/scheduleTimes.js';
 import { spacing } from '#themes/layout.js';
 import { NAME_COLUMN_WIDTH, TimelineRow } from './TimelineRow.jsx';
 

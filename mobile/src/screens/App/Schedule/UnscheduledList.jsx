@@ -5,7 +5,7 @@ import { RecordList } from '#components/organisms/RecordList.jsx';
 import { StripedCard } from '#components/organisms/workOrders/StripedCard.jsx';
 import { useWorkOrderTiming } from '#components/organisms/workOrders/useWorkOrderTiming.js';
 import { useRow, useRowsByIds } from '#hooks/useRows.js';
-import { useOpenWorkOrders } from '#hooks/useSchedule.js';
+import { useOpenWorkOrders } from '#hooks/workOrders/useSchedule.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 
 function UnscheduledCard({ workOrder, onPress }) {

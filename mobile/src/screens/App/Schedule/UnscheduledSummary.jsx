@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '#components/molecules/ListRow.jsx';
 import { RowGroup } from '#components/molecules/RowGroup.jsx';
 import { useToday } from '#hooks/useNow.js';
-import { useOpenWorkOrders } from '#hooks/useSchedule.js';
+import { useOpenWorkOrders } from '#hooks/workOrders/useSchedule.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 
 /** Counts the work orders that need a visit, and leads to their list, which books on `date`. */

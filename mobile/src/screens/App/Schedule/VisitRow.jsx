@@ -6,7 +6,7 @@ import { AppText } from '#components/atoms/AppText.jsx';
 import { Icon } from '#components/atoms/Icon.jsx';
 import { IconButton } from '#components/atoms/IconButton.jsx';
 import { RowFrame } from '#components/molecules/RowFrame.jsx';
-import { useFormatters } from '#hooks/useFormatters.js';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { useIsPending, useRow } from '#hooks/useRows.js';
 import { useAppTheme } from '#hooks/useTheme.js';
 import { joinDetails } from '#i18n/joinDetails.js';

@@ -6,9 +6,9 @@ import { Chip } from '#components/atoms/Chip.jsx';
 import { IconButton } from '#components/atoms/IconButton.jsx';
 import { Row } from '#components/atoms/Row.jsx';
 import { DatePickerSheet } from '#components/organisms/DatePickerSheet.jsx';
+import { useScheduleFormatters } from '#hooks/formatting/useScheduleFormatters.js';
 import { useOverlay } from '#hooks/useOverlay.js';
-import { useScheduleFormatters } from '#hooks/useScheduleFormatters.js';
-import { DAYS_PER_WEEK } from '#repositories/scheduleTimes.js';
+import { DAYS_PER_WEEK } from '#repositories/schedule/scheduleTimes.js';
 import { spacing } from '#themes/layout.js';
 
 /** Leads to the previous week, the next week, any date and back to today. */

@@ -7,9 +7,9 @@ import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handl
 import { AppText } from '#components/atoms/AppText.jsx';
 import { Icon } from '#components/atoms/Icon.jsx';
 import { Touchable } from '#components/atoms/Touchable.jsx';
-import { useScheduleFormatters } from '#hooks/useScheduleFormatters.js';
+import { useScheduleFormatters } from '#hooks/formatting/useScheduleFormatters.js';
 import { useStyles } from '#hooks/useTheme.js';
-import { DAYS_PER_WEEK, getDayInterval, listWeekDates } from '#repositories/scheduleTimes.js';
+import { DAYS_PER_WEEK, getDayInterval, listWeekDates } from '#repositories/schedule/scheduleTimes.js';
 import { radius, spacing } from '#themes/layout.js';
 
 function DayButton({ date, isSelected, isToday, hasVisits, onPress }) {

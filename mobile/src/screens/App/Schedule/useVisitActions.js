@@ -4,8 +4,8 @@ import { clipInterval } from '@wrenchbook/domain/visits/availability.js';
 import { VisitSheet } from '#components/organisms/visits/VisitSheet.jsx';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useCurrentUser } from '#hooks/useRows.js';
-import { canChangeVisit } from '#repositories/schedule.js';
-import { buildInterval, DEFAULT_VISIT_MINUTES } from '#repositories/scheduleTimes.js';
+import { canChangeVisit } from '#repositories/schedule/schedule.js';
+import { buildInterval, DEFAULT_VISIT_MINUTES } from '#repositories/schedule/scheduleTimes.js';
 
 /** What the schedule's rows do when pressed. `openWorkOrder` receives an id. */
 export function useVisitActions(date, openWorkOrder) {

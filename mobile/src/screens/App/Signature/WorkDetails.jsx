@@ -6,7 +6,7 @@ import { LinkButton } from '#components/atoms/LinkButton.jsx';
 import { SectionHeader } from '#components/molecules/SectionHeader.jsx';
 import { AttachmentImage } from '#components/organisms/attachments/AttachmentImage.jsx';
 import { PhotoGrid } from '#components/organisms/attachments/PhotoGrid.jsx';
-import { useTypedValueFormatter } from '#hooks/useTypedValueFormatter.js';
+import { useTypedValueFormatter } from '#hooks/formatting/useTypedValueFormatter.js';
 import { SummaryLine } from './SummaryLine.jsx';
 
 function LineGroup({ title, lines }) {

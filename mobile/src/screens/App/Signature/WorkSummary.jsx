@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '#components/atoms/AppText.jsx';
 import { Column } from '#components/atoms/Column.jsx';
 import { Panel } from '#components/atoms/Panel.jsx';
-import { useCustomerView } from '#hooks/useCustomerView.js';
-import { useFormatters } from '#hooks/useFormatters.js';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
+import { useCustomerView } from '#hooks/workOrders/useCustomerView.js';
 import { SummaryLine } from './SummaryLine.jsx';
 import { WorkDetails } from './WorkDetails.jsx';
 

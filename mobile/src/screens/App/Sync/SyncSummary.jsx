@@ -6,7 +6,7 @@ import { IconTile } from '#components/atoms/IconTile.jsx';
 import { Panel } from '#components/atoms/Panel.jsx';
 import { Row } from '#components/atoms/Row.jsx';
 import { InlineMessage } from '#components/molecules/InlineMessage.jsx';
-import { useFormatters } from '#hooks/useFormatters.js';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { useSyncStore } from '#hooks/useSession.js';
 import { useSyncStatus } from '#hooks/useSyncStatus.js';
 import { isConnectionError } from '#services/api/apiErrors.js';

@@ -1,7 +1,7 @@
 import { OWNER_ENTITIES } from '@wrenchbook/domain/attachments/attachment.js';
 import { getEntityDefinition } from '@wrenchbook/domain/entities.js';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '#hooks/useFormatters.js';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { useSession } from '#hooks/useSession.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 import { getRecordTitle } from '#repositories/recordOptions.js';

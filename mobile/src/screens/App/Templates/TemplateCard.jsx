@@ -8,7 +8,7 @@ import { useRemovalActions } from '#components/organisms/useRemovalActions.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useRows } from '#hooks/useRows.js';
 import { joinDetails } from '#i18n/joinDetails.js';
-import { TEMPLATE_ITEM_FIELDS } from '#repositories/checklists.js';
+import { TEMPLATE_ITEM_FIELDS } from '#repositories/workOrders/checklists.js';
 
 export function TemplateCard({ entity, template, icon }) {
   const { t } = useTranslation('checklists');

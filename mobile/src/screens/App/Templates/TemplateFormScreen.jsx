@@ -5,7 +5,7 @@ import { InlineMessage } from '#components/molecules/InlineMessage.jsx';
 import { FormScreen } from '#components/organisms/FormScreen.jsx';
 import { useEntityForm } from '#hooks/forms/useEntityForm.js';
 import { useRow } from '#hooks/useRows.js';
-import { TEMPLATE_ITEM_FIELDS } from '#repositories/checklists.js';
+import { TEMPLATE_ITEM_FIELDS } from '#repositories/workOrders/checklists.js';
 import { TemplateItemsField } from './TemplateItemsField.jsx';
 
 /** Edits the checklist or questionnaire `templateId` of `entity`, or creates one: empty, or as a copy of `sourceId`. */

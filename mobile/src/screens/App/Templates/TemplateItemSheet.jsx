@@ -9,7 +9,7 @@ import { TextField } from '#components/molecules/fields/TextField.jsx';
 import { FormSheet } from '#components/organisms/FormSheet.jsx';
 import { useEnumOptions } from '#hooks/forms/useEnumOptions.js';
 import { useForm } from '#hooks/forms/useForm.js';
-import { TEMPLATE_ITEM_FIELDS } from '#repositories/checklists.js';
+import { TEMPLATE_ITEM_FIELDS } from '#repositories/workOrders/checklists.js';
 
 /**
  * Edits `item`, a task or question of a template of `entity`, or creates one. It closes with the items that replace

@@ -7,7 +7,7 @@ import { MenuSheet } from '#components/organisms/MenuSheet.jsx';
 import { useRemovalActions } from '#components/organisms/useRemovalActions.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useCurrentUser } from '#hooks/useRows.js';
-import { hasCoordinates } from '../location/coordinates.js';
+import { hasCoordinates } from '#repositories/customers/coordinates.js';
 import { LocationCard } from '../location/LocationCard.jsx';
 import { BranchSheet } from './BranchSheet.jsx';
 

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { TextField } from '#components/molecules/fields/TextField.jsx';
 import { FormSheet } from '#components/organisms/FormSheet.jsx';
 import { useEntityForm } from '#hooks/forms/useEntityForm.js';
+import { getRequiredCoordinates } from '#repositories/customers/coordinates.js';
 import { CoordinateFields } from '../location/CoordinateFields.jsx';
-import { getRequiredCoordinates } from '../location/coordinates.js';
 
 /** Edits `branch`, or creates one for `customerId`. */
 export function BranchSheet({ customerId, branch, onClose }) {

@@ -5,6 +5,7 @@ import { IconButton } from '#components/atoms/IconButton.jsx';
 import { Row } from '#components/atoms/Row.jsx';
 import { BadgeRow } from '#components/molecules/BadgeRow.jsx';
 import { ContactButtons } from '#components/molecules/ContactButtons.jsx';
+import { ContactFacts } from '#components/molecules/ContactFacts.jsx';
 import { DetailRow } from '#components/molecules/DetailRow.jsx';
 import { ListRow } from '#components/molecules/ListRow.jsx';
 import { CustomFieldValues } from '#components/organisms/CustomFieldValues.jsx';
@@ -14,7 +15,6 @@ import { useOverlay } from '#hooks/useOverlay.js';
 import { useCurrentUser, useRow } from '#hooks/useRows.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 import { spacing } from '#themes/layout.js';
-import { ContactFacts } from './ContactFacts.jsx';
 import { ContactSheet } from './ContactSheet.jsx';
 import { usePortalAccess } from './usePortalAccess.js';
 

@@ -3,10 +3,10 @@ import { canWrite } from '@wrenchbook/domain/mutations/writeAccess.js';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '#components/molecules/EmptyState.jsx';
 import { SectionHeader } from '#components/molecules/SectionHeader.jsx';
-import { useEquipmentList } from '#hooks/useEquipmentList.js';
-import { useOpenRecord } from '#hooks/useOpenRecord.js';
+import { EquipmentCardList } from '#components/organisms/equipment/EquipmentCardList.jsx';
+import { useEquipmentList } from '#hooks/equipment/useEquipmentList.js';
+import { useOpenRecord } from '#hooks/routing/useOpenRecord.js';
 import { useCurrentUser } from '#hooks/useRows.js';
-import { EquipmentCardList } from '../../Equipment/list/EquipmentCardList.jsx';
 
 export function CustomerEquipment({ customerId }) {
   const { t } = useTranslation('equipment');

@@ -1,6 +1,7 @@
 import { canRead } from '@wrenchbook/domain/mutations/serializeRow.js';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '#components/atoms/AppText.jsx';
+import { ContactFacts } from '#components/molecules/ContactFacts.jsx';
 import { DetailRow } from '#components/molecules/DetailRow.jsx';
 import { ArchivedMessage } from '#components/organisms/ArchivedMessage.jsx';
 import { CustomFieldValues } from '#components/organisms/CustomFieldValues.jsx';
@@ -8,7 +9,6 @@ import { ScrollContent } from '#components/organisms/ScrollContent.jsx';
 import { useCurrentUser } from '#hooks/useRows.js';
 import { BranchRow } from '../branches/BranchRow.jsx';
 import { BranchSheet } from '../branches/BranchSheet.jsx';
-import { ContactFacts } from '../contacts/ContactFacts.jsx';
 import { ContactRow } from '../contacts/ContactRow.jsx';
 import { ContactSheet } from '../contacts/ContactSheet.jsx';
 import { HoursBanksSection } from '../hoursBanks/HoursBanksSection.jsx';

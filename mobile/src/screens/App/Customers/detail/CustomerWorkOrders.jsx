@@ -3,7 +3,7 @@ import { EmptyState } from '#components/molecules/EmptyState.jsx';
 import { OnlinePagesFooter } from '#components/molecules/OnlinePagesFooter.jsx';
 import { RecordList } from '#components/organisms/RecordList.jsx';
 import { WorkOrderCard } from '#components/organisms/workOrders/WorkOrderCard.jsx';
-import { useOpenRecord } from '#hooks/useOpenRecord.js';
+import { useOpenRecord } from '#hooks/routing/useOpenRecord.js';
 
 /** Takes the result of `useCustomerWorkOrders`. */
 export function CustomerWorkOrders({ workOrders, olderPages }) {

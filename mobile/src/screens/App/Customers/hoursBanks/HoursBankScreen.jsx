@@ -1,17 +1,17 @@
 import { canWrite } from '@wrenchbook/domain/mutations/writeAccess.js';
 import { useTranslation } from 'react-i18next';
+import { HoursBankStatement } from '#components/organisms/hoursBanks/HoursBankStatement.jsx';
+import { TopUpSheet } from '#components/organisms/hoursBanks/TopUpSheet.jsx';
 import { MissingRecordScreen } from '#components/organisms/MissingRecordScreen.jsx';
 import { Screen } from '#components/organisms/Screen.jsx';
 import { ScrollContent } from '#components/organisms/ScrollContent.jsx';
 import { useDetailActions } from '#components/organisms/useDetailActions.js';
 import { useRemovalActions } from '#components/organisms/useRemovalActions.js';
-import { useCloseDetail } from '#hooks/useCloseDetail.js';
-import { useNewWorkAction } from '#hooks/useNewWorkAction.js';
+import { useCloseDetail } from '#hooks/routing/useCloseDetail.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useCurrentUser, useRow } from '#hooks/useRows.js';
+import { useNewWorkAction } from '#hooks/workOrders/useNewWorkAction.js';
 import { HoursBankSheet } from './HoursBankSheet.jsx';
-import { HoursBankStatement } from './HoursBankStatement.jsx';
-import { TopUpSheet } from './TopUpSheet.jsx';
 
 function HoursBankDetail({ bank }) {
   const { t } = useTranslation('customers');

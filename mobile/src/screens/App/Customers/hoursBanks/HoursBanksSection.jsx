@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Column } from '#components/atoms/Column.jsx';
 import { Section } from '#components/molecules/Section.jsx';
 import { SectionHeader } from '#components/molecules/SectionHeader.jsx';
+import { HoursBankCards } from '#components/organisms/hoursBanks/HoursBankCards.jsx';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useCurrentUser, useRows } from '#hooks/useRows.js';
-import { HoursBankCards } from './HoursBankCards.jsx';
 import { HoursBankSheet } from './HoursBankSheet.jsx';
 
 export function HoursBanksSection({ customerId }) {

@@ -9,7 +9,7 @@ import { InlineMessage } from '#components/molecules/InlineMessage.jsx';
 import { SectionHeader } from '#components/molecules/SectionHeader.jsx';
 import { useAsyncAction } from '#hooks/useAsyncAction.js';
 import { useAdapters } from '#hooks/useEnvironment.js';
-import { parseCoordinatePair } from './coordinates.js';
+import { parseCoordinatePair } from '#repositories/customers/coordinates.js';
 
 const COORDINATE_DECIMALS = 6;
 

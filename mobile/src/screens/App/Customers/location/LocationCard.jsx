@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Panel } from '#components/atoms/Panel.jsx';
 import { DetailRow } from '#components/molecules/DetailRow.jsx';
 import { useAdapters } from '#hooks/useEnvironment.js';
+import { hasCoordinates } from '#repositories/customers/coordinates.js';
 import { spacing } from '#themes/layout.js';
-import { hasCoordinates } from './coordinates.js';
 
 /** The address of a customer or branch, below its map pin. Where no map is available, the coordinates are text. */
 export function LocationCard({ site }) {

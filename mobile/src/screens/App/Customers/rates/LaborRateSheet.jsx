@@ -2,8 +2,8 @@ import { buildDelete } from '@wrenchbook/domain/mutations/buildMutations.js';
 import { useTranslation } from 'react-i18next';
 import { DecimalField } from '#components/molecules/fields/DecimalField.jsx';
 import { FormSheet } from '#components/organisms/FormSheet.jsx';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { useEntityForm } from '#hooks/forms/useEntityForm.js';
-import { useFormatters } from '#hooks/useFormatters.js';
 import { useSave } from '#hooks/useSave.js';
 
 /** Sets the rate of `customer` for `workType`. `laborRate` is the row that holds it now, if any. */

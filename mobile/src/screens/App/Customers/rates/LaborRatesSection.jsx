@@ -6,7 +6,7 @@ import { Icon } from '#components/atoms/Icon.jsx';
 import { Row } from '#components/atoms/Row.jsx';
 import { ListRow } from '#components/molecules/ListRow.jsx';
 import { Section } from '#components/molecules/Section.jsx';
-import { useFormatters } from '#hooks/useFormatters.js';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useCurrentUser, useRows } from '#hooks/useRows.js';
 import { LaborRateSheet } from './LaborRateSheet.jsx';

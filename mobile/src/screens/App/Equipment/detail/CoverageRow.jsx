@@ -2,7 +2,7 @@ import { getCoverageState } from '@wrenchbook/domain/equipment/coverage.js';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '#components/atoms/Badge.jsx';
 import { DetailRow } from '#components/molecules/DetailRow.jsx';
-import { useFormatters } from '#hooks/useFormatters.js';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { useToday } from '#hooks/useNow.js';
 
 const ICONS = { warranty: 'shield-check-outline', contract: 'file-sign' };

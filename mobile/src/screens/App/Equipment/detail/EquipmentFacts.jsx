@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { DetailRow } from '#components/molecules/DetailRow.jsx';
 import { RowGroup } from '#components/molecules/RowGroup.jsx';
 import { CustomFieldValues } from '#components/organisms/CustomFieldValues.jsx';
-import { useFormatters } from '#hooks/useFormatters.js';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { useCurrentUser, useRow } from '#hooks/useRows.js';
 
 export function EquipmentFacts({ equipment }) {

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { DetailRow } from '#components/molecules/DetailRow.jsx';
-import { useFormatters } from '#hooks/useFormatters.js';
-import { useHasRoute } from '#hooks/useHasRoute.js';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
+import { useHasRoute } from '#hooks/routing/useHasRoute.js';
 import { useRow } from '#hooks/useRows.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 

@@ -6,11 +6,11 @@ import { AppText } from '#components/atoms/AppText.jsx';
 import { Row } from '#components/atoms/Row.jsx';
 import { StatusBadge } from '#components/atoms/StatusBadge.jsx';
 import { RowFrame } from '#components/molecules/RowFrame.jsx';
-import { useFormatters } from '#hooks/useFormatters.js';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useRows } from '#hooks/useRows.js';
 import { joinDetails } from '#i18n/joinDetails.js';
-import { getHistoryInstant, summarizeWork } from '#repositories/workHistory.js';
+import { getHistoryInstant, summarizeWork } from '#repositories/workOrders/workHistory.js';
 import { spacing } from '#themes/layout.js';
 import { WorkSummarySheet } from './WorkSummarySheet.jsx';
 

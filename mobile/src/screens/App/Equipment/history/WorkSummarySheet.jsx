@@ -4,10 +4,10 @@ import { ActionButton } from '#components/atoms/ActionButton.jsx';
 import { DetailRow } from '#components/molecules/DetailRow.jsx';
 import { RowGroup } from '#components/molecules/RowGroup.jsx';
 import { Sheet } from '#components/organisms/Sheet.jsx';
-import { useFormatters } from '#hooks/useFormatters.js';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { useRowsByIds } from '#hooks/useRows.js';
 import { joinDetails } from '#i18n/joinDetails.js';
-import { getHistoryInstant } from '#repositories/workHistory.js';
+import { getHistoryInstant } from '#repositories/workOrders/workHistory.js';
 
 /** What was done on a finished work order that the device does not hold. Closes with true to open it online. */
 export function WorkSummarySheet({ summary, onClose }) {

@@ -6,13 +6,13 @@ import { EmptyState } from '#components/molecules/EmptyState.jsx';
 import { FloatingButton } from '#components/molecules/FloatingButton.jsx';
 import { NoMatches } from '#components/molecules/NoMatches.jsx';
 import { SearchBar } from '#components/molecules/SearchBar.jsx';
+import { EquipmentCardList } from '#components/organisms/equipment/EquipmentCardList.jsx';
 import { ImportButton } from '#components/organisms/ImportButton.jsx';
 import { Screen } from '#components/organisms/Screen.jsx';
 import { ScrollContent } from '#components/organisms/ScrollContent.jsx';
-import { useEquipmentList } from '#hooks/useEquipmentList.js';
-import { useListSelection } from '#hooks/useListSelection.js';
+import { useEquipmentList } from '#hooks/equipment/useEquipmentList.js';
+import { useListSelection } from '#hooks/routing/useListSelection.js';
 import { useCurrentUser, useRows } from '#hooks/useRows.js';
-import { EquipmentCardList } from './EquipmentCardList.jsx';
 import { EquipmentChips } from './EquipmentChips.jsx';
 import { EquipmentSplitView } from './EquipmentSplitView.jsx';
 

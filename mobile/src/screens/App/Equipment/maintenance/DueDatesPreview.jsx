@@ -5,10 +5,10 @@ import { InlineMessage } from '#components/molecules/InlineMessage.jsx';
 import { ListRow } from '#components/molecules/ListRow.jsx';
 import { RowFrame } from '#components/molecules/RowFrame.jsx';
 import { RowGroup } from '#components/molecules/RowGroup.jsx';
-import { useFormatters } from '#hooks/useFormatters.js';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { useToday } from '#hooks/useNow.js';
 import { useRow, useRows } from '#hooks/useRows.js';
-import { previewSchedule } from '#repositories/maintenancePreview.js';
+import { previewSchedule } from '#repositories/equipment/maintenancePreview.js';
 
 /** The next due dates that a schedule with `values` gets. `savedSchedule` is its stored row, if any. */
 export function DueDatesPreview({ values, savedSchedule }) {

@@ -8,7 +8,7 @@ import { RowGroup } from '#components/molecules/RowGroup.jsx';
 import { CustomFieldValues } from '#components/organisms/CustomFieldValues.jsx';
 import { MenuSheet } from '#components/organisms/MenuSheet.jsx';
 import { useRemovalActions } from '#components/organisms/useRemovalActions.js';
-import { useFormatters } from '#hooks/useFormatters.js';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useCurrentUser, useRow, useRowsByIds } from '#hooks/useRows.js';
 import { joinDetails } from '#i18n/joinDetails.js';

@@ -5,7 +5,7 @@ import { AppText } from '#components/atoms/AppText.jsx';
 import { Icon } from '#components/atoms/Icon.jsx';
 import { Panel } from '#components/atoms/Panel.jsx';
 import { Row } from '#components/atoms/Row.jsx';
-import { usePartFormatters } from '#hooks/usePartFormatters.js';
+import { usePartFormatters } from '#hooks/formatting/usePartFormatters.js';
 import { spacing } from '#themes/layout.js';
 import { FIGURE_NAMES, getFigureColor } from './figureNames.js';
 

@@ -4,17 +4,17 @@ import { sumDecimals } from '@wrenchbook/domain/values/decimals.js';
 import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 import { InlineMessage } from '#components/molecules/InlineMessage.jsx';
-import { GroupedList } from '#components/organisms/inventory/GroupedList.jsx';
+import { RowFigure } from '#components/molecules/RowFigure.jsx';
+import { GroupedList } from '#components/organisms/GroupedList.jsx';
 import { PurchaseOrderLinkRow } from '#components/organisms/inventory/PurchaseOrderLinkRow.jsx';
-import { RowFigure } from '#components/organisms/inventory/RowFigure.jsx';
-import { WorkOrderLinkRow } from '#components/organisms/inventory/WorkOrderLinkRow.jsx';
 import { MissingRecordScreen } from '#components/organisms/MissingRecordScreen.jsx';
 import { Screen } from '#components/organisms/Screen.jsx';
-import { usePartFigures } from '#hooks/useInventory.js';
-import { usePartFormatters } from '#hooks/usePartFormatters.js';
+import { WorkOrderLinkRow } from '#components/organisms/workOrders/WorkOrderLinkRow.jsx';
+import { usePartFormatters } from '#hooks/formatting/usePartFormatters.js';
+import { usePartFigures } from '#hooks/inventory/useInventory.js';
 import { useCurrentUser, useRow, useRows } from '#hooks/useRows.js';
 import { useSession } from '#hooks/useSession.js';
-import { listPlannedDemand, listPurchaseSupply } from '#repositories/partOrders.js';
+import { listPlannedDemand, listPurchaseSupply } from '#repositories/inventory/partOrders.js';
 import { ToOrderCalculation } from './ToOrderCalculation.jsx';
 
 const SECTION_IDS_BY_FIGURE = {

@@ -6,12 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { FloatingButton } from '#components/molecules/FloatingButton.jsx';
 import { NoMatches } from '#components/molecules/NoMatches.jsx';
 import { FirstPartPrompt } from '#components/organisms/inventory/FirstPartPrompt.jsx';
-import { SectionedList } from '#components/organisms/inventory/SectionedList.jsx';
-import { useInventoryFigures, usePartCatalog, useReorderSuggestions } from '#hooks/useInventory.js';
+import { SectionedList } from '#components/organisms/SectionedList.jsx';
+import { useInventoryFigures, usePartCatalog, useReorderSuggestions } from '#hooks/inventory/useInventory.js';
+import { useScrollReset } from '#hooks/lists/useScrollReset.js';
 import { useCurrentUser, useRow, useRows } from '#hooks/useRows.js';
-import { useScrollReset } from '#hooks/useScrollReset.js';
+import { buildInventorySections } from '#repositories/inventory/partCatalog.js';
 import { filterSections } from '#repositories/listSections.js';
-import { buildInventorySections } from '#repositories/partCatalog.js';
 import { PartCard } from './PartCard.jsx';
 import { ReorderBanner } from './ReorderBanner.jsx';
 

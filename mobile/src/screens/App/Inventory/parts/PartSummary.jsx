@@ -3,8 +3,8 @@ import { AppText } from '#components/atoms/AppText.jsx';
 import { Panel } from '#components/atoms/Panel.jsx';
 import { Row } from '#components/atoms/Row.jsx';
 import { StatRow } from '#components/molecules/StatRow.jsx';
-import { useStockValue } from '#hooks/useInventory.js';
-import { usePartFormatters } from '#hooks/usePartFormatters.js';
+import { usePartFormatters } from '#hooks/formatting/usePartFormatters.js';
+import { useStockValue } from '#hooks/inventory/useInventory.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 import { SupplyBadge } from './SupplyBadge.jsx';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Badge } from '#components/atoms/Badge.jsx';
-import { getSupplyState } from '#repositories/partCatalog.js';
+import { getSupplyState } from '#repositories/inventory/partCatalog.js';
 
 const SUPPLY_TONES = { low: 'error', onOrder: 'new' };
 

@@ -4,8 +4,8 @@ import { Divider } from 'react-native-paper';
 import { AppText } from '#components/atoms/AppText.jsx';
 import { Panel } from '#components/atoms/Panel.jsx';
 import { Row } from '#components/atoms/Row.jsx';
-import { RowFigure } from '#components/organisms/inventory/RowFigure.jsx';
-import { usePartFormatters } from '#hooks/usePartFormatters.js';
+import { RowFigure } from '#components/molecules/RowFigure.jsx';
+import { usePartFormatters } from '#hooks/formatting/usePartFormatters.js';
 import { spacing } from '#themes/layout.js';
 import { getFigureColor } from './figureNames.js';
 

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '#components/molecules/EmptyState.jsx';
 import { OnlinePagesFooter } from '#components/molecules/OnlinePagesFooter.jsx';
-import { GroupedList } from '#components/organisms/inventory/GroupedList.jsx';
+import { GroupedList } from '#components/organisms/GroupedList.jsx';
 import { MissingRecordScreen } from '#components/organisms/MissingRecordScreen.jsx';
 import { Screen } from '#components/organisms/Screen.jsx';
-import { useOnlinePages } from '#hooks/useOnlineQuery.js';
-import { useRefetchWhenSynced } from '#hooks/useRefetchWhenSynced.js';
+import { useOnlinePages } from '#hooks/online/useOnlineQuery.js';
+import { useRefetchWhenSynced } from '#hooks/online/useRefetchWhenSynced.js';
 import { useRow, useRows } from '#hooks/useRows.js';
 import { sortNewestFirst } from '#repositories/ordering.js';
 import { MovementRow } from './MovementRow.jsx';

@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { DecimalField } from '#components/molecules/fields/DecimalField.jsx';
+import { QuantityField } from '#components/molecules/fields/QuantityField.jsx';
 import { RecordField } from '#components/molecules/fields/RecordField.jsx';
 import { TextField } from '#components/molecules/fields/TextField.jsx';
 import { FormSheet } from '#components/organisms/FormSheet.jsx';
-import { QuantityField } from '#components/organisms/inventory/QuantityField.jsx';
 import { ShortageWarning } from '#components/organisms/inventory/ShortageWarning.jsx';
 import { WarehouseField } from '#components/organisms/inventory/WarehouseField.jsx';
+import { usePartFormatters } from '#hooks/formatting/usePartFormatters.js';
 import { parseTypedQuantity } from '#hooks/forms/parseTypedQuantity.js';
 import { useEntityForm } from '#hooks/forms/useEntityForm.js';
-import { usePartFormatters } from '#hooks/usePartFormatters.js';
 import { useCurrentUser, useRow, useRows } from '#hooks/useRows.js';
 import { useToast } from '#hooks/useToast.js';
-import { selectMovementWarehouses } from '#repositories/warehouseDefaults.js';
+import { selectMovementWarehouses } from '#repositories/inventory/warehouseDefaults.js';
 
 const REQUIRED_FIELDS_BY_KIND = {
   count: ['countedQuantity'],

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '#components/molecules/ListRow.jsx';
-import { RowFigure } from '#components/organisms/inventory/RowFigure.jsx';
+import { RowFigure } from '#components/molecules/RowFigure.jsx';
 import { MenuSheet } from '#components/organisms/MenuSheet.jsx';
-import { useFormatters } from '#hooks/useFormatters.js';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
+import { usePartFormatters } from '#hooks/formatting/usePartFormatters.js';
 import { useOverlay } from '#hooks/useOverlay.js';
-import { usePartFormatters } from '#hooks/usePartFormatters.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 import { useStockActions } from './useStockActions.js';
 

@@ -10,7 +10,7 @@ import { useQuantitiesForm } from '#hooks/forms/useQuantitiesForm.js';
 import { useRow, useRows } from '#hooks/useRows.js';
 import { useSession } from '#hooks/useSession.js';
 import { useToast } from '#hooks/useToast.js';
-import { selectCounterpartWarehouse } from '#repositories/warehouseDefaults.js';
+import { selectCounterpartWarehouse } from '#repositories/inventory/warehouseDefaults.js';
 
 /** Transfers any number of parts into `warehouseId`. Those that it has run out of are suggested first. */
 export function RestockScreen({ navigation, route }) {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ListCard } from '#components/molecules/ListCard.jsx';
 import { getWarehouseIcon } from '#components/organisms/inventory/getWarehouseIcon.js';
-import { useStockValue } from '#hooks/useInventory.js';
-import { usePartFormatters } from '#hooks/usePartFormatters.js';
+import { usePartFormatters } from '#hooks/formatting/usePartFormatters.js';
+import { useStockValue } from '#hooks/inventory/useInventory.js';
 import { useRows } from '#hooks/useRows.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 import { sortByText } from '#repositories/search.js';

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { FloatingButton } from '#components/molecules/FloatingButton.jsx';
 import { NoMatches } from '#components/molecules/NoMatches.jsx';
 import { FirstWarehousePrompt } from '#components/organisms/inventory/FirstWarehousePrompt.jsx';
-import { SectionedList } from '#components/organisms/inventory/SectionedList.jsx';
 import { TotalCard } from '#components/organisms/inventory/TotalCard.jsx';
 import { WarehouseSheet } from '#components/organisms/inventory/WarehouseSheet.jsx';
-import { useStockValue } from '#hooks/useInventory.js';
+import { SectionedList } from '#components/organisms/SectionedList.jsx';
+import { useStockValue } from '#hooks/inventory/useInventory.js';
+import { useScrollReset } from '#hooks/lists/useScrollReset.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useCurrentUser, useRows } from '#hooks/useRows.js';
-import { useScrollReset } from '#hooks/useScrollReset.js';
 import { buildNameSections, filterSections } from '#repositories/listSections.js';
 import { WarehouseCard } from './WarehouseCard.jsx';
 

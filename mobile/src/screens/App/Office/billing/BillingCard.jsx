@@ -7,13 +7,13 @@ import { LinkButton } from '#components/atoms/LinkButton.jsx';
 import { Row } from '#components/atoms/Row.jsx';
 import { Touchable } from '#components/atoms/Touchable.jsx';
 import { BadgeRow } from '#components/molecules/BadgeRow.jsx';
+import { RowFigure } from '#components/molecules/RowFigure.jsx';
 import { RowFrame } from '#components/molecules/RowFrame.jsx';
 import { RowGroup } from '#components/molecules/RowGroup.jsx';
-import { RowFigure } from '#components/organisms/inventory/RowFigure.jsx';
-import { useFormatters } from '#hooks/useFormatters.js';
+import { useAmountsFormatter } from '#hooks/formatting/useAmountsFormatter.js';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 import { sizes, spacing } from '#themes/layout.js';
-import { useAmountsFormatter } from '../useAmountsFormatter.js';
 import { BillingLineRow } from './BillingLineRow.jsx';
 
 /** A work order with an amount due. It can be selected for an invoice, and expands to its lines. */

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '#components/molecules/ListRow.jsx';
-import { RowFigure } from '#components/organisms/inventory/RowFigure.jsx';
-import { useFormatters } from '#hooks/useFormatters.js';
+import { RowFigure } from '#components/molecules/RowFigure.jsx';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 
 /** A labor, part or charge line, or what was billed before. Prepaid and covered work says why nothing is due. */

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '#components/atoms/Icon.jsx';
 import { ListRow } from '#components/molecules/ListRow.jsx';
 import { RowGroup } from '#components/molecules/RowGroup.jsx';
-import { useFormatters } from '#hooks/useFormatters.js';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 
 const MAX_EXPANDED_COUNT = 2;

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { TextField } from '#components/molecules/fields/TextField.jsx';
 import { InlineMessage } from '#components/molecules/InlineMessage.jsx';
 import { FormSheet } from '#components/organisms/FormSheet.jsx';
+import { useAmountsFormatter } from '#hooks/formatting/useAmountsFormatter.js';
 import { useOnlineForm } from '#hooks/forms/useOnlineForm.js';
 import { useSession } from '#hooks/useSession.js';
 import { useToast } from '#hooks/useToast.js';
 import { joinDetails } from '#i18n/joinDetails.js';
-import { useAmountsFormatter } from '../useAmountsFormatter.js';
 
 const SCHEMAS = { invoiceReference: getEntityDefinition('billingRecord').fields.invoiceReference.required() };
 

@@ -9,7 +9,7 @@ import { MenuSheet } from '#components/organisms/MenuSheet.jsx';
 import { PickerSheet } from '#components/organisms/PickerSheet.jsx';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { joinDetails } from '#i18n/joinDetails.js';
-import { listOtherHeaders, setColumnField, setColumnFormat } from '#repositories/importColumns.js';
+import { listOtherHeaders, setColumnField, setColumnFormat } from '#repositories/office/importColumns.js';
 
 /** One `column` of the file: the field that it fills and, where that is in question, how its values are written. */
 export function ImportColumnCard({ column, summary: { columns, fields }, onColumnsChange }) {

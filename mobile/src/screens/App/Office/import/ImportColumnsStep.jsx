@@ -10,7 +10,7 @@ import {
   isFormatMissing,
   listUnmappedRequiredFields,
   setColumnField,
-} from '#repositories/importColumns.js';
+} from '#repositories/office/importColumns.js';
 import { ImportColumnCard } from './ImportColumnCard.jsx';
 import { ImportFrame } from './ImportFrame.jsx';
 

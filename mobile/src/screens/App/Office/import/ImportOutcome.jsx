@@ -7,7 +7,7 @@ import { ListRow } from '#components/molecules/ListRow.jsx';
 import { Section } from '#components/molecules/Section.jsx';
 import { StatRow } from '#components/molecules/StatRow.jsx';
 import { usePagedRows } from '#components/molecules/usePagedRows.jsx';
-import { useFormatters } from '#hooks/useFormatters.js';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 
 const FIRST_ROW_COUNT = 5;

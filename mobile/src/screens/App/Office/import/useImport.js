@@ -8,7 +8,7 @@ import { useAsyncAction } from '#hooks/useAsyncAction.js';
 import { useAdapters } from '#hooks/useEnvironment.js';
 import { useSession } from '#hooks/useSession.js';
 import { useToast } from '#hooks/useToast.js';
-import { hasMissingChoices, toImportChoices } from '#repositories/importColumns.js';
+import { hasMissingChoices, toImportChoices } from '#repositories/office/importColumns.js';
 import { sendImport } from '#services/api/importRequests.js';
 
 const FIRST_STATE = { step: 'file', file: null, summary: null, hasEdits: false };

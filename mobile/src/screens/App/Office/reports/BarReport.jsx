@@ -8,7 +8,7 @@ import { RowFrame } from '#components/molecules/RowFrame.jsx';
 import { RowGroup } from '#components/molecules/RowGroup.jsx';
 import { StatRow } from '#components/molecules/StatRow.jsx';
 import { RecordList } from '#components/organisms/RecordList.jsx';
-import { useFormatters } from '#hooks/useFormatters.js';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { EmptyReport } from './EmptyReport.jsx';
 import { HoursTotals } from './HoursTotals.jsx';
 import { ReportBar, ReportBarLegend } from './ReportBar.jsx';

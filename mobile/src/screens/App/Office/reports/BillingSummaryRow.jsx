@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '#components/molecules/ListRow.jsx';
-import { useRefetchWhenSynced } from '#hooks/useRefetchWhenSynced.js';
-import { useStoredQuery } from '#hooks/useStoredQuery.js';
+import { useAmountsFormatter } from '#hooks/formatting/useAmountsFormatter.js';
+import { useRefetchWhenSynced } from '#hooks/online/useRefetchWhenSynced.js';
+import { useStoredQuery } from '#hooks/online/useStoredQuery.js';
 import { joinDetails } from '#i18n/joinDetails.js';
-import { useAmountsFormatter } from '../useAmountsFormatter.js';
 import { getReportPath } from './useReports.js';
 
 async function fetchBillingTotals(api) {

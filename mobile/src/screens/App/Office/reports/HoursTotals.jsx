@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Panel } from '#components/atoms/Panel.jsx';
 import { StatRow } from '#components/molecules/StatRow.jsx';
-import { useFormatters } from '#hooks/useFormatters.js';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 
 export function HoursTotals({ totals: { workedHours, billableHours, billablePercent } }) {
   const { t } = useTranslation('office');

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Column } from '#components/atoms/Column.jsx';
 import { StatRow } from '#components/molecules/StatRow.jsx';
-import { useFormatters } from '#hooks/useFormatters.js';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { useAppTheme } from '#hooks/useTheme.js';
 import { getStatusColor } from '#themes/getStatusColor.js';
 import { resolveColor } from '#themes/resolveColor.js';

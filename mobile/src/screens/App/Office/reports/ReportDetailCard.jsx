@@ -4,8 +4,8 @@ import { AppText } from '#components/atoms/AppText.jsx';
 import { Column } from '#components/atoms/Column.jsx';
 import { Panel } from '#components/atoms/Panel.jsx';
 import { Row } from '#components/atoms/Row.jsx';
-import { RowFigure } from '#components/organisms/inventory/RowFigure.jsx';
-import { useFormatters } from '#hooks/useFormatters.js';
+import { RowFigure } from '#components/molecules/RowFigure.jsx';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 
 /** A labor entry, part usage or open order behind `reportName`. */

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { OnlinePagesFooter } from '#components/molecules/OnlinePagesFooter.jsx';
+import { QueryPlaceholder } from '#components/molecules/QueryPlaceholder.jsx';
 import { RecordList } from '#components/organisms/RecordList.jsx';
 import { Screen } from '#components/organisms/Screen.jsx';
 import { joinDetails } from '#i18n/joinDetails.js';
-import { QueryPlaceholder } from '../QueryPlaceholder.jsx';
 import { useReportPages } from '../useReportPages.js';
 import { useShareCsv } from '../useShareCsv.js';
 import { EmptyReport } from './EmptyReport.jsx';

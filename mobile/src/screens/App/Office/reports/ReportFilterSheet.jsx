@@ -14,7 +14,7 @@ import {
   hasPeriod,
   NAMED_PERIODS,
   setNamedPeriod,
-} from '#repositories/reportFilters.js';
+} from '#repositories/office/reportFilters.js';
 import { isWorker } from '#repositories/users.js';
 
 /** Edits the filter of `reportName`, or of all reports without one. Closes with the new filter. */

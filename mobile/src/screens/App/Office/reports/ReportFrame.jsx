@@ -5,7 +5,7 @@ import { ChipBar } from '#components/molecules/ChipBar.jsx';
 import { MenuSheet } from '#components/organisms/MenuSheet.jsx';
 import { Screen } from '#components/organisms/Screen.jsx';
 import { useOverlay } from '#hooks/useOverlay.js';
-import { countReportConditions, hasPeriod, setNamedPeriod } from '#repositories/reportFilters.js';
+import { countReportConditions, hasPeriod, setNamedPeriod } from '#repositories/office/reportFilters.js';
 import { readableWidth } from '#themes/layout.js';
 import { useShareCsv } from '../useShareCsv.js';
 import { ReportFilterSheet } from './ReportFilterSheet.jsx';

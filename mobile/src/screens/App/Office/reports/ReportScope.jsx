@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { InlineMessage } from '#components/molecules/InlineMessage.jsx';
 import { SectionHeader } from '#components/molecules/SectionHeader.jsx';
-import { useFormatters } from '#hooks/useFormatters.js';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { useSyncStatus } from '#hooks/useSyncStatus.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 import { useParamsDescription } from './useParamsDescription.js';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { QueryPlaceholder } from '#components/molecules/QueryPlaceholder.jsx';
 import { ScrollContent } from '#components/organisms/ScrollContent.jsx';
-import { QueryPlaceholder } from '../QueryPlaceholder.jsx';
 import { BarReport } from './BarReport.jsx';
 import { OpenOrdersReport } from './OpenOrdersReport.jsx';
 import { ReportFrame } from './ReportFrame.jsx';

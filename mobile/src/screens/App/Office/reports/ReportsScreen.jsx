@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { QueryPlaceholder } from '#components/molecules/QueryPlaceholder.jsx';
 import { ScrollContent } from '#components/organisms/ScrollContent.jsx';
-import { DEFAULT_REPORT_FILTER } from '#repositories/reportFilters.js';
-import { QueryPlaceholder } from '../QueryPlaceholder.jsx';
+import { DEFAULT_REPORT_FILTER } from '#repositories/office/reportFilters.js';
 import { ReportFrame } from './ReportFrame.jsx';
 import { ReportsOverview } from './ReportsOverview.jsx';
 import { getReportPath, REPORT_NAMES, useReports } from './useReports.js';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '#hooks/useFormatters.js';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { useRow } from '#hooks/useRows.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 import { describeAge } from './describeAge.js';

@@ -1,7 +1,7 @@
+import { useRefetchWhenSynced } from '#hooks/online/useRefetchWhenSynced.js';
+import { useStoredQuery } from '#hooks/online/useStoredQuery.js';
 import { useToday } from '#hooks/useNow.js';
-import { useRefetchWhenSynced } from '#hooks/useRefetchWhenSynced.js';
-import { useStoredQuery } from '#hooks/useStoredQuery.js';
-import { buildReportParams, countReportConditions } from '#repositories/reportFilters.js';
+import { buildReportParams, countReportConditions } from '#repositories/office/reportFilters.js';
 
 export const REPORT_NAMES = ['technician-hours', 'billable-hours', 'parts-usage', 'open-orders'];
 

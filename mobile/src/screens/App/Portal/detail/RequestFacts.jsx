@@ -2,10 +2,10 @@ import { sortByStart } from '@wrenchbook/domain/visits/availability.js';
 import { useTranslation } from 'react-i18next';
 import { DetailRow } from '#components/molecules/DetailRow.jsx';
 import { Section } from '#components/molecules/Section.jsx';
-import { useFormatters } from '#hooks/useFormatters.js';
+import { EquipmentRow } from '#components/organisms/workOrders/EquipmentRow.jsx';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { useRow, useRows, useRowsByIds } from '#hooks/useRows.js';
 import { joinDetails } from '#i18n/joinDetails.js';
-import { EquipmentRow } from '../../WorkOrders/overview/EquipmentRow.jsx';
 
 function RequestVisitRow({ visit: { technicianId, startsAt, endsAt } }) {
   const { formatDayTimeRange } = useFormatters();

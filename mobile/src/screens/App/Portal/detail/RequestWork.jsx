@@ -4,11 +4,11 @@ import { Badge } from '#components/atoms/Badge.jsx';
 import { DetailRow } from '#components/molecules/DetailRow.jsx';
 import { ListRow } from '#components/molecules/ListRow.jsx';
 import { Section } from '#components/molecules/Section.jsx';
-import { useCustomerView } from '#hooks/useCustomerView.js';
-import { useFormatters } from '#hooks/useFormatters.js';
-import { useTypedValueFormatter } from '#hooks/useTypedValueFormatter.js';
+import { SignatureSection } from '#components/organisms/signatures/SignatureSection.jsx';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
+import { useTypedValueFormatter } from '#hooks/formatting/useTypedValueFormatter.js';
+import { useCustomerView } from '#hooks/workOrders/useCustomerView.js';
 import { joinDetails } from '#i18n/joinDetails.js';
-import { SignatureSection } from '../../WorkOrders/files/SignatureSection.jsx';
 
 function QuantityRow({ quantityText, ...rowProps }) {
   return <ListRow trailing={<AppText weight="semibold">{quantityText}</AppText>} {...rowProps} />;

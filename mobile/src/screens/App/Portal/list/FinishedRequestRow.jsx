@@ -10,7 +10,7 @@ import { StatusBadge } from '#components/atoms/StatusBadge.jsx';
 import { Touchable } from '#components/atoms/Touchable.jsx';
 import { ListRow } from '#components/molecules/ListRow.jsx';
 import { useServiceReport } from '#components/organisms/attachments/useServiceReport.js';
-import { useFormatters } from '#hooks/useFormatters.js';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 import { sizes } from '#themes/layout.js';
 

@@ -10,7 +10,7 @@ import { HoursBankCard } from '#components/organisms/hoursBanks/HoursBankCard.js
 import { useAttachments } from '#hooks/useAttachments.js';
 import { useToday } from '#hooks/useNow.js';
 import { useCompany, useRows } from '#hooks/useRows.js';
-import { findReportedBank } from '#repositories/hoursBanks.js';
+import { findReportedBank } from '#repositories/customers/hoursBanks.js';
 
 /** The service company, and the hours bank that is charged next. */
 export function RequestsHeader({ hasOpenRequests }) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { PartPicker } from '#components/organisms/inventory/PartPicker.jsx';
 import { PartPickerRow } from '#components/organisms/inventory/PartPickerRow.jsx';
 import { usePartLinesForm } from '#hooks/forms/usePartLinesForm.js';
-import { useInventoryFigures, useReorderSuggestions } from '#hooks/useInventory.js';
+import { useInventoryFigures, useReorderSuggestions } from '#hooks/inventory/useInventory.js';
 import { useRow, useRows } from '#hooks/useRows.js';
 
 /** Adds parts to the draft `purchaseOrderId`, its supplier's low parts first. */

@@ -7,9 +7,9 @@ import { AppText } from '#components/atoms/AppText.jsx';
 import { Column } from '#components/atoms/Column.jsx';
 import { ProgressBar } from '#components/atoms/ProgressBar.jsx';
 import { ListRow } from '#components/molecules/ListRow.jsx';
-import { RowFigure } from '#components/organisms/inventory/RowFigure.jsx';
+import { RowFigure } from '#components/molecules/RowFigure.jsx';
+import { usePartFormatters } from '#hooks/formatting/usePartFormatters.js';
 import { useOverlay } from '#hooks/useOverlay.js';
-import { usePartFormatters } from '#hooks/usePartFormatters.js';
 import { spacing } from '#themes/layout.js';
 import { OrderLineSheet } from './OrderLineSheet.jsx';
 

@@ -8,10 +8,10 @@ import { Icon } from '#components/atoms/Icon.jsx';
 import { Panel } from '#components/atoms/Panel.jsx';
 import { Row } from '#components/atoms/Row.jsx';
 import { StatusBadge } from '#components/atoms/StatusBadge.jsx';
-import { useFormatters } from '#hooks/useFormatters.js';
-import { usePartFormatters } from '#hooks/usePartFormatters.js';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
+import { usePartFormatters } from '#hooks/formatting/usePartFormatters.js';
+import { useRowsWithParts } from '#hooks/inventory/useRowsWithParts.js';
 import { useCurrentUser, useRow, useRows } from '#hooks/useRows.js';
-import { useRowsWithParts } from '#hooks/useRowsWithParts.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 import { spacing } from '#themes/layout.js';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StatusBadge } from '#components/atoms/StatusBadge.jsx';
 import { DetailRow } from '#components/molecules/DetailRow.jsx';
 import { RowGroup } from '#components/molecules/RowGroup.jsx';
-import { useFormatters } from '#hooks/useFormatters.js';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { useCompany, useRow } from '#hooks/useRows.js';
 import { DestinationRow } from './DestinationRow.jsx';
 

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { TextField } from '#components/molecules/fields/TextField.jsx';
 import { FormScreen } from '#components/organisms/FormScreen.jsx';
 import { useEntityForm } from '#hooks/forms/useEntityForm.js';
-import { usePartFigures } from '#hooks/useInventory.js';
+import { usePartFigures } from '#hooks/inventory/useInventory.js';
 import { useRow } from '#hooks/useRows.js';
 import { useSession } from '#hooks/useSession.js';
-import { getNewPurchaseOrderValues } from '#repositories/purchaseOrderList.js';
+import { getNewPurchaseOrderValues } from '#repositories/inventory/purchaseOrderList.js';
 import { DraftFields } from './DraftFields.jsx';
 
 const FIELD_NAMES = ['supplierId', 'shipToKind', 'shipToId', 'receiveWarehouseId', 'notes'];

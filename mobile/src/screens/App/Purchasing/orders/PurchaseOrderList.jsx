@@ -7,13 +7,13 @@ import { ChipBar } from '#components/molecules/ChipBar.jsx';
 import { EmptyState } from '#components/molecules/EmptyState.jsx';
 import { FloatingButton } from '#components/molecules/FloatingButton.jsx';
 import { NoMatches } from '#components/molecules/NoMatches.jsx';
-import { SectionedList } from '#components/organisms/inventory/SectionedList.jsx';
 import { ScrollContent } from '#components/organisms/ScrollContent.jsx';
-import { usePartCatalog } from '#hooks/useInventory.js';
+import { SectionedList } from '#components/organisms/SectionedList.jsx';
+import { usePartCatalog } from '#hooks/inventory/useInventory.js';
+import { useScrollReset } from '#hooks/lists/useScrollReset.js';
 import { useCurrentUser, useRows } from '#hooks/useRows.js';
-import { useScrollReset } from '#hooks/useScrollReset.js';
+import { buildPurchaseOrderSections } from '#repositories/inventory/purchaseOrderList.js';
 import { filterSections } from '#repositories/listSections.js';
-import { buildPurchaseOrderSections } from '#repositories/purchaseOrderList.js';
 import { PurchaseOrderCard } from './PurchaseOrderCard.jsx';
 
 /** Purchase orders grouped by status. A chip narrows the list to one status. */

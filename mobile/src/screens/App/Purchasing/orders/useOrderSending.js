@@ -1,7 +1,7 @@
 import { createNotFoundError } from '@wrenchbook/domain/errors/DomainError.js';
 import { buildUpdate } from '@wrenchbook/domain/mutations/buildMutations.js';
+import { useShareDownload } from '#hooks/online/useShareDownload.js';
 import { useSession } from '#hooks/useSession.js';
-import { useShareDownload } from '#hooks/useShareDownload.js';
 
 /** Returns the steps that send `purchaseOrder`. The server builds its PDF, so all but `markSent` need a connection. */
 export function useOrderSending({ id }) {

@@ -3,7 +3,7 @@ import { compareStrings } from '@wrenchbook/domain/values/sorting.js';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '#components/molecules/ListRow.jsx';
 import { Section } from '#components/molecules/Section.jsx';
-import { useFormatters } from '#hooks/useFormatters.js';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useRow, useRows } from '#hooks/useRows.js';
 import { joinDetails } from '#i18n/joinDetails.js';

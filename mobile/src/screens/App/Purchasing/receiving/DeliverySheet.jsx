@@ -2,12 +2,12 @@ import { canWrite } from '@wrenchbook/domain/mutations/writeAccess.js';
 import { sumDecimals } from '@wrenchbook/domain/values/decimals.js';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '#components/molecules/ListRow.jsx';
+import { RowFigure } from '#components/molecules/RowFigure.jsx';
 import { RowGroup } from '#components/molecules/RowGroup.jsx';
-import { RowFigure } from '#components/organisms/inventory/RowFigure.jsx';
-import { useDeleteAction } from '#components/organisms/inventory/useDeleteAction.js';
 import { Sheet } from '#components/organisms/Sheet.jsx';
-import { usePartFormatters } from '#hooks/usePartFormatters.js';
-import { useOrderLines } from '#hooks/usePurchaseOrder.js';
+import { useDeleteAction } from '#components/organisms/useDeleteAction.js';
+import { usePartFormatters } from '#hooks/formatting/usePartFormatters.js';
+import { useOrderLines } from '#hooks/inventory/useOrderLines.js';
 import { useCurrentUser } from '#hooks/useRows.js';
 
 /** What arrived in `reception`, with Undo for the roles that may delete it. Other props go to Sheet. */

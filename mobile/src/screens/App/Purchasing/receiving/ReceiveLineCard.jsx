@@ -9,8 +9,8 @@ import { Row } from '#components/atoms/Row.jsx';
 import { ListRow } from '#components/molecules/ListRow.jsx';
 import { RowGroup } from '#components/molecules/RowGroup.jsx';
 import { QuantityRow } from '#components/organisms/inventory/QuantityRow.jsx';
+import { usePartFormatters } from '#hooks/formatting/usePartFormatters.js';
 import { parseTypedQuantity } from '#hooks/forms/parseTypedQuantity.js';
-import { usePartFormatters } from '#hooks/usePartFormatters.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 
 /** One result of `useOrderLines`, with the form's quantity `field` and the progress that this delivery makes. */

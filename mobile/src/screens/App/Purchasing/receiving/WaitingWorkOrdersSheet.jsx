@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '#components/molecules/RowGroup.jsx';
-import { WorkOrderLinkRow } from '#components/organisms/inventory/WorkOrderLinkRow.jsx';
 import { Sheet } from '#components/organisms/Sheet.jsx';
+import { WorkOrderLinkRow } from '#components/organisms/workOrders/WorkOrderLinkRow.jsx';
 
 /** Names the held `workOrders` that were waiting for a delivery. Closes with the id of the one to open. */
 export function WaitingWorkOrdersSheet({ workOrders, onClose }) {

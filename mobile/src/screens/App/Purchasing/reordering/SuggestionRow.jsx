@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '#components/atoms/Chip.jsx';
 import { InlineMessage } from '#components/molecules/InlineMessage.jsx';
 import { QuantityRow } from '#components/organisms/inventory/QuantityRow.jsx';
-import { usePartFormatters } from '#hooks/usePartFormatters.js';
+import { usePartFormatters } from '#hooks/formatting/usePartFormatters.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 
 /** A part to order with the form's quantity `field`. Without a supplier it asks for one first. */

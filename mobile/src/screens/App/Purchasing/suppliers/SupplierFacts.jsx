@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { ContactFacts } from '#components/molecules/ContactFacts.jsx';
 import { DetailRow } from '#components/molecules/DetailRow.jsx';
 import { ArchivedMessage } from '#components/organisms/ArchivedMessage.jsx';
 import { CustomFieldValues } from '#components/organisms/CustomFieldValues.jsx';
-import { ContactFacts } from '../../Customers/contacts/ContactFacts.jsx';
 
 export function SupplierFacts({ supplier }) {
   const { address, notes } = supplier;

@@ -6,9 +6,9 @@ import { EmptyState } from '#components/molecules/EmptyState.jsx';
 import { FloatingButton } from '#components/molecules/FloatingButton.jsx';
 import { ListCard } from '#components/molecules/ListCard.jsx';
 import { NoMatches } from '#components/molecules/NoMatches.jsx';
-import { SectionedList } from '#components/organisms/inventory/SectionedList.jsx';
+import { SectionedList } from '#components/organisms/SectionedList.jsx';
+import { useScrollReset } from '#hooks/lists/useScrollReset.js';
 import { useCurrentUser, useRows } from '#hooks/useRows.js';
-import { useScrollReset } from '#hooks/useScrollReset.js';
 import { buildNameSections, filterSections } from '#repositories/listSections.js';
 
 export function SupplierList({ query, selectedId, onOpen }) {

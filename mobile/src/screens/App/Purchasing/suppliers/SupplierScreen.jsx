@@ -5,19 +5,19 @@ import { InlineMessage } from '#components/molecules/InlineMessage.jsx';
 import { ListRow } from '#components/molecules/ListRow.jsx';
 import { Section } from '#components/molecules/Section.jsx';
 import { SectionHeader } from '#components/molecules/SectionHeader.jsx';
-import { GroupedList } from '#components/organisms/inventory/GroupedList.jsx';
+import { GroupedList } from '#components/organisms/GroupedList.jsx';
 import { PurchaseOrderLinkRow } from '#components/organisms/inventory/PurchaseOrderLinkRow.jsx';
 import { SupplierPartSheet } from '#components/organisms/inventory/SupplierPartSheet.jsx';
 import { MissingRecordScreen } from '#components/organisms/MissingRecordScreen.jsx';
 import { Screen } from '#components/organisms/Screen.jsx';
 import { useDetailActions } from '#components/organisms/useDetailActions.js';
 import { useRemovalActions } from '#components/organisms/useRemovalActions.js';
-import { useCloseDetail } from '#hooks/useCloseDetail.js';
+import { useRowsWithParts } from '#hooks/inventory/useRowsWithParts.js';
+import { useCloseDetail } from '#hooks/routing/useCloseDetail.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useCurrentUser, useRow, useRows } from '#hooks/useRows.js';
-import { useRowsWithParts } from '#hooks/useRowsWithParts.js';
 import { joinDetails } from '#i18n/joinDetails.js';
-import { listCurrentPurchaseOrders } from '#repositories/purchaseOrderList.js';
+import { listCurrentPurchaseOrders } from '#repositories/inventory/purchaseOrderList.js';
 import { SupplierFacts } from './SupplierFacts.jsx';
 
 function SupplierContent({ supplier }) {

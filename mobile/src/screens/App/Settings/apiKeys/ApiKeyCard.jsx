@@ -9,8 +9,8 @@ import { Panel } from '#components/atoms/Panel.jsx';
 import { Row } from '#components/atoms/Row.jsx';
 import { Spinner } from '#components/atoms/Spinner.jsx';
 import { ConfirmSheet } from '#components/organisms/ConfirmSheet.jsx';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { useAsyncAction } from '#hooks/useAsyncAction.js';
-import { useFormatters } from '#hooks/useFormatters.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 
 export function ApiKeyCard({ apiKey: { id, label, keyPrefix, isReadOnly, lastUsedAt, revokedAt }, onRevoke }) {

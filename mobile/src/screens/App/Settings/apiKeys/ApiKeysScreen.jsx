@@ -5,14 +5,14 @@ import { DetailRow } from '#components/molecules/DetailRow.jsx';
 import { EmptyState } from '#components/molecules/EmptyState.jsx';
 import { FloatingButton } from '#components/molecules/FloatingButton.jsx';
 import { OnlinePagesFooter } from '#components/molecules/OnlinePagesFooter.jsx';
+import { QueryPlaceholder } from '#components/molecules/QueryPlaceholder.jsx';
 import { RowGroup } from '#components/molecules/RowGroup.jsx';
 import { RecordList } from '#components/organisms/RecordList.jsx';
 import { Screen } from '#components/organisms/Screen.jsx';
-import { useApiKeys } from '#hooks/useApiKeys.js';
+import { useApiKeys } from '#hooks/accounts/useApiKeys.js';
 import { useCopyText } from '#hooks/useCopyText.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useSession } from '#hooks/useSession.js';
-import { QueryPlaceholder } from '../../Office/QueryPlaceholder.jsx';
 import { ApiKeyCard } from './ApiKeyCard.jsx';
 import { NewApiKeySheet } from './NewApiKeySheet.jsx';
 

@@ -4,7 +4,7 @@ import { FieldFrame } from '#components/molecules/fields/FieldFrame.jsx';
 import { TextField } from '#components/molecules/fields/TextField.jsx';
 import { FormScreen } from '#components/organisms/FormScreen.jsx';
 import { useCompany } from '#hooks/useRows.js';
-import { parseBrandColors } from './brandColors.js';
+import { parseBrandColors } from '#repositories/settings/brandColors.js';
 import { BrandingPreview } from './BrandingPreview.jsx';
 import { ColorField } from './ColorField.jsx';
 import { LogoField } from './LogoField.jsx';

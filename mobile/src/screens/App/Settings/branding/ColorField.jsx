@@ -7,8 +7,8 @@ import { FieldFrame } from '#components/molecules/fields/FieldFrame.jsx';
 import { TextField } from '#components/molecules/fields/TextField.jsx';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useStyles } from '#hooks/useTheme.js';
+import { DEFAULT_COLORS, normalizeColorText } from '#repositories/settings/brandColors.js';
 import { radius, spacing } from '#themes/layout.js';
-import { DEFAULT_COLORS, normalizeColorText } from './brandColors.js';
 import { ColorPickerSheet } from './ColorPickerSheet.jsx';
 
 /** The color `fieldName` of `brandColors`, picked or typed as a hex code. An empty field means the default color. */

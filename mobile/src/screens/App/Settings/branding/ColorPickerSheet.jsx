@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import ColorPicker, { HueSlider, Panel1 } from 'reanimated-color-picker';
 import { Sheet } from '#components/organisms/Sheet.jsx';
+import { DEFAULT_COLORS } from '#repositories/settings/brandColors.js';
 import { radius, sizes, spacing } from '#themes/layout.js';
-import { DEFAULT_COLORS } from './brandColors.js';
 import { BrandingPreview } from './BrandingPreview.jsx';
 
 /** Picks the color `fieldName` of `brandColors`. Closes with `#RRGGBB`, or with null for the default color. */

@@ -4,11 +4,11 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PickerField } from '#components/molecules/fields/PickerField.jsx';
 import { PickerSheet } from '#components/organisms/PickerSheet.jsx';
-import { useFormatters } from '#hooks/useFormatters.js';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { useNow } from '#hooks/useNow.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { joinDetails } from '#i18n/joinDetails.js';
-import { buildTimeZoneOption, listTimeZoneOptions } from '#repositories/timeZones.js';
+import { buildTimeZoneOption, listTimeZoneOptions } from '#repositories/settings/timeZones.js';
 
 /** Returns null for a `timeZone` that is newer than the phone's database. */
 function formatLocalTime(instant, timeZone, locale) {

@@ -4,11 +4,11 @@ import { SelectField } from '#components/molecules/fields/SelectField.jsx';
 import { SwitchField } from '#components/molecules/fields/SwitchField.jsx';
 import { TextField } from '#components/molecules/fields/TextField.jsx';
 import { FormSheet } from '#components/organisms/FormSheet.jsx';
-import { useDeleteAction } from '#components/organisms/inventory/useDeleteAction.js';
+import { useDeleteAction } from '#components/organisms/useDeleteAction.js';
 import { useEntityForm } from '#hooks/forms/useEntityForm.js';
 import { useEnumOptions } from '#hooks/forms/useEnumOptions.js';
+import { getValuesForEvent, isExpiryEvent } from '#repositories/settings/ruleEvents.js';
 import { RecipientsField } from './RecipientsField.jsx';
-import { getValuesForEvent, isExpiryEvent } from './ruleEvents.js';
 
 /** Edits `rule`, or creates one that starts with `event`. */
 export function NotificationRuleSheet({ rule, event = NOTIFICATION_EVENTS[0], onClose }) {

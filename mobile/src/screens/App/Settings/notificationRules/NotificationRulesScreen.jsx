@@ -11,8 +11,8 @@ import { ScrollContent } from '#components/organisms/ScrollContent.jsx';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useRows } from '#hooks/useRows.js';
 import { joinDetails } from '#i18n/joinDetails.js';
+import { isExpiryEvent } from '#repositories/settings/ruleEvents.js';
 import { NotificationRuleSheet } from './NotificationRuleSheet.jsx';
-import { isExpiryEvent } from './ruleEvents.js';
 
 const compareRules = (first, second) => second.leadDays - first.leadDays || compareByCreation(first, second);
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '#components/atoms/IconButton.jsx';
 import { DetailRow } from '#components/molecules/DetailRow.jsx';
-import { useFormatters } from '#hooks/useFormatters.js';
-import { useOnlineQuery } from '#hooks/useOnlineQuery.js';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
+import { useOnlineQuery } from '#hooks/online/useOnlineQuery.js';
 import { isConnectionError } from '#services/api/apiErrors.js';
 
 /** When a device of `user` last reached the server. */

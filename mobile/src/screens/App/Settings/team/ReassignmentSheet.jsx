@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '#components/molecules/RowGroup.jsx';
 import { Sheet } from '#components/organisms/Sheet.jsx';
 import { useAsyncAction } from '#hooks/useAsyncAction.js';
-import { useOpenWork } from '#hooks/useOpenWork.js';
 import { useSave } from '#hooks/useSave.js';
+import { useOpenWork } from '#hooks/workOrders/useOpenWork.js';
 import { NextAssigneeField } from './NextAssigneeField.jsx';
 import { OpenWorkRow } from './OpenWorkRow.jsx';
 

@@ -9,8 +9,8 @@ import { NoMatches } from '#components/molecules/NoMatches.jsx';
 import { SearchBar } from '#components/molecules/SearchBar.jsx';
 import { RecordList } from '#components/organisms/RecordList.jsx';
 import { Screen } from '#components/organisms/Screen.jsx';
+import { useScrollReset } from '#hooks/lists/useScrollReset.js';
 import { useCurrentUser, useRows } from '#hooks/useRows.js';
-import { useScrollReset } from '#hooks/useScrollReset.js';
 import { filterByQuery, sortByText } from '#repositories/search.js';
 import { UserCard } from './UserCard.jsx';
 

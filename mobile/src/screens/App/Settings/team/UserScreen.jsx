@@ -9,10 +9,10 @@ import { MissingRecordScreen } from '#components/organisms/MissingRecordScreen.j
 import { Screen } from '#components/organisms/Screen.jsx';
 import { ScrollContent } from '#components/organisms/ScrollContent.jsx';
 import { useAsyncAction } from '#hooks/useAsyncAction.js';
-import { useOpenWork } from '#hooks/useOpenWork.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useCurrentUser, useRow } from '#hooks/useRows.js';
 import { useSave } from '#hooks/useSave.js';
+import { useOpenWork } from '#hooks/workOrders/useOpenWork.js';
 import { canManageRole } from '#repositories/users.js';
 import { LastSyncRow } from './LastSyncRow.jsx';
 import { OpenWorkRow } from './OpenWorkRow.jsx';

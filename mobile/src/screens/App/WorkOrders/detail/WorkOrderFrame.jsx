@@ -8,7 +8,7 @@ import { Screen } from '#components/organisms/Screen.jsx';
 import { DetailPaneContext } from '#context/contexts.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useCurrentUser, useRow, useRows } from '#hooks/useRows.js';
-import { listAvailableActions, selectNextAction } from '#repositories/workOrderActions.js';
+import { listAvailableActions, selectNextAction } from '#repositories/workOrders/workOrderActions.js';
 import { useFileActions } from '../files/useFileActions.js';
 import { useWorkOrderActions } from './useWorkOrderActions.js';
 

@@ -1,6 +1,6 @@
 import { WorkOrderLoadingScreen } from '#components/organisms/workOrders/WorkOrderLoadingScreen.jsx';
 import { AutosaveProvider } from '#context/AutosaveProvider.jsx';
-import { useWorkOrder } from '#hooks/useWorkOrder.js';
+import { useWorkOrder } from '#hooks/workOrders/useWorkOrder.js';
 import { WorkOrderTabs } from './WorkOrderTabs.jsx';
 
 export function WorkOrderDetail({ workOrderId }) {

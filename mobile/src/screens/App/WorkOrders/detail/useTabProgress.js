@@ -1,6 +1,6 @@
 import { useRows } from '#hooks/useRows.js';
 import { useSyncStore } from '#hooks/useSession.js';
-import { useCompletionBlockers } from '#hooks/useWorkOrder.js';
+import { useCompletionBlockers } from '#hooks/workOrders/useWorkOrder.js';
 import { hasWaitingUpload } from '#repositories/attachments.js';
 
 /** Returns, by tab name, `{ openCount, isDone }`: the required items left, and whether the tab's work is recorded. */

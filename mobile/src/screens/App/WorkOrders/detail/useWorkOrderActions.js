@@ -3,6 +3,7 @@ import { buildUpdate } from '@wrenchbook/domain/mutations/buildMutations.js';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '#components/organisms/ConfirmSheet.jsx';
 import { useTimer } from '#components/organisms/labor/useTimer.js';
+import { useSignAction } from '#components/organisms/signatures/useSignAction.js';
 import { useAssignWorkOrder } from '#components/organisms/workOrders/useAssignWorkOrder.js';
 import { useSaveDrafts } from '#hooks/forms/useAutosave.js';
 import { useAsyncAction } from '#hooks/useAsyncAction.js';
@@ -11,8 +12,7 @@ import { useSave } from '#hooks/useSave.js';
 import { useSession } from '#hooks/useSession.js';
 import { useToast } from '#hooks/useToast.js';
 import { hasWaitingUpload } from '#repositories/attachments.js';
-import { readCompletionBlockers } from '#repositories/checklists.js';
-import { useSignAction } from '../files/useSignAction.js';
+import { readCompletionBlockers } from '#repositories/workOrders/checklists.js';
 import { BlockersSheet } from './BlockersSheet.jsx';
 import { ReasonSheet } from './ReasonSheet.jsx';
 

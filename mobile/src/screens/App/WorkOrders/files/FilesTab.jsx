@@ -4,9 +4,9 @@ import { ListRow } from '#components/molecules/ListRow.jsx';
 import { Section } from '#components/molecules/Section.jsx';
 import { AttachmentsSection } from '#components/organisms/attachments/AttachmentsSection.jsx';
 import { ScrollContent } from '#components/organisms/ScrollContent.jsx';
+import { SignatureSection } from '#components/organisms/signatures/SignatureSection.jsx';
 import { ReadOnlyMessage } from '../detail/ReadOnlyMessage.jsx';
 import { SignatureWarning } from '../overview/SignatureWarning.jsx';
-import { SignatureSection } from './SignatureSection.jsx';
 import { useReportActions } from './useReportActions.js';
 
 export function FilesTab({ workOrder, canEdit }) {

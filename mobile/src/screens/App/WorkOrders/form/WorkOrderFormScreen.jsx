@@ -11,7 +11,7 @@ import { useEntityForm } from '#hooks/forms/useEntityForm.js';
 import { useEnumOptions } from '#hooks/forms/useEnumOptions.js';
 import { useCurrentUser, useRow } from '#hooks/useRows.js';
 import { useSession } from '#hooks/useSession.js';
-import { getValuesForCustomer, getValuesForEquipment } from '#repositories/workOrderDefaults.js';
+import { getValuesForCustomer, getValuesForEquipment } from '#repositories/workOrders/workOrderDefaults.js';
 
 const FIELD_NAMES = [
   'customerId',

@@ -4,10 +4,10 @@ import { canRead } from '@wrenchbook/domain/mutations/serializeRow.js';
 import { isOpen } from '@wrenchbook/domain/workOrders/workOrderValues.js';
 import { useTranslation } from 'react-i18next';
 import { InlineMessage } from '#components/molecules/InlineMessage.jsx';
-import { useFormatters } from '#hooks/useFormatters.js';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { useToday } from '#hooks/useNow.js';
 import { useCurrentUser, useRows } from '#hooks/useRows.js';
-import { findReportedBank, isBankOverdrawn } from '#repositories/hoursBanks.js';
+import { findReportedBank, isBankOverdrawn } from '#repositories/customers/hoursBanks.js';
 
 function HoursBankMessage({ workOrder }) {
   const { t } = useTranslation('customers');

@@ -8,7 +8,7 @@ import { Section } from '#components/molecules/Section.jsx';
 import { StatRow } from '#components/molecules/StatRow.jsx';
 import { LaborEntrySheet } from '#components/organisms/labor/LaborEntrySheet.jsx';
 import { ScrollContent } from '#components/organisms/ScrollContent.jsx';
-import { useFormatters } from '#hooks/useFormatters.js';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useCurrentUser, useRow, useRows } from '#hooks/useRows.js';
 import { ReadOnlyMessage } from '../detail/ReadOnlyMessage.jsx';

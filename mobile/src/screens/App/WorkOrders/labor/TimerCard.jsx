@@ -6,8 +6,8 @@ import { Column } from '#components/atoms/Column.jsx';
 import { Panel } from '#components/atoms/Panel.jsx';
 import { ElapsedTime } from '#components/organisms/labor/ElapsedTime.jsx';
 import { useTimer } from '#components/organisms/labor/useTimer.js';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { useAsyncAction } from '#hooks/useAsyncAction.js';
-import { useFormatters } from '#hooks/useFormatters.js';
 import { formatDuration } from '#i18n/formatDuration.js';
 
 const DIGIT_PROPS = { variant: 'timer', align: 'center', maxFontSizeMultiplier: 1 };

@@ -10,7 +10,7 @@ import { Sheet } from '#components/organisms/Sheet.jsx';
 import { useEnumOptions } from '#hooks/forms/useEnumOptions.js';
 import { useCurrentUser } from '#hooks/useRows.js';
 import { isWorker } from '#repositories/users.js';
-import { EMPTY_FILTER } from '#repositories/workOrderFilters.js';
+import { EMPTY_FILTER } from '#repositories/workOrders/workOrderFilters.js';
 
 export function FilterSheet({ initialFilter, onClose }) {
   const { t } = useTranslation('workOrders');

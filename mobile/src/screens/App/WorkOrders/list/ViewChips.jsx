@@ -4,7 +4,7 @@ import { Chip } from '#components/atoms/Chip.jsx';
 import { ChipBar } from '#components/molecules/ChipBar.jsx';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useCurrentUser } from '#hooks/useRows.js';
-import { countConditions, VIEW_PREDICATES } from '#repositories/workOrderFilters.js';
+import { countConditions, VIEW_PREDICATES } from '#repositories/workOrders/workOrderFilters.js';
 import { FilterSheet } from './FilterSheet.jsx';
 
 export function ViewChips({ workOrders, view, filter, onViewChange, onFilterChange }) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '#components/atoms/AppText.jsx';
 import { Icon } from '#components/atoms/Icon.jsx';
 import { ListRow } from '#components/molecules/ListRow.jsx';
-import { useFormatters } from '#hooks/useFormatters.js';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { useRow, useRowsByIds } from '#hooks/useRows.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 import { getStatusColor } from '#themes/getStatusColor.js';

@@ -4,12 +4,12 @@ import { LinkButton } from '#components/atoms/LinkButton.jsx';
 import { Spinner } from '#components/atoms/Spinner.jsx';
 import { ListRow } from '#components/molecules/ListRow.jsx';
 import { ConfirmSheet } from '#components/organisms/ConfirmSheet.jsx';
+import { useAmountsFormatter } from '#hooks/formatting/useAmountsFormatter.js';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { useAsyncAction } from '#hooks/useAsyncAction.js';
-import { useFormatters } from '#hooks/useFormatters.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useCompany, useRow } from '#hooks/useRows.js';
 import { joinDetails } from '#i18n/joinDetails.js';
-import { useAmountsFormatter } from '../../Office/useAmountsFormatter.js';
 
 export function BillingRecordRow({ record, customerId, onDelete }) {
   const { t } = useTranslation('office');

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { OnlinePagesFooter } from '#components/molecules/OnlinePagesFooter.jsx';
 import { Section } from '#components/molecules/Section.jsx';
-import { useOnlinePages } from '#hooks/useOnlineQuery.js';
-import { useRefetchWhenSynced } from '#hooks/useRefetchWhenSynced.js';
+import { useOnlinePages } from '#hooks/online/useOnlineQuery.js';
+import { useRefetchWhenSynced } from '#hooks/online/useRefetchWhenSynced.js';
 import { useSession } from '#hooks/useSession.js';
 import { useToast } from '#hooks/useToast.js';
 import { BillingRecordRow } from './BillingRecordRow.jsx';

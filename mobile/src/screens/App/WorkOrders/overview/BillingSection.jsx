@@ -10,7 +10,7 @@ import { SwitchField } from '#components/molecules/fields/SwitchField.jsx';
 import { InlineMessage } from '#components/molecules/InlineMessage.jsx';
 import { RowFrame } from '#components/molecules/RowFrame.jsx';
 import { Section } from '#components/molecules/Section.jsx';
-import { useFormatters } from '#hooks/useFormatters.js';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { useToday } from '#hooks/useNow.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useCompany, useCurrentUser, useRow, useRows } from '#hooks/useRows.js';

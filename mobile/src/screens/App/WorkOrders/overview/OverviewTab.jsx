@@ -1,13 +1,13 @@
 import { isOffice } from '@wrenchbook/domain/users/roles.js';
 import { wasEverFinished } from '@wrenchbook/domain/workOrders/workOrderDates.js';
 import { ScrollContent } from '#components/organisms/ScrollContent.jsx';
+import { SummaryCard } from '#components/organisms/workOrders/SummaryCard.jsx';
 import { useCurrentUser, useDatabaseValue } from '#hooks/useRows.js';
 import { ActivitySection } from './ActivitySection.jsx';
 import { BillingRecordsSection } from './BillingRecordsSection.jsx';
 import { BillingSection } from './BillingSection.jsx';
 import { SignatureWarning } from './SignatureWarning.jsx';
 import { StatusMessage } from './StatusMessage.jsx';
-import { SummaryCard } from './SummaryCard.jsx';
 import { VisitsSection } from './VisitsSection.jsx';
 import { WorkOrderFacts } from './WorkOrderFacts.jsx';
 

@@ -1,9 +1,9 @@
 import { findChangesAfterSigning } from '@wrenchbook/domain/attachments/findChangesAfterSigning.js';
 import { useTranslation } from 'react-i18next';
 import { InlineMessage } from '#components/molecules/InlineMessage.jsx';
+import { useSignAction } from '#components/organisms/signatures/useSignAction.js';
 import { useAttachments } from '#hooks/useAttachments.js';
 import { useRows } from '#hooks/useRows.js';
-import { useSignAction } from '../files/useSignAction.js';
 
 /** Says when hours or parts changed after the last signature, which may still be waiting to upload. */
 export function SignatureWarning({ workOrder }) {

@@ -6,11 +6,11 @@ import { Badge } from '#components/atoms/Badge.jsx';
 import { DetailRow } from '#components/molecules/DetailRow.jsx';
 import { Section } from '#components/molecules/Section.jsx';
 import { VisitSheet } from '#components/organisms/visits/VisitSheet.jsx';
-import { useFormatters } from '#hooks/useFormatters.js';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { useNow } from '#hooks/useNow.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useCurrentUser, useRow, useRows, useRowsByIds } from '#hooks/useRows.js';
-import { canChangeVisit } from '#repositories/schedule.js';
+import { canChangeVisit } from '#repositories/schedule/schedule.js';
 
 function WorkOrderVisitRow({ visit, workOrder, onPress }) {
   const { t } = useTranslation('schedule');

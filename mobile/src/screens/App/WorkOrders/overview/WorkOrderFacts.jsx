@@ -7,12 +7,12 @@ import { ContactButtons } from '#components/molecules/ContactButtons.jsx';
 import { DetailRow } from '#components/molecules/DetailRow.jsx';
 import { RowGroup } from '#components/molecules/RowGroup.jsx';
 import { AssigneeAvatars } from '#components/organisms/workOrders/AssigneeAvatars.jsx';
+import { EquipmentRow } from '#components/organisms/workOrders/EquipmentRow.jsx';
 import { useAssignWorkOrder } from '#components/organisms/workOrders/useAssignWorkOrder.js';
-import { useFormatters } from '#hooks/useFormatters.js';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { useToday } from '#hooks/useNow.js';
 import { useCurrentUser, useRow, useRowsByIds } from '#hooks/useRows.js';
 import { joinDetails } from '#i18n/joinDetails.js';
-import { EquipmentRow } from './EquipmentRow.jsx';
 
 /** Where the job is, whom to ask for, which unit, who does it and by when. */
 export function WorkOrderFacts({ workOrder, canEdit }) {

@@ -12,7 +12,7 @@ import { WarehouseSheet } from '#components/organisms/inventory/WarehouseSheet.j
 import { Screen } from '#components/organisms/Screen.jsx';
 import { ScrollContent } from '#components/organisms/ScrollContent.jsx';
 import { parseTypedQuantity } from '#hooks/forms/parseTypedQuantity.js';
-import { useSourceWarehouse } from '#hooks/useInventory.js';
+import { useSourceWarehouse } from '#hooks/inventory/useInventory.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useCurrentUser, useRow, useRows } from '#hooks/useRows.js';
 import { ExtraChargeSheet } from './ExtraChargeSheet.jsx';

@@ -1,8 +1,8 @@
 import { calculateLineAmount } from '@wrenchbook/domain/values/decimals.js';
 import { ListRow } from '#components/molecules/ListRow.jsx';
-import { RowFigure } from '#components/organisms/inventory/RowFigure.jsx';
+import { RowFigure } from '#components/molecules/RowFigure.jsx';
+import { usePartFormatters } from '#hooks/formatting/usePartFormatters.js';
 import { useOverlay } from '#hooks/useOverlay.js';
-import { usePartFormatters } from '#hooks/usePartFormatters.js';
 import { useRow } from '#hooks/useRows.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 import { ExtraChargeSheet } from './ExtraChargeSheet.jsx';

@@ -4,7 +4,7 @@ import { FieldRow } from '#components/molecules/fields/FieldRow.jsx';
 import { RecordField } from '#components/molecules/fields/RecordField.jsx';
 import { TextField } from '#components/molecules/fields/TextField.jsx';
 import { FormSheet } from '#components/organisms/FormSheet.jsx';
-import { useDeleteAction } from '#components/organisms/inventory/useDeleteAction.js';
+import { useDeleteAction } from '#components/organisms/useDeleteAction.js';
 import { useEntityForm } from '#hooks/forms/useEntityForm.js';
 import { useCompany } from '#hooks/useRows.js';
 import { useSession } from '#hooks/useSession.js';

@@ -1,9 +1,9 @@
 import { calculateLineAmount } from '@wrenchbook/domain/values/decimals.js';
 import { ListRow } from '#components/molecules/ListRow.jsx';
-import { RowFigure } from '#components/organisms/inventory/RowFigure.jsx';
-import { useCustomFieldLines } from '#hooks/useCustomFieldLines.js';
+import { RowFigure } from '#components/molecules/RowFigure.jsx';
+import { useCustomFieldLines } from '#hooks/formatting/useCustomFieldLines.js';
+import { usePartFormatters } from '#hooks/formatting/usePartFormatters.js';
 import { useOverlay } from '#hooks/useOverlay.js';
-import { usePartFormatters } from '#hooks/usePartFormatters.js';
 import { useCurrentUser, useRow } from '#hooks/useRows.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 import { isOwnerOrOffice } from '#repositories/users.js';

@@ -1,11 +1,11 @@
 import { isEmployee } from '@wrenchbook/domain/users/roles.js';
 import { useTranslation } from 'react-i18next';
 import { DecimalField } from '#components/molecules/fields/DecimalField.jsx';
+import { QuantityField } from '#components/molecules/fields/QuantityField.jsx';
 import { FormSheet } from '#components/organisms/FormSheet.jsx';
-import { QuantityField } from '#components/organisms/inventory/QuantityField.jsx';
 import { ShortageWarning } from '#components/organisms/inventory/ShortageWarning.jsx';
-import { useDeleteAction } from '#components/organisms/inventory/useDeleteAction.js';
 import { WarehouseField } from '#components/organisms/inventory/WarehouseField.jsx';
+import { useDeleteAction } from '#components/organisms/useDeleteAction.js';
 import { parseTypedQuantity } from '#hooks/forms/parseTypedQuantity.js';
 import { useEntityForm } from '#hooks/forms/useEntityForm.js';
 import { useCompany, useCurrentUser, useRow } from '#hooks/useRows.js';

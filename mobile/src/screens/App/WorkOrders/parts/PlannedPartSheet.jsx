@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { QuantityField } from '#components/molecules/fields/QuantityField.jsx';
 import { FormSheet } from '#components/organisms/FormSheet.jsx';
-import { QuantityField } from '#components/organisms/inventory/QuantityField.jsx';
-import { useDeleteAction } from '#components/organisms/inventory/useDeleteAction.js';
+import { useDeleteAction } from '#components/organisms/useDeleteAction.js';
 import { useEntityForm } from '#hooks/forms/useEntityForm.js';
 import { useRow } from '#hooks/useRows.js';
 

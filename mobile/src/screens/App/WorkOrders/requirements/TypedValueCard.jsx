@@ -9,9 +9,9 @@ import { Icon } from '#components/atoms/Icon.jsx';
 import { Row } from '#components/atoms/Row.jsx';
 import { TypedValueField } from '#components/molecules/fields/TypedValueField.jsx';
 import { RowGroup } from '#components/molecules/RowGroup.jsx';
+import { useTypedValueFormatter } from '#hooks/formatting/useTypedValueFormatter.js';
 import { useAutosave } from '#hooks/forms/useAutosave.js';
 import { useSession } from '#hooks/useSession.js';
-import { useTypedValueFormatter } from '#hooks/useTypedValueFormatter.js';
 import { spacing } from '#themes/layout.js';
 import { BlockerTarget } from './BlockerTarget.jsx';
 

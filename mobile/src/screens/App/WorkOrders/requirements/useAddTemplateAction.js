@@ -7,8 +7,8 @@ import { useOverlay } from '#hooks/useOverlay.js';
 import { useCurrentUser, useRows } from '#hooks/useRows.js';
 import { useSession } from '#hooks/useSession.js';
 import { joinDetails } from '#i18n/joinDetails.js';
-import { TEMPLATE_ITEM_FIELDS } from '#repositories/checklists.js';
 import { listRecordOptions } from '#repositories/recordOptions.js';
+import { TEMPLATE_ITEM_FIELDS } from '#repositories/workOrders/checklists.js';
 import { TemplatePreviewSheet } from './TemplatePreviewSheet.jsx';
 
 /**

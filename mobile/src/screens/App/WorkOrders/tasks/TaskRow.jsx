@@ -9,7 +9,7 @@ import { Icon } from '#components/atoms/Icon.jsx';
 import { IconButton } from '#components/atoms/IconButton.jsx';
 import { Row } from '#components/atoms/Row.jsx';
 import { RowFrame } from '#components/molecules/RowFrame.jsx';
-import { useFormatters } from '#hooks/useFormatters.js';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useCurrentUser, useRow } from '#hooks/useRows.js';
 import { useSave } from '#hooks/useSave.js';

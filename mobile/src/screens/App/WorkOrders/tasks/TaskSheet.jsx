@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SwitchField } from '#components/molecules/fields/SwitchField.jsx';
 import { TextField } from '#components/molecules/fields/TextField.jsx';
 import { FormSheet } from '#components/organisms/FormSheet.jsx';
-import { useDeleteAction } from '#components/organisms/inventory/useDeleteAction.js';
+import { useDeleteAction } from '#components/organisms/useDeleteAction.js';
 import { useEntityForm } from '#hooks/forms/useEntityForm.js';
 import { useCurrentUser } from '#hooks/useRows.js';
 

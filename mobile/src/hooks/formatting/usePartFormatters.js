@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { useCompany } from '../useRows.js';
+import { useFormatters } from './useFormatters.js';
+
+/** Units that only mean "pieces", and are left out after a quantity. */
+const PIECE_UNITS = ['each', 'ea', 'unit', 'unidad'];
+
+const getMeasureUnit = (unit) => (PIECE_UNITS.includes(unit?.toLowerCase()) ? null : unit);
+
+/** Formats quantities in a part's unit, and amounts in the company's currency. */
+export function usePartFormatters() {
+  const { t } = useTranslation('inventory');
+  const { formatMoney, formatQuantity } = useFormatters();
+  const { currency } = useCompany();
+  const formatAmount = (amount) => formatMoney(amount, currency);
+  const formatPartQuantity = (quantity, unit) => formatQuantity(quantity, getMeasureUnit(unit));
+
+  function formatUnitPrice(price, unit) {
+    return t(getMeasureUnit(unit) ? 'pricePerUnit' : 'priceEach', { price: formatAmount(price), unit });
+  }
+
+  /** `2 on truck`. Without a `warehouse`, `onHand` is the total of all warehouses. */
+  function formatOnHand(onHand, unit, warehouse) {
+    return t(`onHand.${warehouse?.kind ?? 'all'}`, {
+      quantity: formatPartQuantity(onHand, unit),
+      name: warehouse?.name,
+    });
+  }
+
+  return { formatAmount, formatPartQuantity, formatUnitPrice, formatOnHand };
+}

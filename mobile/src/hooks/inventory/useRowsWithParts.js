@@ -1,0 +1,12 @@
+import { useMemo } from 'react';
+import { sortByText } from '#repositories/search.js';
+import { useDatabaseValue } from '../useRows.js';
+
+/** Returns `[{ id, row, part }]` for `rows` that have a `partId`, by the part's name. */
+export function useRowsWithParts(rows) {
+  const parts = useDatabaseValue((database) => rows.map(({ partId }) => database.getRow('part', partId)));
+  return useMemo(() => {
+    const entries = rows.map((row, index) => ({ id: row.id, row, part: parts[index] })).filter(({ part }) => part);
+    return sortByText(entries, ({ part }) => part.name);
+  }, [rows, parts]);
+}

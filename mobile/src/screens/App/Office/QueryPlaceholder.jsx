@@ -1,7 +1,0 @@
-import { ErrorState } from '#components/molecules/ErrorState.jsx';
-import { Skeleton } from '#components/molecules/Skeleton.jsx';
-
-/** Stands in for the data of a `query` that is loading or has failed. */
-export function QueryPlaceholder({ query }) {
-  return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : <Skeleton />;
-}
