@@ -17,10 +17,16 @@ export function createDriver(page) {
     return page.getByRole('textbox', options).or(page.getByRole('searchbox', options)).first().fill(text);
   }
 
+  async function chooseFile(buttonName, file) {
+    const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), press(buttonName)]);
+    await fileChooser.setFiles(file);
+  }
+
   return {
     page,
     press,
     type,
+    chooseFile,
     waitForText: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
     goOffline: () => page.context().setOffline(true),
   };

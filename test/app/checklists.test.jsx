@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { launchSignedIn, server } from '../support/app/testDevice.jsx';
 import { press, type } from '../support/app/userActions.js';
+import { waitForRows } from '../support/app/waitForRows.js';
 import { addUser, createWorkOrder, signUpCompany } from '../support/testClients.js';
 
 const LEAK_CHECK = { label: 'Leak check', required: true };
@@ -50,9 +51,7 @@ describe('tasks', () => {
     await press('Leak check');
 
     expect(await screen.findByRole('checkbox', { checked: true })).toHaveTextContent(/Marco Ortiz/);
-    await waitFor(async () =>
-      expect(await admin.list('work-order-tasks')).toMatchObject([{ doneBy: assignee.user.id }]),
-    );
+    await waitForRows(admin, 'work-order-tasks', [{ doneBy: assignee.user.id }]);
   });
 
   test('a technician can edit an optional task but not a required one', async () => {
@@ -85,11 +84,7 @@ describe('questions', () => {
     await screen.findByText('2 of 2 answered');
     device.setOnline(true);
 
-    await waitFor(async () =>
-      expect(await admin.list('questionnaire-responses')).toMatchObject([
-        { answers: { moved: false, condition: 'Fair' } },
-      ]),
-    );
+    await waitForRows(admin, 'questionnaire-responses', [{ answers: { moved: false, condition: 'Fair' } }]);
   });
 
   test('an answer typed just before Complete job counts', async () => {

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { setUpAssignedWorkOrder } from '../support/app/setUpAssignedWorkOrder.js';
 import { launchSignedIn, server } from '../support/app/testDevice.jsx';
 import { press, type } from '../support/app/userActions.js';
+import { waitForRows } from '../support/app/waitForRows.js';
 import { addUser, createUniqueEmail, createWorkOrder, signUpCompany } from '../support/testClients.js';
 
 async function setUpCustomer(fields) {
@@ -15,9 +16,6 @@ async function openCustomer(client) {
   await press('Customers', 'Harbor Market');
   return device;
 }
-
-const waitForRows = (client, collection, expectedRows, query) =>
-  waitFor(async () => expect(await client.list(collection, query)).toMatchObject(expectedRows));
 
 describe('a customer', () => {
   test('with work orders cannot be deleted, and is archived instead', async () => {

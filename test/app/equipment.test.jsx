@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setUpAssignedWorkOrder } from '../support/app/setUpAssignedWorkOrder.js';
 import { launchSignedIn, server, waitUntilSynced } from '../support/app/testDevice.jsx';
 import { pickDate, press, type } from '../support/app/userActions.js';
+import { waitForRows } from '../support/app/waitForRows.js';
 import { addUser, createWorkOrder, signUpCompany } from '../support/testClients.js';
 
 const COOLER = { name: 'Dairy walk-in', serial: 'KC-20931' };
@@ -93,9 +94,7 @@ describe('dates', () => {
       await press('Save');
 
       expect(await screen.findByText(/^End(s|ed) Mar 1, 2027$/)).toBeOnTheScreen();
-      await waitFor(async () =>
-        expect(await admin.list('equipment')).toMatchObject([{ notes: timeZone, warrantyEnd: '2027-03-01' }]),
-      );
+      await waitForRows(admin, 'equipment', [{ notes: timeZone, warrantyEnd: '2027-03-01' }]);
     }
   });
 
@@ -111,9 +110,7 @@ describe('dates', () => {
     expect(screen.getByText('Feb 28, 2099')).toBeOnTheScreen();
     await press('Save');
 
-    await waitFor(async () =>
-      expect(await admin.list('maintenance-schedules')).toMatchObject([{ intervalValue: 1, nextDue: '2099-01-31' }]),
-    );
+    await waitForRows(admin, 'maintenance-schedules', [{ intervalValue: 1, nextDue: '2099-01-31' }]);
   });
 });
 

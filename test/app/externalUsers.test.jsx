@@ -3,6 +3,7 @@ import { createTestFile } from '../support/app/createTestMedia.jsx';
 import { PNG_BYTES } from '../support/app/pngBytes.js';
 import { launchSignedIn, server } from '../support/app/testDevice.jsx';
 import { press, type } from '../support/app/userActions.js';
+import { waitForRows } from '../support/app/waitForRows.js';
 import { addUser, createWorkOrder, signUpCompany } from '../support/testClients.js';
 import { addPartUsage, createPart } from '../support/testWork.js';
 
@@ -114,7 +115,7 @@ describe('portal user', () => {
 
     device.setOnline(true);
 
-    await waitFor(async () => expect(await admin.list('attachments')).toMatchObject([{ fileName: 'leak.png' }]));
+    await waitForRows(admin, 'attachments', [{ fileName: 'leak.png' }]);
     expect(await admin.list('work-orders')).toMatchObject([
       { type: 'support', priority: 'high', branchId, equipmentId: equipment.id, customerReference: 'PO-88' },
     ]);
@@ -143,7 +144,7 @@ describe('portal user', () => {
     await type('Note', 'Use the rear door');
     await press('Save');
 
-    await waitFor(async () => expect(await admin.list('notes')).toMatchObject([{ body: 'Use the rear door' }]));
+    await waitForRows(admin, 'notes', [{ body: 'Use the rear door' }]);
   });
 
   test('the service report of a finished request is shared from the home screen', async () => {

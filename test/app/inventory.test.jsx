@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launchSignedIn, server } from '../support/app/testDevice.jsx';
 import { createStockedPart, readOnHand } from '../support/app/testInventory.js';
 import { press, type } from '../support/app/userActions.js';
+import { waitForRows } from '../support/app/waitForRows.js';
 import { addUser, createWorkOrder, signUpCompany } from '../support/testClients.js';
 import { createPart } from '../support/testWork.js';
 
@@ -131,9 +132,7 @@ describe('parts on a work order', () => {
     await type('Lot', 'L-77');
     await press('Add 1 part');
 
-    await waitFor(async () =>
-      expect(await admin.list('part-usages')).toMatchObject([{ customFields: { lot: 'L-77' } }]),
-    );
+    await waitForRows(admin, 'part-usages', [{ customFields: { lot: 'L-77' } }]);
   });
 
   test('a subcontractor logs a part in five taps and sees no price', async () => {

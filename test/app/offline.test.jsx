@@ -1,7 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { setUpAssignedWorkOrder } from '../support/app/setUpAssignedWorkOrder.js';
 import { launchSignedIn, waitUntilSynced } from '../support/app/testDevice.jsx';
 import { press, setDeviceTime, type } from '../support/app/userActions.js';
+import { waitForRows } from '../support/app/waitForRows.js';
 
 async function launchOffline() {
   const company = await setUpAssignedWorkOrder();
@@ -88,7 +89,7 @@ describe('work that the server rejects', () => {
 
     await admin.update('work-orders', workOrder.id, { status: 'assigned', statusReason: 'Cancelled by mistake' });
 
-    await waitFor(async () => expect(await admin.list('notes')).toMatchObject([{ body: 'Gate code 4411' }]));
+    await waitForRows(admin, 'notes', [{ body: 'Gate code 4411' }]);
   });
 
   test('can be discarded', async () => {

@@ -4,6 +4,7 @@ import { setUpAssignedWorkOrder } from '../support/app/setUpAssignedWorkOrder.js
 import { launchSignedIn, waitUntilSynced } from '../support/app/testDevice.jsx';
 import { createJpeg, decodeImage, drawStroke } from '../support/app/testDrawings.js';
 import { press, type } from '../support/app/userActions.js';
+import { waitForRows } from '../support/app/waitForRows.js';
 
 async function openFilesTab() {
   const company = await setUpAssignedWorkOrder();
@@ -157,14 +158,21 @@ describe('documents', () => {
 });
 
 describe('signature', () => {
-  test('the strokes are stored as a PNG, dark on white and cropped to them', async () => {
+  test("a signature is stored as a PNG with its signer's name", async () => {
+    const { admin } = await openFilesTab();
+
+    await signWorkOrder();
+
+    await waitForRows(admin, 'attachments', [{ kind: 'signature', mime: 'image/png', signerName: 'Dana Whitlock' }]);
+  });
+
+  test('the stored strokes are dark on white, and the image is cropped to them', async () => {
     const { admin } = await openFilesTab();
 
     await signWorkOrder();
 
     const [signature] = await waitForAttachments(admin, 1);
     const { width, height, getPixel } = decodeImage(await admin.get(signature.fileUrl));
-    expect(signature).toMatchObject({ kind: 'signature', mime: 'image/png', signerName: 'Dana Whitlock' });
     expect([width, height]).toEqual([372, 72]);
     expect(getPixel(186, 36)).toEqual([17, 24, 39]);
     expect(getPixel(186, 10)).toEqual([255, 255, 255]);

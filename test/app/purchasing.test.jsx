@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { launchSignedIn, server } from '../support/app/testDevice.jsx';
 import { createStockedPart } from '../support/app/testInventory.js';
 import { press, type } from '../support/app/userActions.js';
+import { waitForRows } from '../support/app/waitForRows.js';
 import { addUser, createWorkOrder, signUpCompany } from '../support/testClients.js';
 import { createPart } from '../support/testWork.js';
 
@@ -157,9 +158,7 @@ describe('receiving', () => {
     await press('Receive delivery', 'Receive all', 'Receive 10 items');
 
     expect(await screen.findByText('Received')).toBeOnTheScreen();
-    await waitFor(async () =>
-      expect(await company.admin.list('purchase-orders')).toMatchObject([{ status: 'received' }]),
-    );
+    await waitForRows(company.admin, 'purchase-orders', [{ status: 'received' }]);
     await company.expectFigures({ inStock: '2' });
   });
 

@@ -1,7 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { setUpAssignedWorkOrder } from '../support/app/setUpAssignedWorkOrder.js';
 import { launchSignedIn } from '../support/app/testDevice.jsx';
 import { pickDate, press, setDeviceTime } from '../support/app/userActions.js';
+import { waitForRows } from '../support/app/waitForRows.js';
 import { addUser, createWorkOrder } from '../support/testClients.js';
 
 /** Returns the instant of a local `time` on the day of these tests, a Monday. */
@@ -24,10 +25,6 @@ function waitForTechnician(name) {
   return screen.findByRole('button', { name: 'Technician', value: { text: name } });
 }
 
-function waitForVisits(admin, expectedVisits, query) {
-  return waitFor(async () => expect(await admin.list('visits', query)).toMatchObject(expectedVisits));
-}
-
 beforeEach(() => setDeviceTime(toInstant('07:00')));
 
 test("a visit booked offline takes the technician's first free hour, and syncs on reconnecting", async () => {
@@ -43,7 +40,7 @@ test("a visit booked offline takes the technician's first free hour, and syncs o
   device.setOnline(true);
 
   const expectedVisit = { technicianId: technician.user.id, startsAt: toInstant('11:00'), endsAt: toInstant('12:00') };
-  await waitForVisits(admin, [expectedVisit], { workOrderId: workOrder.id });
+  await waitForRows(admin, 'visits', [expectedVisit], { workOrderId: workOrder.id });
 });
 
 test('the sheet names the visit that a new one would overlap', async () => {
@@ -77,7 +74,7 @@ test('reassigning the only visit hands the work order over', async () => {
   await waitForTechnician('Priya Nair');
   await press('Save');
 
-  await waitForVisits(admin, [{ technicianId: user.id, startsAt: toInstant('08:00') }]);
+  await waitForRows(admin, 'visits', [{ technicianId: user.id, startsAt: toInstant('08:00') }]);
   expect(await admin.read('work-orders', workOrder.id)).toMatchObject({ assigneeIds: [user.id] });
 });
 
@@ -90,7 +87,7 @@ test('a visit that its technician moves keeps its duration', async () => {
   await screen.findByText(/^1:00.PM$/);
   await press('Save');
 
-  await waitForVisits(admin, [{ startsAt: toInstant('13:00'), endsAt: toInstant('16:00') }]);
+  await waitForRows(admin, 'visits', [{ startsAt: toInstant('13:00'), endsAt: toInstant('16:00') }]);
 });
 
 test('a removed visit puts its work order among those that need one', async () => {

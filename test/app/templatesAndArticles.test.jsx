@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { launchSignedIn, server, waitUntilSynced } from '../support/app/testDevice.jsx';
 import { press, type } from '../support/app/userActions.js';
+import { waitForRows } from '../support/app/waitForRows.js';
 import { addUser, createWorkOrder, signUpCompany } from '../support/testClients.js';
 
 describe('templates', () => {
@@ -16,9 +17,7 @@ describe('templates', () => {
     await press('Required', 'Done', 'Save');
 
     const expectedItems = [{ label: 'Pressure test', required: true }];
-    await waitFor(async () =>
-      expect(await admin.list('checklist-templates')).toMatchObject([{ items: expectedItems }]),
-    );
+    await waitForRows(admin, 'checklist-templates', [{ items: expectedItems }]);
     expect(await admin.list('work-order-tasks')).toMatchObject([{ label: 'Leak check', required: false }]);
   });
 
@@ -50,9 +49,7 @@ describe('templates', () => {
     await press('Add', 'Save');
 
     const expectedQuestions = [{ label: 'Condition', type: 'choice', options: ['Good', 'Worn, replace soon'] }];
-    await waitFor(async () =>
-      expect(await admin.list('questionnaire-templates')).toMatchObject([{ questions: expectedQuestions }]),
-    );
+    await waitForRows(admin, 'questionnaire-templates', [{ questions: expectedQuestions }]);
   });
 });
 
@@ -112,6 +109,6 @@ describe('knowledge base', () => {
 
     expect(await screen.findByRole('heading', { name: 'Manual defrost' })).toBeOnTheScreen();
     const expectedFields = { tags: ['controls', 'defrost'], audience: 'subcontractors' };
-    await waitFor(async () => expect(await admin.list('articles')).toMatchObject([expectedFields]));
+    await waitForRows(admin, 'articles', [expectedFields]);
   });
 });

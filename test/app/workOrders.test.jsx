@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setUpAssignedWorkOrder } from '../support/app/setUpAssignedWorkOrder.js';
 import { launchSignedIn, server, waitUntilSynced } from '../support/app/testDevice.jsx';
 import { pickDate, press, setDeviceTime, type } from '../support/app/userActions.js';
+import { waitForRows } from '../support/app/waitForRows.js';
 import { addUser, createWorkOrder, signUpCompany } from '../support/testClients.js';
 
 const ONE_HOUR = { startedAt: '2025-01-13T09:00:00Z', endedAt: '2025-01-13T10:00:00Z' };
@@ -20,9 +21,7 @@ describe('labor', () => {
     await type('Billable hours', '0.25');
     await press('Save');
 
-    await waitFor(async () =>
-      expect(await admin.list('labor-entries')).toMatchObject([{ workedHours: '0.10', billableHours: '0.25' }]),
-    );
+    await waitForRows(admin, 'labor-entries', [{ workedHours: '0.10', billableHours: '0.25' }]);
   });
 
   test('a timer left running overnight asks for the real end time', async () => {
@@ -36,9 +35,7 @@ describe('labor', () => {
     await pickDate('End time', '2025-01-13T18:30');
     await press('Save');
 
-    await waitFor(async () =>
-      expect(await admin.list('labor-entries')).toMatchObject([{ workedHours: '2.50', billableHours: '2.50' }]),
-    );
+    await waitForRows(admin, 'labor-entries', [{ workedHours: '2.50', billableHours: '2.50' }]);
   });
 
   test('an entry shows its custom fields to a colleague who cannot edit it', async () => {

@@ -1,4 +1,5 @@
-const SHOWCASE = /Walk-in cooler not holding temp/;
+import { SHOWCASE } from '../showcase.js';
+
 const WITHOUT_TASKS = /Gym air handler squeals/;
 const TEMPLATES = /^Checklists and questionnaires/;
 const CUSTOM_FIELDS = /^Custom fields/;

@@ -1,5 +1,6 @@
+import { SHOWCASE } from '../showcase.js';
+
 const SEARCH_LABEL = 'Name, contact, phone or address';
-const SHOWCASE = /Walk-in cooler not holding temp/;
 
 /** The steps that open a customer and then press `names`. */
 function openCustomer(customerName, ...names) {

@@ -1,4 +1,5 @@
-const SHOWCASE = /Walk-in cooler not holding temp/;
+import { SHOWCASE } from '../showcase.js';
+
 const LONG_NAME =
   'Condenser fan motor with mounting bracket, run capacitor and rain shield, 1/3 hp, 208–230 V, 1075 rpm, reversible, FR48Y';
 

@@ -14,11 +14,10 @@ KC-7001,Koldline WC-800,Harbor Market,01/02/2025
 KC-7002,Koldline WC-900,Linden Clinic,03/04/2025
 `;
 
-async function chooseFile(app, collectionName, text) {
+async function startImport(app, collectionName, text) {
   await app.press('More', /^Import/);
   await app.page.getByRole('radio', { name: collectionName }).click();
-  const [fileChooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.press('Choose file')]);
-  await fileChooser.setFiles({ name: 'Old system 2026.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
+  await app.chooseFile('Choose file', { name: 'Old system 2026.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
 }
 
 async function openReports(app, ...names) {
@@ -95,7 +94,7 @@ const OFFICE_SCENARIOS = [
   {
     name: 'import-file-error',
     async run(app) {
-      await chooseFile(app, /^Customers/, Buffer.from('Name\nKälte Süd\n', 'latin1'));
+      await startImport(app, /^Customers/, Buffer.from('Name\nKälte Süd\n', 'latin1'));
       await app.waitForText('not UTF-8');
     },
   },
@@ -103,7 +102,7 @@ const OFFICE_SCENARIOS = [
     name: 'import-columns',
     height: 1000,
     async run(app) {
-      await chooseFile(app, /^Equipment/, EQUIPMENT_CSV);
+      await startImport(app, /^Equipment/, EQUIPMENT_CSV);
       await app.waitForText('Match your columns');
     },
   },
@@ -111,7 +110,7 @@ const OFFICE_SCENARIOS = [
     name: 'import-preview',
     height: 1000,
     async run(app) {
-      await chooseFile(app, /^Parts/, PARTS_CSV);
+      await startImport(app, /^Parts/, PARTS_CSV);
       await app.waitForText('Refused rows');
     },
   },
@@ -119,7 +118,7 @@ const OFFICE_SCENARIOS = [
     name: 'import-result',
     login: 'newCompany',
     async run(app) {
-      await chooseFile(app, /^Parts/, PARTS_CSV);
+      await startImport(app, /^Parts/, PARTS_CSV);
       await app.press('Import 3 rows');
       await app.waitForText('3 rows imported');
     },
@@ -127,7 +126,7 @@ const OFFICE_SCENARIOS = [
   {
     name: 'import-progress',
     async run(app) {
-      await chooseFile(app, /^Parts/, PARTS_CSV);
+      await startImport(app, /^Parts/, PARTS_CSV);
       await app.waitForText('Refused rows');
       // The upload is held back, so that the screen stays in this state.
       await app.page.route('**/api/v1/imports/**', () => {});

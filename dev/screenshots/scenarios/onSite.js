@@ -1,7 +1,7 @@
 import { createImage } from '../../../test/support/testFiles.js';
 import { getDemoId } from '../../demo/getDemoId.js';
+import { SHOWCASE } from '../showcase.js';
 
-const SHOWCASE = /Walk-in cooler not holding temp/;
 const PERMIT = { name: 'Roof access permit.pdf', mimeType: 'application/pdf', buffer: Buffer.alloc(1_260_000, 1) };
 
 /** Drags the mouse over the area `name`. `getPoint(fraction)` returns the offset from the center of that area. */
@@ -33,12 +33,6 @@ async function drawSignature(app) {
   ]);
 }
 
-async function chooseFile(app, buttonName, file) {
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.press(buttonName);
-  await (await fileChooser).setFiles(file);
-}
-
 async function takePhoto(app) {
   await app.page.context().grantPermissions(['camera']);
   await app.press('Open camera');
@@ -64,7 +58,7 @@ export const scenarios = [
       await app.goOffline();
       await takePhoto(app);
       await app.press('Done');
-      await chooseFile(app, 'Add file', PERMIT);
+      await app.chooseFile('Add file', PERMIT);
     },
   },
   {
@@ -80,7 +74,7 @@ export const scenarios = [
     async run(app) {
       await rejectUploads(app);
       await pressInFilesTab(app);
-      await chooseFile(app, 'Add file', PERMIT);
+      await app.chooseFile('Add file', PERMIT);
       await app.press(`Options for ${PERMIT.name}`);
       await app.waitForText('Not uploaded.');
     },
@@ -110,7 +104,7 @@ export const scenarios = [
       const buffer = await createImage({ width: 4000, height: 3000, orientation: 6 });
       await pressInFilesTab(app, 'Add photo');
       await app.goOffline();
-      await chooseFile(app, 'Choose from library', { name: 'sideways.jpg', mimeType: 'image/jpeg', buffer });
+      await app.chooseFile('Choose from library', { name: 'sideways.jpg', mimeType: 'image/jpeg', buffer });
       await app.page.waitForFunction(() =>
         [...globalThis.document.images].some((image) => image.naturalWidth === 1536 && image.naturalHeight === 2048),
       );

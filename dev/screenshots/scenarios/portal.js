@@ -1,4 +1,4 @@
-const SHOWCASE = /Walk-in cooler not holding temp/;
+import { SHOWCASE } from '../showcase.js';
 
 export const scenarios = [
   { name: 'home', login: 'portal', height: 1100 },

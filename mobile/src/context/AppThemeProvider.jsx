@@ -16,11 +16,11 @@ function useCompanyColor(field) {
 }
 
 export function AppThemeProvider({ children }) {
-  const systemScheme = useColorScheme();
+  const deviceColorScheme = useColorScheme();
   const [themeMode] = usePreference('themeMode');
   const primaryColor = useCompanyColor('primaryColor');
   const accentColor = useCompanyColor('accentColor');
-  const colorScheme = themeMode === 'system' ? systemScheme : themeMode;
+  const colorScheme = themeMode === 'system' ? deviceColorScheme : themeMode;
   const theme = useMemo(
     () => createTheme({ primaryColor, accentColor }, colorScheme),
     [primaryColor, accentColor, colorScheme],

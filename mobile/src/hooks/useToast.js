@@ -7,7 +7,7 @@ import Toast from 'react-native-toast-message';
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 6000;
 
-function showToast(type, message, action) {
+function presentToast(type, message, action) {
   const visibilityTime = type === 'error' || action ? LONG_DURATION_MS : SHORT_DURATION_MS;
   Toast.show({ type, text1: message, visibilityTime, props: { action } });
   AccessibilityInfo.announceForAccessibility(message);
@@ -21,13 +21,13 @@ export function useToast() {
   function showError(error) {
     // An error without a code is a defect, which the generic message would hide from developers.
     if (!error.code) console.error(error);
-    showToast('error', translateErrorWithField(t, error));
+    presentToast('error', translateErrorWithField(t, error));
   }
 
   return {
     /** `action` is an optional `{ label, onPress }`, such as undo. */
-    showSuccess: (message, action) => showToast('success', message, action),
-    showErrorMessage: (message) => showToast('error', message),
+    showSuccess: (message, action) => presentToast('success', message, action),
+    showErrorMessage: (message) => presentToast('error', message),
     showError,
   };
 }

@@ -7,13 +7,13 @@ export const deviceConnectivity = {
     // NetInfo would otherwise probe a third party's host. Sync itself shows whether the server is reachable.
     NetInfo.configure({ reachabilityShouldRun: () => false });
     const unsubscribeFromNetwork = NetInfo.addEventListener((state) => onNetworkChange(state.isConnected !== false));
-    const appStateSubscription = AppState.addEventListener('change', (state) => {
+    const foregroundSubscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') onForeground();
     });
 
     return () => {
       unsubscribeFromNetwork();
-      appStateSubscription.remove();
+      foregroundSubscription.remove();
     };
   },
 };

@@ -9,7 +9,7 @@ const LOGOUT_TIMEOUT_MS = 10_000;
 /** Holds the signed-in account's session, or null. The credentials stay in secure storage between launches. */
 export function createSessionStore(adapters) {
   const { secureStorage } = adapters;
-  const runExclusive = createMutex();
+  const runWithLock = createMutex();
 
   return createStore((setState, getState) => {
     async function endSession({ isUnsentWorkDiscarded = false, isExpired = false } = {}) {
@@ -22,7 +22,7 @@ export function createSessionStore(adapters) {
     }
 
     function expireSession(token) {
-      return runExclusive(() => getState().session?.token === token && endSession({ isExpired: true }));
+      return runWithLock(() => getState().session?.token === token && endSession({ isExpired: true }));
     }
 
     function openCredentials(credentials) {
@@ -47,7 +47,7 @@ export function createSessionStore(adapters) {
     async function signOut(options) {
       if (!getState().session) return;
       const { serverUrl, token } = getState().session;
-      await runExclusive(() => endSession(options));
+      await runWithLock(() => endSession(options));
       await Promise.allSettled([
         createApiClient({ serverUrl, token, timeoutMs: LOGOUT_TIMEOUT_MS }).post('/auth/logout'),
       ]);
@@ -59,11 +59,11 @@ export function createSessionStore(adapters) {
       isExpired: false,
       // The session came from a link, so it may set a password without the current one.
       shouldOfferPassword: false,
-      restoreSession: () => runExclusive(restoreSession),
-      startSession: (credentials, options) => runExclusive(() => startSession(credentials, options)),
+      restoreSession: () => runWithLock(restoreSession),
+      startSession: (credentials, options) => runWithLock(() => startSession(credentials, options)),
       dismissPasswordOffer: () => setState({ shouldOfferPassword: false }),
       signOut,
-      closeSession: () => runExclusive(() => getState().session?.close()),
+      closeSession: () => runWithLock(() => getState().session?.close()),
     };
   });
 }

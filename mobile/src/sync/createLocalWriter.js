@@ -12,7 +12,7 @@ export function createLocalWriter({ database, queue, getNow, onChange }) {
     queue.listRejectedEntries().find((entry) => entry.mutation.id === mutationId);
 
   /** A closed writer refuses, since its save could overwrite one that the account's next session has stored. */
-  async function runExclusive(task) {
+  async function runWithLock(task) {
     if (isClosed) throw new DomainError('unauthenticated', 'the session is closed');
     return runInOrder(task);
   }
@@ -33,7 +33,7 @@ export function createLocalWriter({ database, queue, getNow, onChange }) {
 
   function saveInputs(inputs, options) {
     const occurredAt = getNow();
-    return runExclusive(async () => {
+    return runWithLock(async () => {
       const mutations = inputs
         .map((input) => validateMutation({ occurredAt, ...input }))
         .filter((mutation) => !isEmptyUpdate(mutation));
@@ -94,12 +94,12 @@ export function createLocalWriter({ database, queue, getNow, onChange }) {
     save: (inputs) => saveInputs(inputs),
     /** Like `save`, but leaves a refusal by the rules to the server. */
     saveUnchecked: (inputs) => saveInputs(inputs, { isRejectionIgnored: true }),
-    rebase: (pull) => runExclusive(() => rebase(pull)),
-    recordRejections: (errorsById) => runExclusive(() => recordRejections(errorsById)),
-    retryResolvedEntries: () => runExclusive(retryResolvedEntries),
-    retryEntry: (mutationId, editedFields) => runExclusive(() => retryEntry(mutationId, editedFields)),
-    discardEntry: (mutationId) => runExclusive(() => discardEntry(mutationId)),
-    removeSavesUpTo: (saveNumber) => runExclusive(() => queue.removeSavesUpTo(saveNumber)),
+    rebase: (pull) => runWithLock(() => rebase(pull)),
+    recordRejections: (errorsById) => runWithLock(() => recordRejections(errorsById)),
+    retryResolvedEntries: () => runWithLock(retryResolvedEntries),
+    retryEntry: (mutationId, editedFields) => runWithLock(() => retryEntry(mutationId, editedFields)),
+    discardEntry: (mutationId) => runWithLock(() => discardEntry(mutationId)),
+    removeSavesUpTo: (saveNumber) => runWithLock(() => queue.removeSavesUpTo(saveNumber)),
     close,
   };
 }

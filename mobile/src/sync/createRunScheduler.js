@@ -14,7 +14,7 @@ export function calculateBackoffMs(failureCount) {
  * `onRunEnd(error)` receives the error of a failed run, or null.
  */
 export function createRunScheduler(run, onRunEnd) {
-  const runExclusive = createMutex();
+  const runWithLock = createMutex();
   let lastRun = Promise.resolve();
   let isRunQueued = false;
   let isStopped = false;
@@ -35,7 +35,7 @@ export function createRunScheduler(run, onRunEnd) {
   /** Resolves once a run that began after this call has ended. */
   function trigger() {
     clearTimeout(timer);
-    if (!isRunQueued) lastRun = runExclusive(runOnce);
+    if (!isRunQueued) lastRun = runWithLock(runOnce);
     isRunQueued = true;
     return lastRun;
   }

@@ -44,26 +44,26 @@ async function pullRows({ api, cacheStorage, database, writer, getNow }, dequeue
   }
 }
 
-async function pushAndPull(parts) {
-  const { cacheStorage, uploadQueue, writer, getNow } = parts;
-  const pushedSaveNumber = await pushQueue(parts);
+async function pushAndPull(context) {
+  const { cacheStorage, uploadQueue, writer, getNow } = context;
+  const pushedSaveNumber = await pushQueue(context);
   const uploads = uploadQueue.listUploads();
-  await pullRows(parts, pushedSaveNumber);
+  await pullRows(context, pushedSaveNumber);
 
   await writer.retryResolvedEntries();
-  await reconcileUploads(parts, uploads);
+  await reconcileUploads(context, uploads);
   await writer.removeSavesUpTo(findLastExpiredSaveNumber(cacheStorage.getManifest().dequeueLog, getNow()));
 }
 
 /** One sync run: push, then pull. It can fail at any step and be repeated. */
-export async function runSyncCycle(parts) {
+export async function runSyncCycle(context) {
   try {
-    await pushAndPull(parts);
+    await pushAndPull(context);
   } catch (error) {
     if (error.code !== 'cursor_invalid') throw error;
     // The server was restored from a backup and may have lost what this device sent after it.
-    await requeueSentUploads(parts.uploadQueue);
-    await parts.cacheStorage.updateManifest({ cursor: null, needsRebuild: true, needsResend: true });
-    await pushAndPull(parts);
+    await requeueSentUploads(context.uploadQueue);
+    await context.cacheStorage.updateManifest({ cursor: null, needsRebuild: true, needsResend: true });
+    await pushAndPull(context);
   }
 }

@@ -34,7 +34,7 @@ export async function createDevice() {
     launch,
     /** Airplane mode, as the operating system reports it. */
     setOnline,
-    /** Cuts the way to the server while the phone believes that it has a network. */
+    /** Drops the connections to the server while the operating system still reports a network. */
     setServerReachable: proxy.setConnected,
     emitEvent: (eventName, payload) => act(() => void events.emit(eventName, payload)),
   };

@@ -2,7 +2,7 @@ import { useStyles } from '#hooks/useTheme.js';
 import { radius, sizes, spacing } from '#themes/layout.js';
 import { AppText } from './AppText.jsx';
 import { Icon } from './Icon.jsx';
-import { Spinner } from './Spinner.jsx';
+import { LoadingIndicator } from './LoadingIndicator.jsx';
 import { Touchable } from './Touchable.jsx';
 
 const TEXT_COLORS = { accent: 'onAccent', primary: 'onPrimary', outlined: 'primary', text: 'primary', danger: 'error' };
@@ -19,7 +19,7 @@ export function ActionButton({ label, icon, variant = 'accent', isLoading, disab
       style={[styles.button, styles[variant], disabled && styles.disabled, style]}
       {...props}
     >
-      {isLoading ? <Spinner color={color} /> : icon && <Icon name={icon} size={22} color={color} />}
+      {isLoading ? <LoadingIndicator color={color} /> : icon && <Icon name={icon} size={22} color={color} />}
       <AppText weight="semibold" color={color} align="center" style={styles.label}>
         {label}
       </AppText>

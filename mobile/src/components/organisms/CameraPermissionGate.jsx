@@ -5,7 +5,7 @@ import { useAdapters } from '#hooks/useEnvironment.js';
 import { ActionButton } from '../atoms/ActionButton.jsx';
 import { EmptyState } from '../molecules/EmptyState.jsx';
 
-/** Asks for the camera, and renders `children` once it is allowed. `alternative` is the button for a way without it. */
+/** Asks for the camera, and renders `children` once it is allowed. `alternative` holds the props of the fallback button. */
 export function CameraPermissionGate({ alternative, children }) {
   const { t } = useTranslation();
   const { useCameraPermissions } = useAdapters().media;

@@ -4,7 +4,7 @@ import { useCurrentUser } from '#hooks/useRows.js';
 import { RecordField } from '../molecules/fields/RecordField.jsx';
 import { CreateRecordSheet } from './CreateRecordSheet.jsx';
 
-/** A RecordField whose picker also creates a missing customer, branch, contact, unit or supplier within `filter`. */
+/** A RecordField whose picker also creates a missing customer, branch, contact, equipment or supplier within `filter`. */
 export function CreatableRecordField({ entity, filter, fixedValues = filter, ...fieldProps }) {
   const { t } = useTranslation();
   const { role } = useCurrentUser();

@@ -8,8 +8,8 @@ const CONTENT_POSITION = { disabled: true };
 
 const getId = (item) => item.id;
 
-function Slot({ children }) {
-  return children ? <View style={styles.slot}>{children}</View> : null;
+function ItemFrame({ children }) {
+  return children ? <View style={styles.itemFrame}>{children}</View> : null;
 }
 
 /**
@@ -21,10 +21,10 @@ export function RecordList({ items, renderItem, header, footer, empty, ...listPr
     <FlashList
       data={items}
       keyExtractor={getId}
-      renderItem={({ item }) => <Slot>{renderItem(item)}</Slot>}
-      ListHeaderComponent={<Slot>{header}</Slot>}
-      ListFooterComponent={<Slot>{footer}</Slot>}
-      ListEmptyComponent={<Slot>{empty}</Slot>}
+      renderItem={({ item }) => <ItemFrame>{renderItem(item)}</ItemFrame>}
+      ListHeaderComponent={<ItemFrame>{header}</ItemFrame>}
+      ListFooterComponent={<ItemFrame>{footer}</ItemFrame>}
+      ListEmptyComponent={<ItemFrame>{empty}</ItemFrame>}
       refreshControl={<SyncRefreshControl />}
       maintainVisibleContentPosition={CONTENT_POSITION}
       keyboardShouldPersistTaps="handled"
@@ -37,5 +37,5 @@ export function RecordList({ items, renderItem, header, footer, empty, ...listPr
 
 const styles = StyleSheet.create({
   content: { paddingTop: spacing.md, paddingBottom: sizes.floatingButtonClearance },
-  slot: { ...readableWidth, gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  itemFrame: { ...readableWidth, gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

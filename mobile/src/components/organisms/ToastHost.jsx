@@ -18,7 +18,7 @@ function ToastCard({ type, message, action }) {
   }
 
   return (
-    <Row style={styles.lane}>
+    <Row style={styles.container}>
       <Row gap="md" style={[styles.card, !action && styles.passive]}>
         <Icon name={ICONS[type]} color={type} />
         <AppText weight="medium" style={styles.message}>
@@ -41,7 +41,7 @@ export function ToastHost() {
 }
 
 const buildStyles = (colors) => ({
-  lane: {
+  container: {
     width: '100%',
     justifyContent: 'center',
     paddingLeft: sizes.touchTarget + spacing.xs,

@@ -4,13 +4,13 @@ import { useOverlay } from '#hooks/useOverlay.js';
 import { useSave } from '#hooks/useSave.js';
 import { ConfirmSheet } from './ConfirmSheet.jsx';
 
-/** Returns `deleteConfirmed(entity, id, { title, message })`, which asks first and resolves with whether it deleted. */
+/** Returns `confirmAndDelete(entity, id, { title, message })`, which asks first and resolves with whether it deleted. */
 export function useConfirmedDelete() {
   const { t } = useTranslation();
   const save = useSave();
   const showOverlay = useOverlay();
 
-  return async function deleteConfirmed(entity, id, sheetProps) {
+  return async function confirmAndDelete(entity, id, sheetProps) {
     const defaults = { message: t('cannotUndo'), confirmLabel: t('delete'), isDestructive: true };
     const isConfirmed = await showOverlay(ConfirmSheet, { ...defaults, ...sheetProps });
     return Boolean(isConfirmed) && save(buildDelete(entity, id));

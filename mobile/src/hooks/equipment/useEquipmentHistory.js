@@ -22,7 +22,7 @@ async function fetchHistoryPage(api, equipmentId, cursor) {
   return { ...page, items };
 }
 
-/** Returns the `entries` of `mergeHistory` for a unit, and `olderPages`, the query that reads its history online. */
+/** Returns the `entries` of `mergeHistory` for `equipmentId`, and `olderPages`, the query that reads its history online. */
 export function useEquipmentHistory(equipmentId) {
   const { api, syncClient } = useSession();
   const localWorkOrders = useRows('workOrder', { equipmentId });

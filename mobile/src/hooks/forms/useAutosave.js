@@ -17,7 +17,7 @@ export function useAutosave({ label, storedValue, isDebounced, onSave }) {
   const { t } = useTranslation('checklists');
   const { showErrorMessage } = useToast();
   const saveFunctions = useContext(AutosaveContext);
-  const [runExclusive] = useState(createMutex);
+  const [runWithLock] = useState(createMutex);
   // The draft outlives its save while the input has focus, because saving trims text and normalizes numbers.
   const [draft, setDraft] = useState(null);
   const [errorMessage, setErrorMessage] = useState(null);
@@ -27,7 +27,7 @@ export function useAutosave({ label, storedValue, isDebounced, onSave }) {
   /** Resolves with whether the draft is stored. */
   function saveDraft({ hasToast = true } = {}) {
     clearTimeout(timeoutRef.current);
-    return runExclusive(async () => {
+    return runWithLock(async () => {
       const unsavedDraft = unsavedDraftRef.current;
       try {
         if (unsavedDraft) await onSave(unsavedDraft.value);

@@ -29,7 +29,7 @@ export function summarizeWork(workOrder, laborEntries, partUsages) {
 }
 
 /**
- * Merges the sources of a unit's history, each work order once: `localWorkOrders`, then `onlineSummaries` (results of
+ * Merges the sources of an equipment history, each work order once: `localWorkOrders`, then `onlineSummaries` (results of
  * `summarizeWork`), then `syncedSummaries` (those of a technician's `equipmentHistory` row).
  */
 export function mergeHistory({ localWorkOrders, onlineSummaries, syncedSummaries }) {

@@ -31,12 +31,12 @@ function getUsualNextAction(user, workOrder, ownEntries) {
   if (status === 'on_hold') return 'resume';
   if (status === 'completed') return 'close';
   if (status === 'assigned') return type === 'information' ? 'complete' : 'startTimer';
-  // An assignee who returns to a job on another day starts the timer again.
+  // An assignee who returns to a work order on another day starts the timer again.
   const hasWorkedToday = ownEntries.some((entry) => !entry.endedAt || isToday(entry.endedAt));
   return assigneeIds.includes(user.id) && !hasWorkedToday ? 'startTimer' : 'complete';
 }
 
-/** Returns the name of the one gold action, or undefined. `ownEntries` is the user's labor on `workOrder`. */
+/** Returns the name of the primary action, or undefined. `ownEntries` is the user's labor on `workOrder`. */
 export function selectNextAction(user, workOrder, ownEntries) {
   const availableNames = listAvailableActions(user, workOrder);
   return ['join', getUsualNextAction(user, workOrder, ownEntries)].find((name) => availableNames.includes(name));

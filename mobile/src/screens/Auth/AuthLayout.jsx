@@ -31,7 +31,7 @@ function BrandHeader() {
   );
 }
 
-/** A screen before the app proper. With `onBack` it has a toolbar; otherwise the brand header. */
+/** The frame of the sign-in screens. With `onBack` it has a toolbar; otherwise the brand header. */
 export function AuthLayout({ title, message, onBack, footer, children }) {
   const styles = useStyles(buildStyles);
   const insets = useSafeAreaInsets();

@@ -16,7 +16,7 @@ const validateFields = (fields) => validateMutation(buildCreate('attachment', fi
  * `failed`, or to `uploaded` and, once a pull has brought the row, `confirmed`. A `cancelled` upload has no file.
  */
 export async function openUploadQueue({ storage, files, directory, onChange }) {
-  const runExclusive = createMutex();
+  const runWithLock = createMutex();
   let uploads = await storage.listJson(UPLOAD_KEY_PREFIX);
   uploads.sort((first, second) => compareStrings(first.occurredAt, second.occurredAt));
 
@@ -59,7 +59,7 @@ export async function openUploadQueue({ storage, files, directory, onChange }) {
 
   /** Runs `task(currentUpload)` only while the upload still has `status`, so a late result never undoes a cancellation. */
   function runIfUnchanged({ id, status }, task) {
-    return runExclusive(async () => {
+    return runWithLock(async () => {
       if (findUpload(id)?.status !== status) return false;
       await task(findUpload(id));
       return true;
@@ -68,7 +68,7 @@ export async function openUploadQueue({ storage, files, directory, onChange }) {
 
   /** Once a request has begun, the server may store the file at any time, so the record stays to delete that row. */
   function cancelUpload(id) {
-    return runExclusive(async () => {
+    return runWithLock(async () => {
       const upload = findUpload(id);
       if (!upload) return;
       if (!upload.wasSent) return deleteUpload(upload);
@@ -79,7 +79,7 @@ export async function openUploadQueue({ storage, files, directory, onChange }) {
 
   /** The server may already have the old values, so `editedFields` stay until `flushEditedFields` has saved them. */
   function updateUploadFields(id, values) {
-    return runExclusive(async () => {
+    return runWithLock(async () => {
       const upload = findUpload(id);
       if (!upload) return;
       const editedFields = { ...upload.editedFields, ...values };

@@ -24,8 +24,8 @@ async function confirmCancellation({ uploadQueue, writer, getNow }, upload, row)
 }
 
 /** Advances `uploads`, as they were when a pull began, now that the pull is complete. */
-export async function reconcileUploads(parts, uploads) {
-  const { uploadQueue, database, getNow } = parts;
+export async function reconcileUploads(context, uploads) {
+  const { uploadQueue, database, getNow } = context;
   for (const upload of uploads) {
     const { id, status, error, editedFields, confirmedAt } = upload;
     const row = database.getRow('attachment', id);
@@ -35,10 +35,10 @@ export async function reconcileUploads(parts, uploads) {
       continue;
     }
 
-    if (status === 'cancelled') await confirmCancellation(parts, upload, row);
-    else if (row && editedFields) await saveEditedFields(parts, upload, row);
+    if (status === 'cancelled') await confirmCancellation(context, upload, row);
+    else if (row && editedFields) await saveEditedFields(context, upload, row);
 
-    if (status === 'uploaded') await confirmUpload(parts, upload, row);
+    if (status === 'uploaded') await confirmUpload(context, upload, row);
     else if (confirmedAt && isPastResendWindow(confirmedAt, getNow())) await uploadQueue.removeUpload(upload);
   }
 }

@@ -27,8 +27,10 @@ export function AttachmentsSection({ ownerType, ownerId, canEdit: isOwnerEditabl
   const owner = { ownerType, ownerId };
   const canEdit = isOwnerEditable && canAttachTo(role, ownerType);
 
-  const addPhotos = () => choosePhotos((file) => addFiles(owner, [file]));
-  const [addDocuments] = useAsyncAction(async () => addFiles(owner, await media.pickDocuments({ isMultiple: true })));
+  const attachPhotos = () => choosePhotos((file) => addFiles(owner, [file]));
+  const [attachDocuments] = useAsyncAction(async () =>
+    addFiles(owner, await media.pickDocuments({ isMultiple: true })),
+  );
   const [showViewer] = useAsyncAction((initialPhotoId) =>
     showOverlay(PhotoViewer, { ownerId, initialPhotoId, canEdit }),
   );
@@ -40,7 +42,7 @@ export function AttachmentsSection({ ownerType, ownerId, canEdit: isOwnerEditabl
       {(canEdit || photos.length > 0) && (
         <Column gap="sm">
           <SectionHeader title={t('photos')} />
-          <PhotoGrid onAdd={canEdit && addPhotos}>
+          <PhotoGrid onAdd={canEdit && attachPhotos}>
             {photos.map((photo, index) => (
               <PhotoTile key={photo.id} photo={photo} number={index + 1} onPress={() => showViewer(photo.id)} />
             ))}
@@ -49,7 +51,7 @@ export function AttachmentsSection({ ownerType, ownerId, canEdit: isOwnerEditabl
       )}
       <Section
         title={t('documents')}
-        action={canEdit && { label: t('addFile'), onPress: addDocuments }}
+        action={canEdit && { label: t('addFile'), onPress: attachDocuments }}
         emptyText={canEdit && t('noDocuments')}
       >
         {documents.map((attachment) => (

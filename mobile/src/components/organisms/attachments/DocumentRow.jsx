@@ -4,7 +4,7 @@ import { useAttachmentCache } from '#hooks/useAttachments.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 import { IconButton } from '../../atoms/IconButton.jsx';
-import { Spinner } from '../../atoms/Spinner.jsx';
+import { LoadingIndicator } from '../../atoms/LoadingIndicator.jsx';
 import { ListRow } from '../../molecules/ListRow.jsx';
 import { DocumentSheet } from './DocumentSheet.jsx';
 import { UploadBadge } from './UploadBadge.jsx';
@@ -34,7 +34,7 @@ export function DocumentRow({ attachment, canEdit }) {
       title={title}
       titleLines={2}
       subtitle={joinDetails(sizeText, cache.isAvailableOffline(attachment) && t('availableOffline'))}
-      trailing={isExporting && <Spinner />}
+      trailing={isExporting && <LoadingIndicator />}
       accessory={
         <IconButton
           icon="dots-vertical"

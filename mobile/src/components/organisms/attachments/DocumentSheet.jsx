@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAttachments } from '#hooks/useAttachments.js';
 import { joinDetails } from '#i18n/joinDetails.js';
-import { Spinner } from '../../atoms/Spinner.jsx';
+import { LoadingIndicator } from '../../atoms/LoadingIndicator.jsx';
 import { ListRow } from '../../molecules/ListRow.jsx';
 import { RowGroup } from '../../molecules/RowGroup.jsx';
 import { Sheet } from '../Sheet.jsx';
@@ -24,7 +24,7 @@ function DocumentOptions({ attachment, canEdit, onClose }) {
         <ListRow
           icon="share-variant-outline"
           title={t('share')}
-          trailing={isExporting && <Spinner />}
+          trailing={isExporting && <LoadingIndicator />}
           onPress={shareFile}
         />
         {canDelete && (

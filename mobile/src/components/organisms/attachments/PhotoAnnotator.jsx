@@ -10,7 +10,7 @@ import { useAttachmentCache } from '#hooks/useAttachments.js';
 import { useAdapters } from '#hooks/useEnvironment.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useToast } from '#hooks/useToast.js';
-import { Spinner } from '../../atoms/Spinner.jsx';
+import { LoadingIndicator } from '../../atoms/LoadingIndicator.jsx';
 import { ActionBar } from '../../molecules/ActionBar.jsx';
 import { ErrorState } from '../../molecules/ErrorState.jsx';
 import { DiscardSheet } from '../DiscardSheet.jsx';
@@ -62,7 +62,7 @@ export function PhotoAnnotator({ photo, onClose }) {
   }
 
   function renderCanvas(viewportSize) {
-    if (!source) return <Spinner color="onToolbar" />;
+    if (!source) return <LoadingIndicator color="onToolbar" />;
     const size = fitContainer(source.image.width() / source.image.height(), viewportSize);
     const scale = size.width / source.image.width();
     return (

@@ -7,7 +7,7 @@ import { useStyles } from '#hooks/useTheme.js';
 import { radius, spacing } from '#themes/layout.js';
 import { AppText } from '../../atoms/AppText.jsx';
 import { Icon } from '../../atoms/Icon.jsx';
-import { Spinner } from '../../atoms/Spinner.jsx';
+import { LoadingIndicator } from '../../atoms/LoadingIndicator.jsx';
 import { Touchable } from '../../atoms/Touchable.jsx';
 
 function AddTile({ onAdd }) {
@@ -16,7 +16,7 @@ function AddTile({ onAdd }) {
   const [handleAdd, isAdding] = useAsyncAction(onAdd);
   return (
     <Touchable aria-label={t('addPhoto')} aria-busy={isAdding} onPress={handleAdd} style={styles.addTile}>
-      {isAdding ? <Spinner /> : <Icon name="camera-plus-outline" size={28} color="primary" />}
+      {isAdding ? <LoadingIndicator /> : <Icon name="camera-plus-outline" size={28} color="primary" />}
       <AppText variant="small" weight="semibold" color="primary" align="center" maxFontSizeMultiplier={1.3}>
         {t('addPhoto')}
       </AppText>

@@ -49,7 +49,7 @@ function ViewerFrame({ photo, title, canEdit, onClose, children }) {
   );
 }
 
-/** Shows the photos of `ownerId` on the whole screen. It closes when the photo on show is deleted. */
+/** Shows the photos of `ownerId` on the whole screen. It closes when the current photo is deleted. */
 export function PhotoViewer({ ownerId, initialPhotoId, canEdit, onClose }) {
   const { t } = useTranslation('attachments');
   const { photos } = useAttachments(ownerId);

@@ -33,7 +33,7 @@ export function VisitSheet({ visit, date, initialValues, onOpenWorkOrder, onClos
   const { role } = useCurrentUser();
   const { showSuccess } = useToast();
   const showOverlay = useOverlay();
-  const deleteConfirmed = useConfirmedDelete();
+  const confirmAndDelete = useConfirmedDelete();
   const form = useVisitForm({ visit, date, initialValues, onSaved: handleSaved });
   const fixedWorkOrderId = (visit ?? initialValues)?.workOrderId;
   const workOrder = useRow('workOrder', fixedWorkOrderId);
@@ -60,7 +60,7 @@ export function VisitSheet({ visit, date, initialValues, onOpenWorkOrder, onClos
       message: t('sheet.removeMessage'),
       confirmLabel: t('sheet.removeVisit'),
     };
-    if (await deleteConfirmed('visit', visit.id, texts)) onClose();
+    if (await confirmAndDelete('visit', visit.id, texts)) onClose();
   }
 
   async function handleOpenWorkOrder() {

@@ -6,7 +6,7 @@ import { useCompany } from '#hooks/useRows.js';
 import { Badge } from '../../atoms/Badge.jsx';
 import { DetailRow } from '../../molecules/DetailRow.jsx';
 
-/** The work order's unit, with what covered it on the day the work order was opened. */
+/** The work order's `equipment`, with what covered it on the day the work order was opened. */
 export function EquipmentRow({ equipment, workOrder }) {
   const { t } = useTranslation('workOrders');
   const { timeZone } = useCompany();

@@ -36,8 +36,8 @@ export function AccountScreen() {
   const languageOptions = useEnumOptions(LANGUAGES);
   const themeOptions = THEME_MODES.map((value) => ({ value, label: t(`theme.${value}`) }));
 
-  // The user's row decides the language of their notices and mail.
-  function handleLanguageChange(language) {
+  // The user's row decides the language of their notifications and mail.
+  function saveLanguage(language) {
     setDeviceLanguage(language);
     save(buildUpdate('user', user, { language }));
   }
@@ -68,7 +68,7 @@ export function AccountScreen() {
               label={t('terms:field.language')}
               options={languageOptions}
               value={i18n.language}
-              onChange={handleLanguageChange}
+              onChange={saveLanguage}
             />
           </Column>
         </Panel>

@@ -12,9 +12,9 @@ import { useOverlay } from '#hooks/useOverlay.js';
 import { useCompany } from '#hooks/useRows.js';
 import { useNewWorkAction } from '#hooks/workOrders/useNewWorkAction.js';
 import { useWorkOrder } from '#hooks/workOrders/useWorkOrder.js';
-import { ProgressCard } from './detail/ProgressCard.jsx';
 import { RequestFacts } from './detail/RequestFacts.jsx';
 import { RequestNotes } from './detail/RequestNotes.jsx';
+import { RequestProgressCard } from './detail/RequestProgressCard.jsx';
 import { RequestWork } from './detail/RequestWork.jsx';
 
 function LoadedRequest({ workOrder }) {
@@ -46,7 +46,7 @@ function LoadedRequest({ workOrder }) {
         {!number && <InlineMessage icon="cloud-upload-outline" message={t('detail.unsent')} />}
         {!canEdit && <InlineMessage tone="neutral" icon="lock-outline" message={t(`detail.readOnly.${status}`)} />}
         <SummaryCard workOrder={workOrder} />
-        {Boolean(number) && status !== 'cancelled' && <ProgressCard workOrder={workOrder} />}
+        {Boolean(number) && status !== 'cancelled' && <RequestProgressCard workOrder={workOrder} />}
         <RequestNotes workOrderId={workOrderId} addAction={canEdit && isCompleted && noteAction} />
         <RequestFacts workOrder={workOrder} />
         <AttachmentsSection ownerType="work_order" ownerId={workOrderId} canEdit={canEdit} />

@@ -12,7 +12,7 @@ import { useAsyncAction } from '#hooks/useAsyncAction.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { isWorkOrderRejection } from '#sync/queue/rejections.js';
 
-/** Something that the server refused: what it was, why, and the ways on. */
+/** A rejected mutation or upload: its `title`, its `error`, and the buttons that discard, edit or retry it. */
 export function RejectionCard({ title, subtitle, error, onEdit, onRetry, onDiscard, children }) {
   const { t } = useTranslation('sync');
   const showOverlay = useOverlay();

@@ -6,7 +6,7 @@ import { useHasRoute } from '#hooks/routing/useHasRoute.js';
 import { useRow } from '#hooks/useRows.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 
-/** Whose unit it is and where it stands. It opens the customer for the roles that have that screen. */
+/** The customer and branch of `equipment`. It opens the customer for the roles that have that screen. */
 export function OwnerRow({ equipment }) {
   const { t } = useTranslation('equipment');
   const { formatDate } = useFormatters();

@@ -2,7 +2,7 @@ import { canRead } from '@wrenchbook/domain/mutations/serializeRow.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '#components/atoms/Icon.jsx';
-import { Spinner } from '#components/atoms/Spinner.jsx';
+import { LoadingIndicator } from '#components/atoms/LoadingIndicator.jsx';
 import { InlineMessage } from '#components/molecules/InlineMessage.jsx';
 import { ListRow } from '#components/molecules/ListRow.jsx';
 import { Section } from '#components/molecules/Section.jsx';
@@ -34,7 +34,11 @@ export function ExportScreen() {
         aria-label={t('export.action', { name })}
         disabled={isSharing}
         trailing={
-          isSharing && collection === lastCollection ? <Spinner /> : <Icon name="tray-arrow-down" color="primary" />
+          isSharing && collection === lastCollection ? (
+            <LoadingIndicator />
+          ) : (
+            <Icon name="tray-arrow-down" color="primary" />
+          )
         }
         onPress={handlePress}
       />

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '#components/atoms/AppText.jsx';
+import { LoadingIndicator } from '#components/atoms/LoadingIndicator.jsx';
 import { ProgressBar } from '#components/atoms/ProgressBar.jsx';
-import { Spinner } from '#components/atoms/Spinner.jsx';
 import { EmptyState } from '#components/molecules/EmptyState.jsx';
 import { Screen } from '#components/organisms/Screen.jsx';
 import { ScrollContent } from '#components/organisms/ScrollContent.jsx';
@@ -28,7 +28,7 @@ export function ImportProgress({ request: { importId, isDryRun, file } }) {
           {importRun ? (
             <ProgressBar height={10} segments={[{ fraction: importRun.processedCount / importRun.rowCount }]} />
           ) : (
-            <Spinner />
+            <LoadingIndicator />
           )}
           <AppText variant="label" color="textSecondary" align="center">
             {importRun ? t('import.progress', importRun) : t('import.uploading')}

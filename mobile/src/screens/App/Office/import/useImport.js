@@ -11,7 +11,7 @@ import { useToast } from '#hooks/useToast.js';
 import { hasMissingChoices, toImportChoices } from '#repositories/office/importColumns.js';
 import { sendImport } from '#services/api/importRequests.js';
 
-const FIRST_STATE = { step: 'file', file: null, summary: null, hasEdits: false };
+const INITIAL_STATE = { step: 'file', file: null, summary: null, hasEdits: false };
 
 /**
  * The state of one import. `step` is file, columns, preview or result, and `summary` the server's last answer, with the
@@ -24,7 +24,7 @@ export function useImport(initialCollection = IMPORT_COLLECTIONS[0]) {
   const { api, triggerSync } = useSession();
   const { files, media } = useAdapters();
   const [collection, setCollection] = useState(initialCollection);
-  const [state, setState] = useState(FIRST_STATE);
+  const [state, setState] = useState(INITIAL_STATE);
 
   function handleSuccess(summary, { file, isDryRun }) {
     if (isDryRun) {
@@ -76,6 +76,6 @@ export function useImport(initialCollection = IMPORT_COLLECTIONS[0]) {
     setColumns: (columns) => changeState({ summary: { ...state.summary, columns }, hasEdits: true }),
     previewImport: () => sendColumns({ isDryRun: true }),
     runImport: () => sendColumns({ isDryRun: false }),
-    restartImport: () => changeState(FIRST_STATE),
+    restartImport: () => changeState(INITIAL_STATE),
   };
 }

@@ -5,7 +5,7 @@ import { Row } from '#components/atoms/Row.jsx';
 import { useStyles } from '#hooks/useTheme.js';
 import { radius, spacing } from '#themes/layout.js';
 
-const BAR_HEIGHT = 12;
+const BAR_THICKNESS = 12;
 
 const toWidth = (value, maxValue) => `${maxValue > 0 ? (100 * value) / maxValue : 0}%`;
 
@@ -50,8 +50,8 @@ export function ReportBarLegend({ label, baseLabel }) {
 
 const buildStyles = (colors) => ({
   label: { flex: 1 },
-  track: { height: BAR_HEIGHT },
-  bar: { position: 'absolute', height: BAR_HEIGHT, borderRadius: 4 },
+  track: { height: BAR_THICKNESS },
+  bar: { position: 'absolute', height: BAR_THICKNESS, borderRadius: 4 },
   main: { backgroundColor: colors.primary },
   base: { backgroundColor: colors.primary, opacity: 0.3 },
   dot: { width: 10, height: 10, borderRadius: radius.pill },

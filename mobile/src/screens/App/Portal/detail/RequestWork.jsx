@@ -10,7 +10,7 @@ import { useTypedValueFormatter } from '#hooks/formatting/useTypedValueFormatter
 import { useCustomerView } from '#hooks/workOrders/useCustomerView.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 
-function QuantityRow({ quantityText, ...rowProps }) {
+function WorkRow({ quantityText, ...rowProps }) {
   return <ListRow trailing={<AppText weight="semibold">{quantityText}</AppText>} {...rowProps} />;
 }
 
@@ -34,18 +34,18 @@ export function RequestWork({ workOrder }) {
     <>
       <Section title={t('detail.workPerformed')}>
         {labor.map((entry) => (
-          <QuantityRow
+          <WorkRow
             key={entry.id}
             title={entry.description ?? t('detail.labor')}
             subtitle={joinDetails(entry.technicianName, formatDay(entry.startedAt))}
             quantityText={formatHours(entry.billableHours)}
           />
         ))}
-        {labor.length > 1 && <QuantityRow title={t('detail.totalHours')} quantityText={formatHours(billableHours)} />}
+        {labor.length > 1 && <WorkRow title={t('detail.totalHours')} quantityText={formatHours(billableHours)} />}
       </Section>
       <Section title={t('detail.parts')}>
         {parts.map(({ id, name, quantity, unit }) => (
-          <QuantityRow key={id} title={name} quantityText={formatQuantity(quantity, unit)} />
+          <WorkRow key={id} title={name} quantityText={formatQuantity(quantity, unit)} />
         ))}
       </Section>
       <Section title={t('detail.tasks')}>

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '#components/atoms/AppText.jsx';
 import { Icon } from '#components/atoms/Icon.jsx';
+import { LoadingIndicator } from '#components/atoms/LoadingIndicator.jsx';
 import { Row } from '#components/atoms/Row.jsx';
-import { Spinner } from '#components/atoms/Spinner.jsx';
 import { StatusBadge } from '#components/atoms/StatusBadge.jsx';
 import { Touchable } from '#components/atoms/Touchable.jsx';
 import { ListRow } from '#components/molecules/ListRow.jsx';
@@ -20,7 +20,7 @@ function ReportButton({ workOrder }) {
   return (
     <Touchable aria-label={t('reportOf', { number: workOrder.number })} aria-busy={isSharing} onPress={shareReport}>
       <Row gap="xs" style={styles.button}>
-        {isSharing ? <Spinner /> : <Icon name="file-download-outline" size={18} color="primary" />}
+        {isSharing ? <LoadingIndicator /> : <Icon name="file-download-outline" size={18} color="primary" />}
         <AppText variant="small" weight="semibold" color="primary">
           {t('report')}
         </AppText>

@@ -8,7 +8,7 @@ import { FinishedRequestRow } from './FinishedRequestRow.jsx';
 
 const FIRST_ROW_COUNT = 5;
 
-/** The finished `workOrders` that the phone holds, and the way to the older ones. */
+/** The finished `workOrders` that the phone holds, and a link to the older ones. */
 export function FinishedRequests({ workOrders, onOpen }) {
   const { t } = useTranslation('portal');
   const navigation = useNavigation();

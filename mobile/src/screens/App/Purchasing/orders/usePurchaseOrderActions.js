@@ -19,7 +19,7 @@ export function usePurchaseOrderActions(purchaseOrder) {
   const save = useSave();
   const showOverlay = useOverlay();
   const closeDetail = useCloseDetail();
-  const deleteConfirmed = useConfirmedDelete();
+  const confirmAndDelete = useConfirmedDelete();
   const { markSent, sharePdf, sendBySharing } = useOrderSending(purchaseOrder);
   const [runMarkSent] = useAsyncAction(markSent);
   const [runSharing, isLoading] = useAsyncAction((share) => share());
@@ -57,7 +57,7 @@ export function usePurchaseOrderActions(purchaseOrder) {
   }
 
   async function deleteDraft() {
-    if (await deleteConfirmed('purchaseOrder', purchaseOrderId, { title: t('orders.deleteTitle') })) closeDetail();
+    if (await confirmAndDelete('purchaseOrder', purchaseOrderId, { title: t('orders.deleteTitle') })) closeDetail();
   }
 
   return {

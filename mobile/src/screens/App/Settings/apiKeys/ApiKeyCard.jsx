@@ -5,9 +5,9 @@ import { Badge } from '#components/atoms/Badge.jsx';
 import { Column } from '#components/atoms/Column.jsx';
 import { IconTile } from '#components/atoms/IconTile.jsx';
 import { LinkButton } from '#components/atoms/LinkButton.jsx';
+import { LoadingIndicator } from '#components/atoms/LoadingIndicator.jsx';
 import { Panel } from '#components/atoms/Panel.jsx';
 import { Row } from '#components/atoms/Row.jsx';
-import { Spinner } from '#components/atoms/Spinner.jsx';
 import { ConfirmSheet } from '#components/organisms/ConfirmSheet.jsx';
 import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { useAsyncAction } from '#hooks/useAsyncAction.js';
@@ -51,7 +51,7 @@ export function ApiKeyCard({ apiKey: { id, label, keyPrefix, isReadOnly, lastUse
       </Row>
       <Row isWrapping style={styles.footer}>
         <Badge {...getBadgeProps()} />
-        {isRevoking && <Spinner />}
+        {isRevoking && <LoadingIndicator />}
         {!isRevoking && !revokedAt && (
           <LinkButton
             label={t('apiKeys.revoke')}

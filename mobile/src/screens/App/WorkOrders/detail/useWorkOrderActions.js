@@ -28,7 +28,7 @@ export function useWorkOrderActions(workOrder, openTab) {
   const assignWorkOrder = useAssignWorkOrder();
   const openSignature = useSignAction(workOrder);
   const saveDrafts = useSaveDrafts();
-  const [runOneAtATime] = useAsyncAction(async (runAction) => {
+  const [saveDraftsAndRun] = useAsyncAction(async (runAction) => {
     if (await saveDrafts()) await runAction();
   });
   const workOrderId = workOrder.id;
@@ -70,7 +70,7 @@ export function useWorkOrderActions(workOrder, openTab) {
   }
 
   function defineAction(name, icon, runAction) {
-    return [name, { icon, label: t(`action.${name}`), onPress: () => runOneAtATime(runAction) }];
+    return [name, { icon, label: t(`action.${name}`), onPress: () => saveDraftsAndRun(runAction) }];
   }
 
   const actions = Object.fromEntries([

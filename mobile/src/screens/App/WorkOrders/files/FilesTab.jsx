@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Spinner } from '#components/atoms/Spinner.jsx';
+import { LoadingIndicator } from '#components/atoms/LoadingIndicator.jsx';
 import { ListRow } from '#components/molecules/ListRow.jsx';
 import { Section } from '#components/molecules/Section.jsx';
 import { AttachmentsSection } from '#components/organisms/attachments/AttachmentsSection.jsx';
@@ -25,7 +25,7 @@ export function FilesTab({ workOrder, canEdit }) {
             icon={icon}
             title={label}
             subtitle={hint}
-            trailing={isBusy ? <Spinner /> : undefined}
+            trailing={isBusy ? <LoadingIndicator /> : undefined}
             onPress={onPress}
           />
         ))}

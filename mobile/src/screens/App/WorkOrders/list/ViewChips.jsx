@@ -5,7 +5,7 @@ import { ChipBar } from '#components/molecules/ChipBar.jsx';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useCurrentUser } from '#hooks/useRows.js';
 import { countConditions, VIEW_PREDICATES } from '#repositories/workOrders/workOrderFilters.js';
-import { FilterSheet } from './FilterSheet.jsx';
+import { WorkOrderFilterSheet } from './WorkOrderFilterSheet.jsx';
 
 export function ViewChips({ workOrders, view, filter, onViewChange, onFilterChange }) {
   const { t } = useTranslation('workOrders');
@@ -27,7 +27,7 @@ export function ViewChips({ workOrders, view, filter, onViewChange, onFilterChan
   }
 
   async function handleFilterPress() {
-    const nextFilter = await showOverlay(FilterSheet, { initialFilter: filter });
+    const nextFilter = await showOverlay(WorkOrderFilterSheet, { initialFilter: filter });
     if (nextFilter) onFilterChange(nextFilter);
   }
 

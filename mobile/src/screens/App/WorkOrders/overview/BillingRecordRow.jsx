@@ -1,7 +1,7 @@
 import { sumByCurrency } from '@wrenchbook/domain/billing/sumByCurrency.js';
 import { useTranslation } from 'react-i18next';
 import { LinkButton } from '#components/atoms/LinkButton.jsx';
-import { Spinner } from '#components/atoms/Spinner.jsx';
+import { LoadingIndicator } from '#components/atoms/LoadingIndicator.jsx';
 import { ListRow } from '#components/molecules/ListRow.jsx';
 import { ConfirmSheet } from '#components/organisms/ConfirmSheet.jsx';
 import { useAmountsFormatter } from '#hooks/formatting/useAmountsFormatter.js';
@@ -44,7 +44,7 @@ export function BillingRecordRow({ record, customerId, onDelete }) {
     <ListRow
       title={reference}
       subtitle={joinDetails(amountsText, formatDay(record.createdAt))}
-      accessory={isDeleting ? <Spinner /> : undoButton}
+      accessory={isDeleting ? <LoadingIndicator /> : undoButton}
     />
   );
 }

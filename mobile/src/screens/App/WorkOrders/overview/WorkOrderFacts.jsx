@@ -14,7 +14,7 @@ import { useToday } from '#hooks/useNow.js';
 import { useCurrentUser, useRow, useRowsByIds } from '#hooks/useRows.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 
-/** Where the job is, whom to ask for, which unit, who does it and by when. */
+/** The site, contact, equipment, assignees and due date of `workOrder`. */
 export function WorkOrderFacts({ workOrder, canEdit }) {
   const { t } = useTranslation('workOrders');
   const { formatDay } = useFormatters();

@@ -21,7 +21,7 @@ import { sizes, spacing } from '#themes/layout.js';
 import { PlannedPartSheet } from './PlannedPartSheet.jsx';
 
 /** Records the remaining quantity as used. The picker opens instead when the usage needs more input. */
-function UseButton({ plannedPart, part, warehouse, onHand }) {
+function RecordUsageButton({ plannedPart, part, warehouse, onHand }) {
   const { id, workOrderId, partId, remainingQty } = plannedPart;
   const { t } = useTranslation('inventory');
   const { formatPartQuantity } = usePartFormatters();
@@ -48,7 +48,7 @@ function UseButton({ plannedPart, part, warehouse, onHand }) {
   return (
     <ActionButton
       variant="outlined"
-      style={styles.useButton}
+      style={styles.usageButton}
       label={t('planned.use')}
       aria-label={t('planned.useNamed', { name: part.name })}
       onPress={recordUsage}
@@ -83,7 +83,9 @@ export function PlannedPartRow({ plannedPart, workOrder, canEdit }) {
       title={part.name}
       subtitle={subtitle}
       trailing={isOpen(workOrder) && !isNeeded ? <Badge tone="success" icon="check" label={t('planned.used')} /> : null}
-      accessory={canUse && <UseButton plannedPart={plannedPart} part={part} warehouse={warehouse} onHand={onHand} />}
+      accessory={
+        canUse && <RecordUsageButton plannedPart={plannedPart} part={part} warehouse={warehouse} onHand={onHand} />
+      }
       onPress={isEditable ? () => showOverlay(PlannedPartSheet, { plannedPart }) : undefined}
     >
       <BadgeRow badges={[isShort && { tone: 'warning', icon: 'alert-outline', label: t('planned.notEnough') }]} />
@@ -91,4 +93,4 @@ export function PlannedPartRow({ plannedPart, workOrder, canEdit }) {
   );
 }
 
-const styles = StyleSheet.create({ useButton: { minHeight: sizes.touchTarget, marginVertical: spacing.sm } });
+const styles = StyleSheet.create({ usageButton: { minHeight: sizes.touchTarget, marginVertical: spacing.sm } });

@@ -10,13 +10,13 @@ import { TypedValueCard } from '../requirements/TypedValueCard.jsx';
 export function QuestionnaireSection({ response, canEdit }) {
   const { t } = useTranslation('checklists');
   const { role } = useCurrentUser();
-  const deleteConfirmed = useConfirmedDelete();
+  const confirmAndDelete = useConfirmedDelete();
   const { id, name, questions, answers } = response;
   const doneCount = questions.filter(({ key }) => hasValue(answers[key])).length;
   const canRemove = canEdit && canWrite(role, 'questionnaireResponse', 'delete') && canRemoveItems(role, questions);
 
   function handleRemove() {
-    return deleteConfirmed('questionnaireResponse', id, {
+    return confirmAndDelete('questionnaireResponse', id, {
       title: t('removeTitle', { label: name }),
       message: t('questions.removeMessage'),
       confirmLabel: t('common:remove'),

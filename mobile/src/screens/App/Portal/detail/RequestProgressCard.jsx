@@ -37,7 +37,7 @@ function ProgressStep({ label, index, currentIndex }) {
   );
 }
 
-export function ProgressCard({ workOrder }) {
+export function RequestProgressCard({ workOrder }) {
   const { t } = useTranslation('portal');
   const styles = useStyles(buildStyles);
   const progressText = useProgressText(workOrder);

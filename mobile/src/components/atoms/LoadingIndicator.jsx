@@ -3,7 +3,7 @@ import { ActivityIndicator } from 'react-native';
 import { useAppTheme } from '#hooks/useTheme.js';
 import { resolveColor } from '#themes/resolveColor.js';
 
-export function Spinner({ color = 'primary', style }) {
+export function LoadingIndicator({ color = 'primary', style }) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   return <ActivityIndicator color={resolveColor(colors, color)} style={style} aria-label={t('loading')} />;

@@ -12,7 +12,7 @@ import { useCurrentUser } from '#hooks/useRows.js';
 import { isWorker } from '#repositories/users.js';
 import { EMPTY_FILTER } from '#repositories/workOrders/workOrderFilters.js';
 
-export function FilterSheet({ initialFilter, onClose }) {
+export function WorkOrderFilterSheet({ initialFilter, onClose }) {
   const { t } = useTranslation('workOrders');
   const { role } = useCurrentUser();
   const [filter, setFilter] = useState(initialFilter);
