@@ -1,12 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { groupAttachments } from '#repositories/attachments.js';
-import { createAttachmentCache } from '#services/storage/createAttachmentCache.js';
-import { useAdapters } from './useEnvironment.js';
 import { useRows } from './useRows.js';
 import { useSession, useSyncStore } from './useSession.js';
-
-const DOWNLOAD_RETRY_INTERVAL_MS = 10_000;
 
 /** Returns the `{ photos, documents, signatures }` of `ownerId`, with those that still wait to be uploaded. */
 export function useAttachments(ownerId) {
@@ -14,21 +9,4 @@ export function useAttachments(ownerId) {
   const rows = useRows('attachment', { ownerId });
   const uploads = useSyncStore((state) => state.uploads.filter((upload) => upload.fields.ownerId === ownerId));
   return useMemo(() => groupAttachments(rows, uploads, user.id), [rows, uploads, user.id]);
-}
-
-export function useAttachmentCache() {
-  return createAttachmentCache(useSession(), useAdapters().files);
-}
-
-/** Returns `{ uri, hasFailed }` for the local copy of `attachment`, which it downloads if needed. */
-export function useAttachmentUri(attachment, size) {
-  const cache = useAttachmentCache();
-  const { data: uri, errorUpdateCount } = useQuery({
-    queryKey: ['attachmentUri', attachment.id, size],
-    queryFn: () => cache.loadUri(attachment, size),
-    initialData: () => cache.findUri(attachment, size) ?? undefined,
-    refetchInterval: (query) => !query.state.data && DOWNLOAD_RETRY_INTERVAL_MS,
-    gcTime: 0,
-  });
-  return { uri, hasFailed: !uri && errorUpdateCount > 0 };
 }

@@ -1,5 +1,5 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { mergeHistory, summarizeWork } from '#repositories/workOrders/workHistory.js';
+import { useCursorPages } from '../online/useCursorPages.js';
 import { useRow, useRows } from '../useRows.js';
 import { useSession } from '../useSession.js';
 
@@ -27,18 +27,16 @@ export function useEquipmentHistory(equipmentId) {
   const { api, syncClient } = useSession();
   const localWorkOrders = useRows('workOrder', { equipmentId });
   const syncedHistory = useRow('equipmentHistory', equipmentId);
-  const olderPages = useInfiniteQuery({
+  const olderPages = useCursorPages({
     queryKey: ['equipmentHistory', equipmentId],
-    queryFn: ({ pageParam }) => fetchHistoryPage(api, equipmentId, pageParam),
-    initialPageParam: undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    fetchPage: (cursor) => fetchHistoryPage(api, equipmentId, cursor),
   });
 
   // The device's copy of a work order decides, also when it has been moved to other equipment.
   const isRemote = ({ id }) => !syncClient.database.getRow('workOrder', id);
   const entries = mergeHistory({
     localWorkOrders,
-    onlineSummaries: olderPages.data?.pages.flatMap((page) => page.items).filter(isRemote) ?? [],
+    onlineSummaries: olderPages.items.filter(isRemote),
     syncedSummaries: syncedHistory?.workOrders.filter(isRemote) ?? [],
   });
   return { entries, olderPages };

@@ -1,6 +1,6 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useQuery } from '@tanstack/react-query';
 import { useSession } from '../useSession.js';
+import { useCursorPages } from './useCursorPages.js';
 
 // For what a device does not hold. Both return TanStack Query's result; null `params` disable the query.
 
@@ -12,13 +12,9 @@ export function useOnlineQuery(path, params = {}) {
 /** Reads a REST collection page by page, and adds the rows so far as `items`. */
 export function useOnlinePages(path, params = {}) {
   const { api } = useSession();
-  const query = useInfiniteQuery({
+  return useCursorPages({
     queryKey: [path, params, 'pages'],
-    queryFn: ({ pageParam }) => api.get(path, { limit: 30, order: 'desc', ...params, cursor: pageParam }),
-    initialPageParam: undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    fetchPage: (cursor) => api.get(path, { limit: 30, order: 'desc', ...params, cursor }),
     enabled: params !== null,
   });
-  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
-  return { ...query, items };
 }

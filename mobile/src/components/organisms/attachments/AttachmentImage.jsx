@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAttachmentCache, useAttachmentUri } from '#hooks/useAttachments.js';
+import { useAttachmentCache, useAttachmentUri } from '#hooks/useAttachmentCache.js';
 import { Icon } from '../../atoms/Icon.jsx';
 
 /**

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from '#hooks/useAsyncAction.js';
-import { useAttachmentCache } from '#hooks/useAttachments.js';
+import { useAttachmentCache } from '#hooks/useAttachmentCache.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 import { IconButton } from '../../atoms/IconButton.jsx';

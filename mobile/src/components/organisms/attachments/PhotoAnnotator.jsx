@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { fitContainer } from 'react-native-zoom-toolkit';
 import { useAsyncAction } from '#hooks/useAsyncAction.js';
-import { useAttachmentCache } from '#hooks/useAttachments.js';
+import { useAttachmentCache } from '#hooks/useAttachmentCache.js';
 import { useAdapters } from '#hooks/useEnvironment.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useToast } from '#hooks/useToast.js';

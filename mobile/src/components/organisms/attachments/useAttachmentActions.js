@@ -3,7 +3,7 @@ import { isViewableImage } from '@wrenchbook/domain/attachments/isViewableImage.
 import { buildDelete } from '@wrenchbook/domain/mutations/buildMutations.js';
 import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from '#hooks/useAsyncAction.js';
-import { useAttachmentCache } from '#hooks/useAttachments.js';
+import { useAttachmentCache } from '#hooks/useAttachmentCache.js';
 import { useAdapters } from '#hooks/useEnvironment.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useCurrentUser } from '#hooks/useRows.js';

@@ -2,7 +2,8 @@ import { canWrite } from '@wrenchbook/domain/mutations/writeAccess.js';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { useOverlay } from '#hooks/useOverlay.js';
-import { useCurrentUser, useIsPending, useRow } from '#hooks/useRows.js';
+import { usePendingBadge } from '#hooks/usePendingBadge.js';
+import { useCurrentUser, useRow } from '#hooks/useRows.js';
 import { isOwnerOrOffice } from '#repositories/users.js';
 import { AppText } from '../../atoms/AppText.jsx';
 import { Avatar } from '../../atoms/Avatar.jsx';
@@ -18,7 +19,7 @@ export function NoteCard({ note, canEdit }) {
   const user = useCurrentUser();
   const showOverlay = useOverlay();
   const author = useRow('user', note.authorId);
-  const isPending = useIsPending('note', note.id);
+  const pendingBadge = usePendingBadge('note', note.id);
   // Subcontractors do not hold the rows of portal users.
   const authorName = author?.name ?? t(note.authorId ? 'terms:entity.customer' : 'automatic');
   const isEditable = canEdit && canWrite(user.role, 'note', 'update') && isOwnerOrOffice(user, note.authorId);
@@ -36,7 +37,7 @@ export function NoteCard({ note, canEdit }) {
             {formatDayTime(note.createdAt)}
           </AppText>
         </Column>
-        {isPending && <Badge tone="warning" icon="cloud-upload-outline" label={t('common:waiting')} />}
+        {pendingBadge && <Badge {...pendingBadge} />}
       </Row>
       <AppText selectable={!isEditable}>{note.body}</AppText>
       {hasVisibilityBadge && (

@@ -17,7 +17,8 @@ import { ScrollContent } from '#components/organisms/ScrollContent.jsx';
 import { useDetailActions } from '#components/organisms/useDetailActions.js';
 import { useRemovalActions } from '#components/organisms/useRemovalActions.js';
 import { useFormatters } from '#hooks/formatting/useFormatters.js';
-import { useCurrentUser, useIsPending, useRow, useRows } from '#hooks/useRows.js';
+import { usePendingBadge } from '#hooks/usePendingBadge.js';
+import { useCurrentUser, useRow, useRows } from '#hooks/useRows.js';
 import { spacing } from '#themes/layout.js';
 import { ArticleBody } from './ArticleBody.jsx';
 import { useAudienceBadge } from './useAudienceBadge.js';
@@ -26,8 +27,7 @@ function ArticleHeader({ article }) {
   const { t } = useTranslation('articles');
   const { formatDate } = useFormatters();
   const audienceBadge = useAudienceBadge(article.audience);
-  const isPending = useIsPending('article', article.id);
-  const pendingBadge = isPending && { icon: 'cloud-upload-outline', tone: 'warning', label: t('common:waiting') };
+  const pendingBadge = usePendingBadge('article', article.id);
 
   return (
     <Column gap="xs">

@@ -4,7 +4,8 @@ import { EmptyState } from '#components/molecules/EmptyState.jsx';
 import { RecordList } from '#components/organisms/RecordList.jsx';
 import { StripedCard } from '#components/organisms/workOrders/StripedCard.jsx';
 import { useWorkOrderTiming } from '#components/organisms/workOrders/useWorkOrderTiming.js';
-import { useRow, useRowsByIds } from '#hooks/useRows.js';
+import { useUserNames } from '#hooks/formatting/useUserNames.js';
+import { useRow } from '#hooks/useRows.js';
 import { useOpenWorkOrders } from '#hooks/workOrders/useSchedule.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 
@@ -12,12 +13,12 @@ function UnscheduledCard({ workOrder, onPress }) {
   const { t } = useTranslation('schedule');
   const { text, isOverdue } = useWorkOrderTiming(workOrder);
   const customer = useRow('customer', workOrder.customerId);
-  const assigneeNames = useRowsByIds('user', workOrder.assigneeIds).map((user) => user.name);
+  const assigneeNames = useUserNames(workOrder.assigneeIds);
 
   return (
     <StripedCard
       workOrder={workOrder}
-      subtitle={joinDetails(customer?.name ?? t('workOrders:ownEquipment'), assigneeNames.join(', '))}
+      subtitle={joinDetails(customer?.name ?? t('workOrders:ownEquipment'), assigneeNames)}
       footnote={text}
       footnoteColor={isOverdue ? 'error' : undefined}
       trailing={

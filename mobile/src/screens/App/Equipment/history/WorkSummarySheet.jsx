@@ -5,7 +5,7 @@ import { DetailRow } from '#components/molecules/DetailRow.jsx';
 import { RowGroup } from '#components/molecules/RowGroup.jsx';
 import { Sheet } from '#components/organisms/Sheet.jsx';
 import { useFormatters } from '#hooks/formatting/useFormatters.js';
-import { useRowsByIds } from '#hooks/useRows.js';
+import { useUserNames } from '#hooks/formatting/useUserNames.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 import { getHistoryInstant } from '#repositories/workOrders/workHistory.js';
 
@@ -13,7 +13,7 @@ import { getHistoryInstant } from '#repositories/workOrders/workHistory.js';
 export function WorkSummarySheet({ summary, onClose }) {
   const { t } = useTranslation('equipment');
   const { formatDate, formatHours, formatQuantity } = useFormatters();
-  const assignees = useRowsByIds('user', summary.assigneeIds);
+  const assigneeNames = useUserNames(summary.assigneeIds);
   const { title, details } = splitDescription(summary);
   const partLines = summary.parts.map((part) =>
     joinDetails(part.partName, formatQuantity(part.quantity, part.partUnit)),
@@ -30,7 +30,7 @@ export function WorkSummarySheet({ summary, onClose }) {
     {
       icon: 'account-hard-hat-outline',
       label: t('history.doneBy'),
-      value: assignees.map(({ name }) => name).join(', '),
+      value: assigneeNames,
     },
   ];
 

@@ -9,8 +9,9 @@ import { CustomFieldValues } from '#components/organisms/CustomFieldValues.jsx';
 import { MenuSheet } from '#components/organisms/MenuSheet.jsx';
 import { useRemovalActions } from '#components/organisms/useRemovalActions.js';
 import { useFormatters } from '#hooks/formatting/useFormatters.js';
+import { useUserNames } from '#hooks/formatting/useUserNames.js';
 import { useOverlay } from '#hooks/useOverlay.js';
-import { useCurrentUser, useRow, useRowsByIds } from '#hooks/useRows.js';
+import { useCurrentUser, useRow } from '#hooks/useRows.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 import { DueDatesPreview } from './DueDatesPreview.jsx';
 
@@ -22,7 +23,7 @@ export function MaintenanceScheduleRow({ schedule }) {
   const navigation = useNavigation();
   const showOverlay = useOverlay();
   const template = useRow('checklistTemplate', schedule.templateId);
-  const assigneeNames = useRowsByIds('user', schedule.assigneeIds).map((user) => user.name);
+  const assigneeNames = useUserNames(schedule.assigneeIds);
   const title = t(`schedule.every.${schedule.intervalUnit}`, { count: schedule.intervalValue });
   const workTitle = schedule.description ? getWorkOrderTitle(schedule) : template?.name;
   const removalActions = useRemovalActions('maintenanceSchedule', schedule, {
@@ -46,9 +47,7 @@ export function MaintenanceScheduleRow({ schedule }) {
           <DueDatesPreview values={schedule} savedSchedule={schedule} />
           <RowGroup>
             {template && <DetailRow label={t('terms:entity.checklistTemplate')} value={template.name} />}
-            {assigneeNames.length > 0 && (
-              <DetailRow label={t('terms:field.assigneeIds')} value={assigneeNames.join(', ')} />
-            )}
+            {Boolean(assigneeNames) && <DetailRow label={t('terms:field.assigneeIds')} value={assigneeNames} />}
           </RowGroup>
           <CustomFieldValues entity="maintenanceSchedule" row={schedule} />
         </>

@@ -4,7 +4,8 @@ import { DetailRow } from '#components/molecules/DetailRow.jsx';
 import { Section } from '#components/molecules/Section.jsx';
 import { EquipmentRow } from '#components/organisms/workOrders/EquipmentRow.jsx';
 import { useFormatters } from '#hooks/formatting/useFormatters.js';
-import { useRow, useRows, useRowsByIds } from '#hooks/useRows.js';
+import { useUserNames } from '#hooks/formatting/useUserNames.js';
+import { useRow, useRows } from '#hooks/useRows.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 
 function RequestVisitRow({ visit: { technicianId, startsAt, endsAt } }) {
@@ -20,7 +21,7 @@ export function RequestFacts({ workOrder }) {
   const { t } = useTranslation('portal');
   const branch = useRow('branch', workOrder.branchId);
   const equipment = useRow('equipment', workOrder.equipmentId);
-  const assigneeNames = useRowsByIds('user', workOrder.assigneeIds).map((user) => user.name);
+  const assigneeNames = useUserNames(workOrder.assigneeIds);
   const visits = sortByStart(useRows('visit', { workOrderId: workOrder.id }));
   const { customerReference } = workOrder;
 
@@ -35,12 +36,8 @@ export function RequestFacts({ workOrder }) {
           />
         )}
         {equipment && <EquipmentRow equipment={equipment} workOrder={workOrder} />}
-        {assigneeNames.length > 0 && (
-          <DetailRow
-            icon="account-hard-hat-outline"
-            label={t('terms:field.assigneeIds')}
-            value={assigneeNames.join(', ')}
-          />
+        {Boolean(assigneeNames) && (
+          <DetailRow icon="account-hard-hat-outline" label={t('terms:field.assigneeIds')} value={assigneeNames} />
         )}
         {Boolean(customerReference) && <DetailRow icon="pound" label={t('form.reference')} value={customerReference} />}
       </Section>

@@ -4,7 +4,8 @@ import { AppText } from '#components/atoms/AppText.jsx';
 import { Icon } from '#components/atoms/Icon.jsx';
 import { ListRow } from '#components/molecules/ListRow.jsx';
 import { useFormatters } from '#hooks/formatting/useFormatters.js';
-import { useRow, useRowsByIds } from '#hooks/useRows.js';
+import { useUserNames } from '#hooks/formatting/useUserNames.js';
+import { useRow } from '#hooks/useRows.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 import { getStatusColor } from '#themes/getStatusColor.js';
 
@@ -28,12 +29,12 @@ export function ActivityRow({ event }) {
   const { formatDayTime, formatHours, formatInstant, formatNumber } = useFormatters();
   const details = event.details ?? {};
   const author = useRow('user', event.createdBy);
-  const namedUsers = useRowsByIds('user', details.userIds ?? []);
+  const userNames = useUserNames(details.userIds ?? []);
   const isStatusChange = event.kind === 'status_changed';
 
   const title = t(`event.${isStatusChange ? getStatusEventName(details) : event.kind}`, {
     name: details.name,
-    users: namedUsers.map((user) => user.name).join(', '),
+    users: userNames,
     fields: details.fields?.map((field) => t(`terms:field.${field}`).toLowerCase()).join(', '),
     hours: formatHours(details.hours),
     quantity: formatNumber(details.quantity),

@@ -10,8 +10,9 @@ import { AssigneeAvatars } from '#components/organisms/workOrders/AssigneeAvatar
 import { EquipmentRow } from '#components/organisms/workOrders/EquipmentRow.jsx';
 import { useAssignWorkOrder } from '#components/organisms/workOrders/useAssignWorkOrder.js';
 import { useFormatters } from '#hooks/formatting/useFormatters.js';
+import { useUserNames } from '#hooks/formatting/useUserNames.js';
 import { useToday } from '#hooks/useNow.js';
-import { useCurrentUser, useRow, useRowsByIds } from '#hooks/useRows.js';
+import { useCurrentUser, useRow } from '#hooks/useRows.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 
 /** The site, contact, equipment, assignees and due date of `workOrder`. */
@@ -26,7 +27,7 @@ export function WorkOrderFacts({ workOrder, canEdit }) {
   const branch = useRow('branch', workOrder.branchId);
   const contact = useRow('contact', workOrder.contactId);
   const equipment = useRow('equipment', workOrder.equipmentId);
-  const assigneeNames = useRowsByIds('user', workOrder.assigneeIds).map((user) => user.name);
+  const assigneeNames = useUserNames(workOrder.assigneeIds);
 
   const { dueDate, customerReference } = workOrder;
   const siteName = joinDetails(customer?.name, branch?.name);
@@ -55,8 +56,8 @@ export function WorkOrderFacts({ workOrder, canEdit }) {
       <DetailRow
         icon="account-hard-hat-outline"
         label={t('terms:field.assigneeIds')}
-        value={assigneeNames.join(', ') || t('nobodyYet')}
-        trailing={assigneeNames.length > 0 ? <AssigneeAvatars userIds={workOrder.assigneeIds} /> : undefined}
+        value={assigneeNames || t('nobodyYet')}
+        trailing={assigneeNames ? <AssigneeAvatars userIds={workOrder.assigneeIds} /> : undefined}
         onPress={canEdit && isOffice(role) ? () => assignWorkOrder(workOrder) : undefined}
       />
       {Boolean(dueDate) && (
