@@ -6,11 +6,6 @@ export async function findBillingCheckpoint(db) {
   return rows[0] ?? null;
 }
 
-export async function countBillingRecords(db) {
-  const { rows } = await db.query('SELECT count(*) FROM billing_records');
-  return rows[0].count;
-}
-
 /** A write to a work order's children, or the deletion of its billing record, advances its own sequence value. */
 export async function listChangedWorkOrderIds(db, afterSequence) {
   const { rows } = await db.query(
@@ -21,11 +16,12 @@ export async function listChangedWorkOrderIds(db, afterSequence) {
   return rows.map((row) => row.id);
 }
 
-export async function upsertBillingCheckpoint(db, { sequence, billingRecordCount, workOrderIds }) {
+/** `billing_record_count` is NOT NULL but never read. */
+export async function upsertBillingCheckpoint(db, { sequence, workOrderIds }) {
   await db.query(
     `INSERT INTO billing_checkpoints (company_id, change_sequence, billing_record_count, work_order_ids)
-     VALUES (actor_company_id(), $1, $2, $3)
-     ON CONFLICT (company_id) DO UPDATE SET change_sequence = $1, billing_record_count = $2, work_order_ids = $3`,
-    [sequence, billingRecordCount, workOrderIds],
+     VALUES (actor_company_id(), $1, 0, $2)
+     ON CONFLICT (company_id) DO UPDATE SET change_sequence = $1, work_order_ids = $2`,
+    [sequence, workOrderIds],
   );
 }

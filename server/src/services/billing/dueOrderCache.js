@@ -1,6 +1,5 @@
 import { findLatestChange } from '../../repositories/changeLog.js';
 import {
-  countBillingRecords,
   findBillingCheckpoint,
   listChangedWorkOrderIds,
   upsertBillingCheckpoint,
@@ -22,8 +21,7 @@ export async function findDueOrders(db) {
   const unchangedIds = stored.workOrderIds.filter((id) => !changedIds.has(id));
   const workOrderIds = [...unchangedIds, ...(await filterDueOrderIds(db, [...changedIds]))];
   const { sequence } = await findLatestChange(db);
-  const checkpoint = { sequence, workOrderIds, billingRecordCount: await countBillingRecords(db) };
-  return { dueOrderIds: workOrderIds, checkpoint };
+  return { dueOrderIds: workOrderIds, checkpoint: { sequence, workOrderIds } };
 }
 
 /** A checkpoint is right for its own sequence value, so it does not matter which of two requests stores last. */
