@@ -45,10 +45,11 @@ BEGIN
 END $$;
 
 -- Lets a request enqueue jobs in its own transaction without access to the queue's tables.
-CREATE FUNCTION enqueue_job(task_name text, payload json) RETURNS void
+-- Jobs with a lower priority value run first.
+CREATE FUNCTION enqueue_job(task_name text, payload json, priority integer DEFAULT 0) RETURNS void
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = pg_catalog AS $$
 BEGIN
-  PERFORM graphile_worker.add_job(task_name, payload);
+  PERFORM graphile_worker.add_job(task_name, payload, priority => priority);
 END $$;
 REVOKE ALL ON FUNCTION enqueue_job FROM PUBLIC;
 GRANT EXECUTE ON FUNCTION enqueue_job TO wrenchbook_app;
