@@ -1,5 +1,4 @@
 import { getEntityDefinition } from '@wrenchbook/domain/entities.js';
-import { groupBy } from '@wrenchbook/domain/values/groupBy.js';
 import {
   buildSearchText,
   includesAllTerms,
@@ -7,7 +6,9 @@ import {
   splitSearchTerms,
 } from '@wrenchbook/domain/values/text.js';
 
-const SORT_KEY_DIGIT_COUNT = 15;
+const SORT_KEY_DIGIT_COUNT = 12;
+const DIGIT_SEQUENCES = /\d+/g;
+const NON_ASCII_CHARACTER = /[^ -~]/;
 
 // Rows are immutable, so a row's text is normalized once.
 const searchTextsByRow = new WeakMap();
@@ -26,15 +27,26 @@ export function filterByQuery(items, query) {
   return terms.length === 0 ? items : items.filter((item) => includesAllTerms(item.searchText, terms));
 }
 
+const padDigits = (digits) => digits.padStart(SORT_KEY_DIGIT_COUNT, '0');
+
+/** ASCII text skips the costly Unicode normalization, which would only lowercase it. */
 function buildSortKey(text) {
-  return normalizeSearchText(text).replace(/\d+/g, (digits) => digits.padStart(SORT_KEY_DIGIT_COUNT, '0'));
+  const normalizedText = NON_ASCII_CHARACTER.test(text) ? normalizeSearchText(text) : text.toLowerCase();
+  return normalizedText.replace(DIGIT_SEQUENCES, padDigits);
+}
+
+function compareKeys(first, second) {
+  if (first.key < second.key) return -1;
+  return first.key === second.key ? 0 : 1;
 }
 
 /**
  * Returns `items` in alphabetical order, with numbers in numeric order: `Filter 2` before `Filter 19`.
- * Sorting keys without a comparator is much faster on Hermes than `localeCompare`.
+ * Comparing prepared keys is much faster on Hermes than `localeCompare`.
  */
 export function sortByText(items, getText = (item) => item.name) {
-  const itemsByKey = groupBy(items, (item) => buildSortKey(getText(item)));
-  return [...itemsByKey.keys()].sort().flatMap((key) => itemsByKey.get(key));
+  return items
+    .map((item) => ({ item, key: buildSortKey(getText(item)) }))
+    .sort(compareKeys)
+    .map(({ item }) => item);
 }
