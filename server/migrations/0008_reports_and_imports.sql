@@ -22,7 +22,6 @@ CREATE POLICY readers ON import_runs FOR SELECT USING ((SELECT is_office()));
 CREATE TABLE billing_checkpoints (
   company_id uuid PRIMARY KEY,
   change_sequence bigint NOT NULL,
-  billing_record_count bigint NOT NULL,
   work_order_ids uuid[] NOT NULL
 );
 CALL protect_company_table('billing_checkpoints');

@@ -16,11 +16,10 @@ export async function listChangedWorkOrderIds(db, afterSequence) {
   return rows.map((row) => row.id);
 }
 
-/** `billing_record_count` is NOT NULL but never read. */
 export async function upsertBillingCheckpoint(db, { sequence, workOrderIds }) {
   await db.query(
-    `INSERT INTO billing_checkpoints (company_id, change_sequence, billing_record_count, work_order_ids)
-     VALUES (actor_company_id(), $1, 0, $2)
+    `INSERT INTO billing_checkpoints (company_id, change_sequence, work_order_ids)
+     VALUES (actor_company_id(), $1, $2)
      ON CONFLICT (company_id) DO UPDATE SET change_sequence = $1, work_order_ids = $2`,
     [sequence, workOrderIds],
   );
