@@ -4,11 +4,13 @@ import { createRequire } from 'node:module';
 import { waitUntil } from './waitUntil.js';
 
 const START_TIMEOUT_MS = 50_000;
+// As in `npm start`.
+const NODE_FLAGS = ['--heap-growing-percent=50'];
 
 /** Runs an entry point in server/src with only `environment`. `exitCode` is a promise, of null after a fatal signal. */
 export function spawnEntryPoint(fileName, environment) {
   const entryPath = createRequire(import.meta.url).resolve(`@wrenchbook/server/${fileName}`);
-  const child = spawn(process.execPath, [entryPath], { env: environment });
+  const child = spawn(process.execPath, [...NODE_FLAGS, entryPath], { env: environment });
   let output = '';
   child.stdout.on('data', (chunk) => (output += chunk));
   child.stderr.on('data', (chunk) => (output += chunk));

@@ -1,4 +1,5 @@
 import { compareStrings } from '../values/sorting.js';
+import { sortByStart } from '../visits/availability.js';
 import { isOpen } from './workOrderValues.js';
 
 export const PROGRESS_STEPS = ['received', 'assigned', 'started', 'completed'];
@@ -8,10 +9,6 @@ export function getProgressStep({ workOrder, laborEntries }) {
   if (workOrder.completedAt) return 'completed';
   if (laborEntries.length > 0) return 'started';
   return workOrder.assigneeIds.length > 0 ? 'assigned' : 'received';
-}
-
-export function sortVisits(visits) {
-  return [...visits].sort((first, second) => compareStrings(first.startsAt, second.startsAt));
 }
 
 function findLatestEntry(laborEntries) {
@@ -27,7 +24,7 @@ export function getProgressSummary({ workOrder, visits, laborEntries }, now) {
   if (!isOpen(workOrder)) return { kind: 'cancelled' };
 
   const entry = findLatestEntry(laborEntries);
-  const visit = sortVisits(visits).find(({ startsAt, endsAt }) => endsAt > now && !(entry?.startedAt >= startsAt));
+  const visit = sortByStart(visits).find(({ startsAt, endsAt }) => endsAt > now && !(entry?.startedAt >= startsAt));
   if (visit) return { kind: 'visit', instant: visit.startsAt, endsAt: visit.endsAt, technicianId: visit.technicianId };
   if (workOrder.status === 'on_hold') return { kind: 'on_hold' };
   if (entry) return { kind: 'started', instant: entry.startedAt, technicianId: entry.technicianId };

@@ -1,5 +1,6 @@
 import { compareByCreation } from '@wrenchbook/domain/values/sorting.js';
-import { getProgressStep, getProgressSummary, sortVisits } from '@wrenchbook/domain/workOrders/customerProgress.js';
+import { sortByStart } from '@wrenchbook/domain/visits/availability.js';
+import { getProgressStep, getProgressSummary } from '@wrenchbook/domain/workOrders/customerProgress.js';
 import { buildCustomerView } from '@wrenchbook/domain/workOrders/customerView.js';
 import { readCustomerViewRows } from '../rows/readCustomerViewRows.js';
 import { withRowReader } from '../rows/withRowReader.js';
@@ -23,7 +24,7 @@ export function getWorkOrderDetail(context, actor, workOrderId) {
       progress,
       progressStep: getProgressStep({ workOrder, laborEntries }),
       technician: users.get(progress.technicianId),
-      visits: sortVisits(visits).map((visit) => ({ ...visit, technician: users.get(visit.technicianId) })),
+      visits: sortByStart(visits).map((visit) => ({ ...visit, technician: users.get(visit.technicianId) })),
       customerView: buildCustomerView(rows),
       attachments: attachments.toSorted(compareByCreation),
     };
