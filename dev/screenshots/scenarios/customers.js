@@ -1,6 +1,6 @@
 import { SHOWCASE } from '../showcase.js';
 
-const SEARCH_LABEL = 'Name, contact, phone or address';
+const SEARCH_LABEL = 'Name, phone or address';
 
 /** The steps that open a customer and then press `names`. */
 function openCustomer(customerName, ...names) {

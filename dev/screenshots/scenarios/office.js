@@ -33,7 +33,7 @@ async function openDetails(app, ...names) {
 
 /** Completes an order that overdraws a bank, one without a rate, and a partly billed one in two currencies. */
 async function createBillingExceptions(client) {
-  async function completeWorkOrder(customer) {
+  async function createCompletedWorkOrder(customer) {
     const workOrder = await createWorkOrder(client, { customerId: customer.id });
     await addLabor(client, workOrder);
     await client.create('extra-charges', {
@@ -50,12 +50,12 @@ async function createBillingExceptions(client) {
     defaultRate: 120,
     currency: 'EUR',
   });
-  const { id: workOrderId } = await completeWorkOrder(euroCustomer);
+  const { id: workOrderId } = await createCompletedWorkOrder(euroCustomer);
   await client.create('billing-records', { workOrderId, laborAmount: 60, invoiceReference: 'INV-1001' });
   const prepaidCustomer = await client.create('customers', { name: 'Harbor Market', defaultRate: 115 });
   await client.create('hours-banks', { customerId: prepaidCustomer.id, purchasedHours: 0.5 });
-  await completeWorkOrder(prepaidCustomer);
-  await completeWorkOrder(await client.create('customers', { name: 'Linden Clinic' }));
+  await createCompletedWorkOrder(prepaidCustomer);
+  await createCompletedWorkOrder(await client.create('customers', { name: 'Linden Clinic' }));
 }
 
 const OFFICE_SCENARIOS = [
