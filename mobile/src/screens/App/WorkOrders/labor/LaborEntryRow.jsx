@@ -27,6 +27,14 @@ export function LaborEntryRow({ entry, currency, canEdit }) {
   const timeText = endedAt
     ? formatDayTimeRange(startedAt, endedAt)
     : t('startedAt', { time: formatInstant(startedAt) });
+  const amountText =
+    currency &&
+    endedAt &&
+    entry.rate &&
+    t('amountAtRate', {
+      amount: formatMoney(sumLabor([entry]).amount, currency),
+      rate: formatMoney(entry.rate, currency),
+    });
 
   const hours = (
     <Column style={styles.hours}>
@@ -36,14 +44,6 @@ export function LaborEntryRow({ entry, currency, canEdit }) {
           {t('bill', { hours: formatHours(billableHours) })}
         </AppText>
       )}
-      {Boolean(currency && entry.rate) && (
-        <>
-          <AppText variant="small">{formatMoney(sumLabor([entry]).amount, currency)}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {formatMoney(entry.rate, currency)}/h
-          </AppText>
-        </>
-      )}
     </Column>
   );
 
@@ -52,7 +52,7 @@ export function LaborEntryRow({ entry, currency, canEdit }) {
       leading={technician && <Avatar name={technician.name} />}
       title={entry.description ?? technician?.name}
       titleLines={entry.description ? undefined : 2}
-      subtitle={[timeText, ...customFieldLines].join('\n')}
+      subtitle={[timeText, amountText, ...customFieldLines].filter(Boolean).join('\n')}
       trailing={endedAt ? hours : <Badge tone="warning" icon="timer-outline" label={t('running')} />}
       onPress={
         isEditable ? () => showOverlay(LaborEntrySheet, { mode: endedAt ? 'edit' : 'forgotten', entry }) : undefined
