@@ -54,13 +54,18 @@ export const scenarios = [
   {
     name: 'sync-needs-attention',
     login: 'technician',
-    async run(app, { server }) {
+    async run(app, { client, server }) {
+      const workOrder = await client.create('work-orders', {
+        customerId: getDemoId('customer', 'harbor'),
+        description: 'Exhaust fan squeals',
+      });
+      await app.press(/Exhaust fan squeals/);
       await app.goOffline();
-      await app.press(/Quarterly rooftop/, 'Notes', 'Add note');
+      await app.press('Notes', 'Add note');
       await app.type('Note', 'Belts are cracked. Quote a replacement.');
       await app.press('Save');
       const admin = await server.createClient('admin');
-      await admin.update('work-orders', getDemoId('workOrder', 'rooftopService'), { status: 'cancelled' });
+      await admin.update('work-orders', workOrder.id, { status: 'cancelled' });
       await app.page.context().setOffline(false);
       await app.press(/needs attention/);
     },
