@@ -4,10 +4,6 @@ const { WebSocket } = require('ws');
 
 let canvasKitPromise;
 
-// Freeing a large heap can take longer than the half second that Jest gives a worker to exit. `beforeExit` fires only
-// once nothing is pending, so Jest still reports a leaked timer or socket.
-if (process.send) process.once('beforeExit', () => process.exit());
-
 /** React Native's test environment, with a real WebSocket and with CanvasKit, through which Skia draws. */
 module.exports = class AppEnvironment extends TestEnvironment {
   customExportConditions = ['require', 'react-native'];
