@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
+import { mkdir, open, readdir, readFile, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
@@ -40,19 +40,26 @@ export function createFileStore({ mediaDirectory }) {
     return stats && { path: filePath, sizeBytes: stats.size };
   }
 
-  /** Writes the stream or iterable `source` through to the disk, and returns `{ path, sizeBytes }`. */
+  /** Writes the stream or iterable `source` through to the disk, and returns `{ name, path, sizeBytes }`. */
   async function writeTemporaryFile(source) {
     await mkdir(temporaryDirectory, { recursive: true });
-    const filePath = path.join(temporaryDirectory, randomUUID());
+    const name = randomUUID();
+    const filePath = path.join(temporaryDirectory, name);
     // Opening first ensures that the file exists by the time a failed `source` has it deleted.
     const output = createWriteStream(null, { fd: await open(filePath, 'wx'), flush: true });
     try {
       await pipeline(source, output);
-      return { path: filePath, sizeBytes: output.bytesWritten };
+      return { name, path: filePath, sizeBytes: output.bytesWritten };
     } catch (error) {
       await rm(filePath, { force: true });
       throw error;
     }
+  }
+
+  /** Returns null for a missing file. */
+  async function readTemporaryText(name) {
+    const filePath = path.join(temporaryDirectory, name);
+    return (await findFileStats(filePath)) && readFile(filePath, 'utf8');
   }
 
   /** Gives a temporary file its permanent name, durably. */
@@ -69,8 +76,8 @@ export function createFileStore({ mediaDirectory }) {
   }
 
   /** Does nothing for a file that has been committed. */
-  function deleteTemporaryFile(temporaryFile) {
-    return rm(temporaryFile.path, { force: true });
+  function deleteTemporaryFile({ name }) {
+    return rm(path.join(temporaryDirectory, name), { force: true });
   }
 
   /** Deletes the temporary files that no server has written to for `maxIdleMs`. */
@@ -87,6 +94,7 @@ export function createFileStore({ mediaDirectory }) {
     getPath,
     findFile,
     writeTemporaryFile,
+    readTemporaryText,
     commitFile,
     deleteFile,
     deleteTemporaryFile,

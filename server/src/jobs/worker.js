@@ -3,6 +3,7 @@ import { buildPurchaseOrder, buildServiceReport } from '../services/documents/bu
 import { deleteAttachmentFiles } from '../services/files/deleteFiles.js';
 import { sendMail } from '../services/mail/sendMail.js';
 import { sendDocument } from './sendDocument.js';
+import { sendInvitation } from './sendInvitation.js';
 import { sendMagicLink } from './sendMagicLink.js';
 
 const LOG_METHODS = { error: 'error', warning: 'warn', info: 'debug', debug: 'debug' };
@@ -12,7 +13,7 @@ function buildWorkerOptions(context) {
     pgPool: context.pool,
     concurrency: 3,
     noHandleSignals: true,
-    // Only the message is logged: the metadata holds the job's payload, which can contain a link token.
+    // Only the message is logged: the metadata holds the job's payload, with addresses and the text of mail.
     logger: new Logger(() => (level, message) => context.logger[LOG_METHODS[level]](message)),
     // Without batching, the worker does not await the query that records a job's result, so a lost connection
     // would be an unhandled rejection, and a shutdown could leave a sent mail in the queue.
@@ -20,6 +21,7 @@ function buildWorkerOptions(context) {
     parsedCronItems: [],
     taskList: {
       sendMail: (mail) => sendMail(context, mail),
+      sendInvitation: (payload) => sendInvitation(context, payload),
       sendMagicLink: (payload) => sendMagicLink(context, payload),
       sendServiceReport: (payload) => sendDocument(context, buildServiceReport, payload),
       sendPurchaseOrder: (payload) => sendDocument(context, buildPurchaseOrder, payload),

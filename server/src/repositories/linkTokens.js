@@ -5,6 +5,16 @@ export async function insertLinkToken(db, user, { tokenHash, purpose, expiresAt 
   );
 }
 
+/** Stores `newTokenHash` with the user, purpose and expiry of `tokenHash`. Returns false when that token is gone. */
+export async function copyLinkToken(db, tokenHash, newTokenHash) {
+  const { rowCount } = await db.query(
+    `INSERT INTO link_tokens (token_hash, company_id, user_id, purpose, expires_at)
+     SELECT $2, company_id, user_id, purpose, expires_at FROM link_tokens WHERE token_hash = $1`,
+    [tokenHash, newTokenHash],
+  );
+  return rowCount > 0;
+}
+
 /** Returns `{ companyId, userId, purpose }` for an unexpired token, or null. */
 export async function findLinkToken(db, tokenHash, now) {
   const { rows } = await db.query(

@@ -5,7 +5,8 @@ import {
   signInSchema,
   signUpSchema,
 } from '@wrenchbook/domain/users/accountSchemas.js';
-import { createInvitation, requestMagicLink, signInWithLink } from '../services/accounts/links.js';
+import { createInvitation } from '../services/accounts/invitations.js';
+import { requestMagicLink, signInWithLink } from '../services/accounts/links.js';
 import { setPassword, signInWithPassword } from '../services/accounts/passwords.js';
 import { getUserActivity, signOut } from '../services/accounts/sessions.js';
 import { signUp } from '../services/accounts/signUp.js';

@@ -1,6 +1,7 @@
 import { getCalendarDate, MS_PER_DAY } from '@wrenchbook/domain/values/dates.js';
 import { listCompanies } from '../../repositories/dailyJobQueries.js';
 import { deleteExpiredTokens } from '../../services/accounts/deleteExpiredTokens.js';
+import { INVITATION_LIFETIME_DAYS } from '../../services/accounts/links.js';
 import { announceExpiries } from './announceExpiries.js';
 import { deleteOldNotifications } from './deleteOldNotifications.js';
 import { generateScheduledWorkOrders } from './generateScheduledWorkOrders.js';
@@ -35,7 +36,8 @@ export async function runDailyJobs(context, signal) {
     for (const runJob of COMPANY_JOBS) errorCount += await runCompanyJob(context, runJob, company, signal);
   }
   await deleteExpiredTokens(context);
-  await context.fileStore.deleteIdleTemporaryFiles(MS_PER_DAY);
+  // The secret of an unsent invitation is a temporary file too.
+  await context.fileStore.deleteIdleTemporaryFiles(INVITATION_LIFETIME_DAYS * MS_PER_DAY);
   context.logger.info({ errorCount }, 'daily jobs finished');
   return { errorCount };
 }
