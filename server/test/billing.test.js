@@ -2,6 +2,7 @@ import { setUpTestServer } from '../../test/support/setUpTestServer.js';
 import { addUser, createWorkOrder, signUpCompany } from '../../test/support/testClients.js';
 import { downloadCsvRows } from '../../test/support/testSpreadsheets.js';
 import { addLabor, addPartUsage, createPart } from '../../test/support/testWork.js';
+import { runDailyJobs } from '../src/jobs/daily/runDailyJobs.js';
 import { findBillingCheckpoint, listChangedWorkOrderIds } from '../src/repositories/reports/billingCheckpoints.js';
 import { withReadTransaction } from '../src/repositories/transactions.js';
 
@@ -212,6 +213,28 @@ test('deleting a billing record leaves only its own order to be added up again',
     listChangedWorkOrderIds(db, (await findBillingCheckpoint(db)).sequence),
   );
   expect(changedIds).toEqual([workOrder.id]);
+});
+
+describe('the daily jobs', () => {
+  const readCheckpoint = (admin) => withReadTransaction(server.context.pool, admin.user, findBillingCheckpoint);
+
+  test('store a checkpoint for a company that has never requested billing', async () => {
+    const admin = await signUpCompany(server);
+    const { workOrder } = await createCompletedOrder(admin);
+
+    await runDailyJobs(server.context);
+
+    expect(await readCheckpoint(admin)).toMatchObject({ workOrderIds: [workOrder.id] });
+  });
+
+  test('add late work to a stored checkpoint', async () => {
+    const { admin, workOrder } = await setUpBilledOrder();
+    await addLabor(admin, workOrder, { rate: '100' });
+
+    await runDailyJobs(server.context);
+
+    expect(await readCheckpoint(admin)).toMatchObject({ workOrderIds: [workOrder.id] });
+  });
 });
 
 test('an unbilled order stays on the list when another one is billed', async () => {

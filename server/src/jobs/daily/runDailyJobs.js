@@ -5,8 +5,9 @@ import { INVITATION_LIFETIME_DAYS } from '../../services/accounts/links.js';
 import { announceExpiries } from './announceExpiries.js';
 import { deleteOldNotifications } from './deleteOldNotifications.js';
 import { generateScheduledWorkOrders } from './generateScheduledWorkOrders.js';
+import { updateBillingCheckpoint } from './updateBillingCheckpoint.js';
 
-const COMPANY_JOBS = [generateScheduledWorkOrders, announceExpiries, deleteOldNotifications];
+const COMPANY_JOBS = [generateScheduledWorkOrders, announceExpiries, deleteOldNotifications, updateBillingCheckpoint];
 
 /** Returns the number of errors. Each is logged, and stops neither other rows nor other jobs. */
 async function runCompanyJob(context, runJob, company, signal) {

@@ -24,7 +24,7 @@ export async function findDueOrders(db) {
   return { dueOrderIds: workOrderIds, checkpoint: { sequence, workOrderIds } };
 }
 
-/** A checkpoint is right for its own sequence value, so it does not matter which of two requests stores last. */
+/** A checkpoint is right for its own sequence value, so it does not matter which of two callers stores last. */
 export function saveCheckpoint({ pool }, actor, checkpoint) {
   return withCompanyLock(pool, actor.companyId, (db) => upsertBillingCheckpoint(db, checkpoint));
 }
