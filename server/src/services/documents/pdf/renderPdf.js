@@ -1,20 +1,19 @@
-import { createRequire } from 'node:module';
 import pdfmake from 'pdfmake';
+import { applyFallbackFonts } from './applyFallbackFonts.js';
+import { DEFAULT_FONT, FONT_PATHS, FONTS } from './fonts.js';
 
-const require = createRequire(import.meta.url);
-
-const FONT_PATHS = {
-  normal: require.resolve('@expo-google-fonts/ibm-plex-sans/400Regular/IBMPlexSans_400Regular.ttf'),
-  bold: require.resolve('@expo-google-fonts/ibm-plex-sans/600SemiBold/IBMPlexSans_600SemiBold.ttf'),
-};
-
-pdfmake.setFonts({ IBMPlexSans: FONT_PATHS });
+pdfmake.setFonts(Object.fromEntries(FONTS.map(({ name, styles }) => [name, styles])));
 // Images are passed as data, so a document has no reason to fetch a URL or to read any file but the fonts.
 pdfmake.setUrlAccessPolicy(() => false);
-pdfmake.setLocalAccessPolicy((filePath) => Object.values(FONT_PATHS).includes(filePath));
+pdfmake.setLocalAccessPolicy((filePath) => FONT_PATHS.has(filePath));
 
-/** Returns the bytes of a pdfmake document definition. */
-export function renderPdf(definition) {
-  const defaultStyle = { ...definition.defaultStyle, font: 'IBMPlexSans' };
-  return pdfmake.createPdf({ ...definition, defaultStyle }).getBuffer();
+/** Returns the bytes of a pdfmake document definition. Its `footer`, if any, must be a function. */
+export function renderPdf({ content, footer, defaultStyle, ...settings }) {
+  const definition = {
+    ...settings,
+    defaultStyle: { ...defaultStyle, font: DEFAULT_FONT.name },
+    content: applyFallbackFonts(content),
+    footer: footer && ((pageNumber, pageCount) => applyFallbackFonts(footer(pageNumber, pageCount))),
+  };
+  return pdfmake.createPdf(definition).getBuffer();
 }
