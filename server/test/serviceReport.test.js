@@ -1,3 +1,4 @@
+import { buildCreate } from '@wrenchbook/domain/mutations/buildMutations.js';
 import { setUpTestServer } from '../../test/support/setUpTestServer.js';
 import { addUser, createUniqueEmail, createWorkOrder, signUpCompany } from '../../test/support/testClients.js';
 import {
@@ -154,6 +155,17 @@ describe('hours added after the signature', () => {
   });
 });
 
+test('hours that were saved offline before the signature and synced after it are pointed out', async () => {
+  const workOrder = await createWorkOrder(admin);
+  const fields = { workOrderId: workOrder.id, startedAt: '2026-01-12T15:00:00Z', endedAt: '2026-01-12T16:00:00Z' };
+  const offlineMutation = { ...buildCreate('laborEntry', fields), occurredAt: workOrder.createdAt };
+  await uploadSignature(admin, workOrder.id);
+
+  await admin.push([offlineMutation]);
+
+  expect(extractPdfText(await getReport(admin, workOrder))).toContain('Hours changed after this signature.');
+});
+
 test('a JPEG with EXIF orientation 6 is upright', async () => {
   const workOrder = await createWorkOrder(admin);
   const bytes = await createImage({ width: 80, height: 40, orientation: 6 });
@@ -170,6 +182,29 @@ test.each([
   await uploadFile(admin, { ownerId: workOrder.id, isCustomerVisible: true }, bytes, 'a.jpg');
 
   expect(extractPdfText(await getReport(admin, workOrder))).toContain(expectedText);
+});
+
+test.each([
+  ['Simplified Chinese', '压缩机不制冷'],
+  ['Traditional Chinese', '壓縮機不製冷'],
+  ['Japanese', 'ファンモーターを交換しました'],
+  ['Korean', '모터를 교체했습니다'],
+  ['emoji', 'Fixed 👍 ⚠️ 👨‍🔧'],
+  ['Thai', 'ตรวจสอบ'],
+  ['Devanagari', 'मोटर'],
+  ['Arabic', 'عمل محمد'],
+  ['Hebrew', 'הוחלף מנוע'],
+])('a note in %s is printed', async (title, body) => {
+  const workOrder = await createWorkOrder(admin);
+  await admin.create('notes', { workOrderId: workOrder.id, body, isCustomerVisible: true });
+
+  expect(extractPdfText(await getReport(admin, workOrder))).toContain(body);
+});
+
+test('a character that no font has is printed as a replacement character', async () => {
+  const workOrder = await createWorkOrder(admin, { description: 'Ask for Անի' });
+
+  expect(extractPdfText(await getReport(admin, workOrder))).toContain('Ask for \uFFFD\uFFFD\uFFFD');
 });
 
 test('a note that is taller than a page loses no line', async () => {
@@ -215,6 +250,14 @@ describe('company settings', () => {
     const pdf = await getReport(otherAdmin, await createWorkOrder(otherAdmin));
 
     expect(extractPdfText(pdf)).toContain('Informe de servicio WO-00001 Página 1 de 1');
+  });
+
+  test('Chinese text is printed in the letterhead, a panel and the footer', async () => {
+    await otherAdmin.request('PATCH', '/api/v1/company', { name: '北方制冷', woPrefix: '工单-' });
+
+    const pdf = await getReport(otherAdmin, await createWorkOrder(otherAdmin, { customerReference: '合同' }));
+
+    expect(extractPdfText(pdf)).toMatch(/北方制冷.*Your reference 合同.*Service report 工单-00001 Page 1/);
   });
 
   test('a slash in the prefix stays out of the file name', async () => {

@@ -5,6 +5,8 @@ import { launchSignedIn, waitUntilSynced } from '../support/app/testDevice.jsx';
 import { createJpeg, decodeImage, drawStroke } from '../support/app/testDrawings.js';
 import { press, type } from '../support/app/userActions.js';
 import { waitForRows } from '../support/app/waitForRows.js';
+import { extractPdfText } from '../support/testFiles.js';
+import { addLabor } from '../support/testWork.js';
 
 async function openFilesTab() {
   const company = await setUpAssignedWorkOrder();
@@ -208,6 +210,34 @@ describe('signature', () => {
     await press('Labor', 'Add time by hand', 'Save', 'Overview');
 
     expect(await screen.findByText('Hours changed after Dana Whitlock signed.')).toBeOnTheScreen();
+  });
+
+  test("a colleague's earlier hours that had not reached the signing phone get a warning", async () => {
+    const { admin, device, workOrder } = await openFilesTab();
+    device.setOnline(false);
+    await addLabor(admin, workOrder);
+    await signWorkOrder();
+
+    device.setOnline(true);
+    await waitForAttachments(admin, 1);
+    await waitUntilSynced();
+    await press('Overview');
+
+    expect(await screen.findByText('Hours changed after Dana Whitlock signed.')).toBeOnTheScreen();
+  });
+
+  test('unsent hours that the signer was shown get no warning in the report', async () => {
+    const { admin, device, workOrder } = await openFilesTab();
+    device.setOnline(false);
+    await press('Labor', 'Add time by hand', 'Save', 'Files');
+    await signWorkOrder();
+
+    device.setOnline(true);
+    await waitForAttachments(admin, 1);
+    await waitForRows(admin, 'labor-entries', [{ workOrderId: workOrder.id }]);
+
+    const report = await admin.get(`/api/v1/work-orders/${workOrder.id}/report.pdf`);
+    expect(extractPdfText(report)).not.toContain('changed after');
   });
 });
 

@@ -4,6 +4,7 @@ import { closeContext, createContext } from '@wrenchbook/server/createContext.js
 import { migrateDatabase } from '@wrenchbook/server/repositories/migrateDatabase.js';
 import { createTemporaryDatabase } from '../support/temporaryDatabase.js';
 import { createTestClient, TEST_PASSWORD } from '../support/testClients.js';
+import { extractPdfText } from '../support/testFiles.js';
 import { createDeployment } from './createDeployment.js';
 
 /** The migrations that define the tables of the fixture. Every later migration runs over its rows. */
@@ -34,6 +35,13 @@ test('stored rows keep their values', async () => {
   expect(changes.customer).toMatchObject([{ name: 'Harbor Market', defaultRate: '95.50' }]);
   expect(changes.equipment).toMatchObject([{ serial: 'KC-20931', warrantyEnd: '2027-03-01' }]);
   expect(changes.note).toMatchObject([{ workOrderId: WORK_ORDER_ID, body: 'Gate code 4411' }]);
+});
+
+test('a stored signature, which has no digests, is reported without a warning', async () => {
+  const reportText = extractPdfText(await admin.get(`/api/v1/work-orders/${WORK_ORDER_ID}/report.pdf`));
+
+  expect(reportText).toContain('Dana Whitlock');
+  expect(reportText).not.toContain('changed after');
 });
 
 test('numbering continues after the stored work order', async () => {

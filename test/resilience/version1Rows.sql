@@ -62,6 +62,18 @@ INSERT INTO notes (
   '00000000-0000-4000-8000-000000000005', 'Gate code 4411', false
 );
 
+INSERT INTO attachments (
+  company_id, id,
+  version, created_at, updated_at, changed_at, change_sequence,
+  owner_type, owner_id, work_order_id,
+  kind, signer_name, file_url, mime, size_bytes, is_customer_visible
+) VALUES (
+  '00000000-0000-4000-8000-000000000001', '00000000-0000-4000-8000-000000000007',
+  1, '2027-01-05', '2027-01-05', '2027-01-05', 6,
+  'work_order', '00000000-0000-4000-8000-000000000005', '00000000-0000-4000-8000-000000000005',
+  'signature', 'Dana Whitlock', '/attachments/00000000-0000-4000-8000-000000000007', 'image/png', 900, true
+);
+
 INSERT INTO passwords (company_id, user_id, password_hash) VALUES (
   '00000000-0000-4000-8000-000000000001', '00000000-0000-4000-8000-000000000002',
   '$argon2id$v=19$m=19456,t=2,p=1$uO41aYmLEKIO5cDRqACubQ$v+qNqTYwXYPI7py1uzLmKVd7bSbYoMFoKgjLIaKw6OA'

@@ -8,6 +8,7 @@ import { defineEntity, FULL_ACCESS } from '../schemas/defineEntity.js';
 import * as types from '../schemas/fieldTypes.js';
 import { isOffice } from '../users/roles.js';
 import { assertOwnRow, authorizeWorkOrderChild } from '../workOrders/workOrderAccess.js';
+import { calculateWorkDigests } from './calculateWorkDigests.js';
 
 export const MAX_ATTACHMENT_BYTES = 25 * 1024 * 1024;
 export const ATTACHMENT_KINDS = ['photo', 'document', 'signature'];
@@ -39,7 +40,17 @@ async function authorize(change) {
   assertOwnRow(change, 'createdBy');
 }
 
-function deriveFields({ action, actor, row }) {
+/** A client that sends no digests is taken to have shown the work that is recorded when its signature arrives. */
+async function deriveWorkDigests(unitOfWork, signature) {
+  const filter = { workOrderId: signature.ownerId };
+  const { laborDigest, partsDigest } = calculateWorkDigests({
+    laborEntries: await unitOfWork.listRows('laborEntry', filter),
+    partUsages: await unitOfWork.listRows('partUsage', filter),
+  });
+  return { laborDigest: signature.laborDigest ?? laborDigest, partsDigest: signature.partsDigest ?? partsDigest };
+}
+
+async function deriveFields({ unitOfWork, action, actor, row }) {
   if (action !== 'create') return {};
   const isSignature = row.kind === 'signature';
   if (isSignature && row.ownerType !== 'work_order') {
@@ -51,6 +62,7 @@ function deriveFields({ action, actor, row }) {
     fileUrl: getFileUrl(row.id),
     workOrderId: row.ownerType === 'work_order' ? row.ownerId : null,
     isCustomerVisible: row.isCustomerVisible || isSignature || actor.role === 'portal',
+    ...(isSignature && (await deriveWorkDigests(unitOfWork, row))),
   };
 }
 
@@ -71,6 +83,8 @@ export const attachment = defineEntity({
     ownerId: types.id.required(),
     kind: types.defineEnum(ATTACHMENT_KINDS).required(),
     signerName: types.shortText,
+    laborDigest: types.id,
+    partsDigest: types.id,
     fileName: types.defineText(255),
     isCustomerVisible: types.flag,
   },
@@ -80,7 +94,7 @@ export const attachment = defineEntity({
     mime: types.shortText.required(),
     sizeBytes: types.defineInteger(0, MAX_ATTACHMENT_BYTES).required(),
   },
-  createOnlyFields: ['ownerType', 'ownerId', 'kind', 'signerName'],
+  createOnlyFields: ['ownerType', 'ownerId', 'kind', 'signerName', 'laborDigest', 'partsDigest'],
   writeAccess: { technician: FULL_ACCESS, subcontractor: FULL_ACCESS, portal: { create: true } },
   isServerCreated: true,
   isWorkOrderChild: true,

@@ -24,8 +24,12 @@ export function readServiceReportRows(context, actor, workOrderId) {
 /** Reads the history as the system, because portal users may not read it and must get the same report. */
 export function readChangesAfterSigning(context, workOrder, signature) {
   return withRowReader(context, createSystemActor(workOrder.companyId), async (reader) => {
-    const events = await reader.listRows('workOrderEvent', 'workOrderId', [workOrder.id]);
-    return findChangesAfterSigning(events, signature.createdAt);
+    const listChildren = (entity) => reader.listRows(entity, 'workOrderId', [workOrder.id]);
+    return findChangesAfterSigning(await reader.getRow('attachment', signature.id), {
+      events: await listChildren('workOrderEvent'),
+      laborEntries: await listChildren('laborEntry'),
+      partUsages: await listChildren('partUsage'),
+    });
   });
 }
 

@@ -1,3 +1,4 @@
+import { calculateWorkDigests } from '@wrenchbook/domain/attachments/calculateWorkDigests.js';
 import { getEntityDefinition } from '@wrenchbook/domain/entities.js';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +13,7 @@ import { Screen } from '#components/organisms/Screen.jsx';
 import { ScrollContent } from '#components/organisms/ScrollContent.jsx';
 import { useForm } from '#hooks/forms/useForm.js';
 import { useAdapters } from '#hooks/useEnvironment.js';
-import { useRow } from '#hooks/useRows.js';
+import { useRow, useRows } from '#hooks/useRows.js';
 import { useSession } from '#hooks/useSession.js';
 import { useToast } from '#hooks/useToast.js';
 import { SignaturePad } from './SignaturePad.jsx';
@@ -29,6 +30,8 @@ export function SignatureScreen({ navigation, route }) {
   const { showSuccess, showErrorMessage } = useToast();
   const workOrder = useRow('workOrder', workOrderId);
   const contact = useRow('contact', workOrder?.contactId);
+  const laborEntries = useRows('laborEntry', { workOrderId });
+  const partUsages = useRows('partUsage', { workOrderId });
   const [strokes, setStrokes] = useState([]);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const isSavedRef = useRef(false);
@@ -38,7 +41,8 @@ export function SignatureScreen({ navigation, route }) {
     if (isSavedRef.current) return;
     const bytes = encodeSignature(strokes);
     const file = { uri: await files.writeTemporaryFile(bytes), mime: 'image/png', sizeBytes: bytes.length };
-    await syncClient.addUpload(file, { ...SIGNATURE_FIELDS, ownerId: workOrderId, signerName });
+    const digests = calculateWorkDigests({ laborEntries, partUsages });
+    await syncClient.addUpload(file, { ...SIGNATURE_FIELDS, ...digests, ownerId: workOrderId, signerName });
     isSavedRef.current = true;
     showSuccess(t('saved'));
     navigation.goBack();

@@ -10,8 +10,11 @@ export function SignatureWarning({ workOrder }) {
   const { t } = useTranslation('signature');
   const openSignature = useSignAction(workOrder);
   const signature = useAttachments(workOrder.id).signatures.at(-1);
-  const events = useRows('workOrderEvent', { workOrderId: workOrder.id });
-  const changes = signature && findChangesAfterSigning(events, signature.createdAt);
+  const filter = { workOrderId: workOrder.id };
+  const events = useRows('workOrderEvent', filter);
+  const laborEntries = useRows('laborEntry', filter);
+  const partUsages = useRows('partUsage', filter);
+  const changes = signature && findChangesAfterSigning(signature, { events, laborEntries, partUsages });
   if (!changes) return null;
 
   return (
