@@ -8,9 +8,9 @@ function downloadWithFailure(nativeMessage, { freeBytes = 1e9, onUnauthenticated
 }
 
 test.each([
-  ['response has status 404', 'not_found'],
-  ['response has status: 429', 'rate_limited'],
-  ['response has status: 502', 'server_unreachable'],
+  ['Unable to download a file: HTTP 404', 'not_found'],
+  ['Unable to download a file: server returned HTTP 429', 'rate_limited'],
+  ['Unable to download a file: HTTP 502', 'server_unreachable'],
   ['Failed to connect to service.example.com:404', 'server_unreachable'],
 ])('a download that fails with "%s" reports %s', async (nativeMessage, expectedCode) => {
   await expect(downloadWithFailure(nativeMessage)).rejects.toMatchObject({ code: expectedCode });
@@ -25,7 +25,7 @@ test('a download that fails on a full disk reports storage_failed', async () => 
 test('a download that is refused with 401 calls onUnauthenticated', async () => {
   let callCount = 0;
 
-  await Promise.allSettled([downloadWithFailure('response has status 401', { onUnauthenticated: () => callCount++ })]);
+  await Promise.allSettled([downloadWithFailure('HTTP 401', { onUnauthenticated: () => callCount++ })]);
 
   expect(callCount).toBe(1);
 });

@@ -24,15 +24,22 @@ function deleteIfPresent(entry) {
   if (entry.exists) entry.delete();
 }
 
+/**
+ * A download task waits 60 seconds for data, whereas `File.downloadFileAsync` waits 10 on Android.
+ * Its default, a background session, would wait for a connection on iOS instead of failing.
+ */
 async function downloadTemporaryFile({ uri, headers }) {
   const file = createTemporaryFile();
+  const task = File.createDownloadTask(uri, file, { headers, sessionType: 'foreground' });
   try {
-    return await File.downloadFileAsync(uri, file, { headers });
+    return await task.downloadAsync();
   } catch (nativeError) {
     const error = normalizeDownloadError(nativeError, Paths.availableDiskSpace);
     // Android leaves the bytes received so far.
     deleteIfPresent(file);
     throw error;
+  } finally {
+    task.release();
   }
 }
 

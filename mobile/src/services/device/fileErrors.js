@@ -1,6 +1,6 @@
 import { DomainError } from '@wrenchbook/domain/errors/DomainError.js';
 
-const STATUS_PATTERN = /response has status:? (\d{3})/;
+const STATUS_PATTERN = /\bHTTP (\d{3})/;
 const MIN_FREE_BYTES = 25 * 1024 * 1024;
 
 export function createStorageError(error) {
