@@ -1,4 +1,4 @@
-import { jest } from '@jest/globals';
+import { vi } from 'vitest';
 import { customer } from '@wrenchbook/domain/customers/customer.js';
 import { buildCreate } from '@wrenchbook/domain/mutations/buildMutations.js';
 import { setUpTestServer } from '../../test/support/setUpTestServer.js';
@@ -6,10 +6,10 @@ import { signUpCompany } from '../../test/support/testClients.js';
 
 const server = setUpTestServer({ LOG_LEVEL: 'silent' });
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => vi.restoreAllMocks());
 
 function injectError(target, methodName, error = new TypeError('Cannot read properties of null')) {
-  jest.spyOn(target, methodName).mockImplementation(() => {
+  vi.spyOn(target, methodName).mockImplementation(() => {
     throw error;
   });
 }
@@ -39,7 +39,7 @@ test.each([
 
 test('a TypeError in a rule is logged once', async () => {
   const admin = await signUpCompany(server);
-  const logError = jest.spyOn(server.context.logger, 'error');
+  const logError = vi.spyOn(server.context.logger, 'error');
   injectError(customer, 'deriveFields');
 
   await admin.push(buildQueue());
@@ -52,7 +52,7 @@ test('a connection that is lost inside a rule rejects nothing, so the retry appl
   const mutations = buildQueue();
   injectError(customer, 'deriveFields', new Error('Connection terminated unexpectedly'));
   const failedResponse = await admin.request('POST', '/sync', { mutations });
-  jest.restoreAllMocks();
+  vi.restoreAllMocks();
 
   const results = await admin.push(mutations);
 

@@ -1,4 +1,4 @@
-import { jest } from '@jest/globals';
+import { vi } from 'vitest';
 import { setUpTestServer } from '../../test/support/setUpTestServer.js';
 import { addUser, signUpCompany } from '../../test/support/testClients.js';
 import { runDailyJobs } from '../src/jobs/daily/runDailyJobs.js';
@@ -217,7 +217,7 @@ test('a failing schedule is logged, and stops neither other schedules nor later 
   const otherAdmin = await signUpCompany(server);
   const { id: equipmentId } = await otherAdmin.create('equipment', { serial: 'VAN-1' });
   await otherAdmin.create('maintenance-schedules', { equipmentId, intervalValue: 1, intervalUnit: 'week' });
-  const logger = { error: jest.fn(), info: jest.fn() };
+  const logger = { error: vi.fn(), info: vi.fn() };
 
   await runDailyJobs({ ...server.context, logger });
 

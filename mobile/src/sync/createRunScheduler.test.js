@@ -1,13 +1,13 @@
-import { jest } from '@jest/globals';
+import { vi } from 'vitest';
 import { createRunScheduler } from './createRunScheduler.js';
 
-beforeEach(() => jest.useFakeTimers({ now: 0 }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => vi.useFakeTimers({ now: 0 }));
+afterEach(() => vi.useRealTimers());
 
 /** Each run takes 100 ms and fails while `shouldFail(runIndex)`. */
 function createScheduler(shouldFail = () => false) {
   const startTimes = [];
-  const onRunEnd = jest.fn();
+  const onRunEnd = vi.fn();
   const scheduler = createRunScheduler(async () => {
     const runIndex = startTimes.push(Date.now()) - 1;
     await new Promise((resolve) => setTimeout(resolve, 100));
@@ -19,11 +19,11 @@ function createScheduler(shouldFail = () => false) {
 test('triggers during a run cause one more run, after it', async () => {
   const { trigger, startTimes } = createScheduler();
   trigger();
-  await jest.advanceTimersByTimeAsync(50);
+  await vi.advanceTimersByTimeAsync(50);
 
   trigger();
   trigger();
-  await jest.advanceTimersByTimeAsync(1000);
+  await vi.advanceTimersByTimeAsync(1000);
 
   expect(startTimes).toEqual([0, 100]);
 });
@@ -31,10 +31,10 @@ test('triggers during a run cause one more run, after it', async () => {
 test('a trigger resolves with the end of its own run, although more runs follow', async () => {
   const { trigger } = createScheduler();
   const endTime = trigger().then(() => Date.now());
-  await jest.advanceTimersByTimeAsync(50);
+  await vi.advanceTimersByTimeAsync(50);
 
   trigger();
-  await jest.advanceTimersByTimeAsync(1000);
+  await vi.advanceTimersByTimeAsync(1000);
 
   expect(await endTime).toBe(100);
 });
@@ -43,7 +43,7 @@ test('the delay after failures doubles from 1 second up to 30', async () => {
   const { trigger, startTimes } = createScheduler(() => true);
 
   trigger();
-  await jest.advanceTimersByTimeAsync(100_000);
+  await vi.advanceTimersByTimeAsync(100_000);
 
   expect(startTimes).toEqual([0, 1100, 3200, 7300, 15_400, 31_500, 61_600, 91_700]);
 });
@@ -52,7 +52,7 @@ test('a success resets the delay and is followed by a run a minute later', async
   const { trigger, startTimes } = createScheduler((runIndex) => runIndex !== 2);
 
   trigger();
-  await jest.advanceTimersByTimeAsync(65_000);
+  await vi.advanceTimersByTimeAsync(65_000);
 
   expect(startTimes).toEqual([0, 1100, 3200, 63_300, 64_400]);
 });
@@ -60,10 +60,10 @@ test('a success resets the delay and is followed by a run a minute later', async
 test('a trigger replaces the pending retry', async () => {
   const { trigger, startTimes } = createScheduler((runIndex) => runIndex === 0);
   trigger();
-  await jest.advanceTimersByTimeAsync(500);
+  await vi.advanceTimersByTimeAsync(500);
 
   trigger();
-  await jest.advanceTimersByTimeAsync(5000);
+  await vi.advanceTimersByTimeAsync(5000);
 
   expect(startTimes).toEqual([0, 500]);
 });
@@ -72,7 +72,7 @@ test('each run reports its error, or null', async () => {
   const { trigger, onRunEnd } = createScheduler((runIndex) => runIndex === 0);
 
   trigger();
-  await jest.advanceTimersByTimeAsync(5000);
+  await vi.advanceTimersByTimeAsync(5000);
 
   expect(onRunEnd.mock.calls).toEqual([[new Error('run failed')], [null]]);
 });
@@ -80,11 +80,11 @@ test('each run reports its error, or null', async () => {
 test('stop waits for the active run, and no other run follows', async () => {
   const { trigger, stop, startTimes } = createScheduler();
   trigger();
-  await jest.advanceTimersByTimeAsync(50);
+  await vi.advanceTimersByTimeAsync(50);
   trigger();
 
   const stopTime = stop().then(() => Date.now());
-  await jest.advanceTimersByTimeAsync(100_000);
+  await vi.advanceTimersByTimeAsync(100_000);
 
   expect([await stopTime, startTimes]).toEqual([100, [0]]);
 });

@@ -1,12 +1,12 @@
-import { jest } from '@jest/globals';
+import { vi } from 'vitest';
 import { createStore } from 'zustand/vanilla';
 import { startBackgroundSync } from './startBackgroundSync.js';
 
 let sockets, syncClient, listeners, backgroundSync;
 
 class FakeWebSocket {
-  send = jest.fn();
-  close = jest.fn();
+  send = vi.fn();
+  close = vi.fn();
 
   constructor() {
     sockets.push(this);
@@ -14,20 +14,20 @@ class FakeWebSocket {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers();
-  globalThis.WebSocket = FakeWebSocket;
+  vi.useFakeTimers();
+  vi.stubGlobal('WebSocket', FakeWebSocket);
   sockets = [];
   const store = createStore(() => ({ pendingMutations: [], uploads: [], hasNetwork: false }));
-  syncClient = { store, runSync: jest.fn(), runUploads: jest.fn() };
-  const connectivity = { subscribe: jest.fn(() => jest.fn()) };
+  syncClient = { store, runSync: vi.fn(), runUploads: vi.fn() };
+  const connectivity = { subscribe: vi.fn(() => vi.fn()) };
   backgroundSync = startBackgroundSync({ syncClient, connectivity, serverUrl: 'https://example.test', token: 'token' });
   [[listeners]] = connectivity.subscribe.mock.calls;
-  await jest.advanceTimersByTimeAsync(0);
+  await vi.advanceTimersByTimeAsync(0);
 });
 
 afterEach(() => {
   backgroundSync.stop();
-  jest.useRealTimers();
+  vi.useRealTimers();
 });
 
 test.each([
@@ -38,7 +38,7 @@ test.each([
   ['a change notification', () => sockets[0].onmessage()],
 ])('%s adds one sync run to that of the launch', async (_, emitEvent) => {
   emitEvent();
-  await jest.advanceTimersByTimeAsync(0);
+  await vi.advanceTimersByTimeAsync(0);
 
   expect(syncClient.runSync).toHaveBeenCalledTimes(2);
 });
@@ -58,7 +58,7 @@ test('a server that closes each socket at once is asked less and less often', as
     const [startTime, socket] = [Date.now(), sockets.at(-1)];
     socket.onopen();
     socket.onclose();
-    while (sockets.at(-1) === socket) await jest.advanceTimersToNextTimerAsync();
+    while (sockets.at(-1) === socket) await vi.advanceTimersToNextTimerAsync();
     delays.push(Date.now() - startTime);
   }
 

@@ -3,6 +3,7 @@ import { MAX_PUSH_MUTATIONS } from '@wrenchbook/domain/sync/syncScope.js';
 import { MS_PER_DAY } from '@wrenchbook/domain/values/dates.js';
 import { createSessionStore } from '@wrenchbook/mobile/store/createSessionStore.js';
 import { PAGE_SIZE } from '@wrenchbook/server/services/sync/pullChanges.js';
+import { vi } from 'vitest';
 import { WebSocket } from 'ws';
 import { createBlobFiles } from '../../../dev/createBlobFiles.js';
 import { createMemoryStorage } from '../../support/createMemoryStorage.js';
@@ -10,13 +11,14 @@ import { setUpTestServer } from '../../support/setUpTestServer.js';
 import { createWorkOrder, TEST_PASSWORD } from '../../support/testClients.js';
 import { createPart } from '../../support/testWork.js';
 import { waitUntil } from '../../support/waitUntil.js';
-import { setUpAssignedDevice } from './scenarioDevice.js';
+import { setUpAssignedDevice, stopProxies } from './scenarioDevice.js';
 import { dropRequest } from './startFaultProxy.js';
 
 // Node 20 has no global WebSocket.
-globalThis.WebSocket = WebSocket;
+beforeEach(() => vi.stubGlobal('WebSocket', WebSocket));
 
 const server = setUpTestServer();
+afterAll(stopProxies);
 
 const getStoredText = ({ values }) => [...values.values()].join();
 

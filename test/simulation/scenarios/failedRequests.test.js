@@ -1,9 +1,10 @@
 import { MS_PER_DAY } from '@wrenchbook/domain/values/dates.js';
 import { setUpTestServer } from '../../support/setUpTestServer.js';
-import { setUpAssignedDevice } from './scenarioDevice.js';
+import { setUpAssignedDevice, stopProxies } from './scenarioDevice.js';
 import { dropResponse } from './startFaultProxy.js';
 
 const server = setUpTestServer();
+afterAll(stopProxies);
 
 let admin, device, workOrderId, customerId;
 beforeEach(async () => {

@@ -1,8 +1,9 @@
 import { MS_PER_DAY, MS_PER_HOUR } from '@wrenchbook/domain/values/dates.js';
 import { setUpTestServer } from '../../support/setUpTestServer.js';
-import { closeWorkOrder, reopenWorkOrder, setUpAssignedDevice } from './scenarioDevice.js';
+import { closeWorkOrder, reopenWorkOrder, setUpAssignedDevice, stopProxies } from './scenarioDevice.js';
 
 const server = setUpTestServer();
+afterAll(stopProxies);
 
 const LABOR_TIMES = { startedAt: '2026-01-12T15:00:00Z', endedAt: '2026-01-12T16:30:00Z' };
 

@@ -9,10 +9,11 @@ import { createTemporaryDatabase } from '../../support/temporaryDatabase.js';
 import { createTestClient } from '../../support/testClients.js';
 import { createPart } from '../../support/testWork.js';
 import { assertDeviceEqualsFreshPull } from '../assertRows.js';
-import { openDevice, setUpAssignedDevice } from './scenarioDevice.js';
+import { openDevice, setUpAssignedDevice, stopProxies } from './scenarioDevice.js';
 
 const runCommand = promisify(execFile);
 const server = setUpTestServer();
+afterAll(stopProxies);
 
 let backupUrl, restoredServer, admin, devices;
 

@@ -8,7 +8,11 @@ import { addUser, createWorkOrder, signUpCompany } from '../../support/testClien
 import { startFaultProxy } from './startFaultProxy.js';
 
 const proxies = [];
-afterAll(() => proxies.forEach((proxy) => proxy.stop()));
+
+/** Stops the proxy of every device opened so far. */
+export function stopProxies() {
+  proxies.splice(0).forEach((proxy) => proxy.stop());
+}
 
 /** The app's sync client after its first pull, behind its own proxy. It sends only when a test tells it to. */
 export async function openDevice({ server, token, user }) {

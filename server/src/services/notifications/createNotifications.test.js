@@ -1,10 +1,10 @@
-import { jest } from '@jest/globals';
+import { vi } from 'vitest';
 import { createUnitOfWork } from '@wrenchbook/domain/mutations/createUnitOfWork.js';
 import { createRowSource } from '../../repositories/createRowSource.js';
 import { createNotifications } from './createNotifications.js';
 
 test('runs no query for a write that notifies nobody', async () => {
-  const db = { query: jest.fn() };
+  const db = { query: vi.fn() };
   const source = createRowSource(db);
   const actor = { id: 'user-1', companyId: 'company-1', role: 'technician' };
   const workOrder = { id: 'order-1', status: 'assigned', assigneeIds: ['user-1'], completedAt: null };
