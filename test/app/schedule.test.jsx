@@ -43,6 +43,17 @@ test("a visit booked offline takes the technician's first free hour, and syncs o
   await waitForRows(admin, 'visits', [expectedVisit], { workOrderId: workOrder.id });
 });
 
+test('a Sunday without visits does not call the technician free', async () => {
+  const { admin } = await setUpVisit();
+  setDeviceTime(new Date('2037-01-11T07:00').toISOString());
+  await launchSignedIn(admin);
+
+  await press('Schedule');
+
+  expect(await screen.findByRole('button', { name: /^Marco Ortiz/ })).toHaveTextContent(/No visits/);
+  expect(screen.queryAllByText(/Free/)).toEqual([]);
+});
+
 test('the sheet names the visit that a new one would overlap', async () => {
   const { admin } = await setUpVisit();
   await launchSignedIn(admin);

@@ -43,21 +43,31 @@ export function listFreeIntervals(visits, workday, now) {
   return intervals.filter((interval) => getDurationMs(interval) >= MIN_FREE_DURATION_MS);
 }
 
-function classifyFreeInterval({ startsAt, endsAt }, workday, now) {
-  const isFromStart = startsAt === workday.startsAt || startsAt === now;
-  if (endsAt === workday.endsAt) return isFromStart ? 'freeAllDay' : 'freeFrom';
-  return isFromStart ? 'freeUntil' : 'freeBetween';
+/** Says which ends of a free `interval` a visit sets. The others only reflect the assumed workday, and are not named. */
+export function classifyFreeInterval(interval, visits) {
+  const hasLaterVisit = visits.some((visit) => visit.startsAt === interval.endsAt);
+  if (visits.some((visit) => visit.endsAt === interval.startsAt)) return hasLaterVisit ? 'freeBetween' : 'freeFrom';
+  return hasLaterVisit ? 'freeUntil' : 'noVisits';
 }
 
-/** Returns `{ kind, interval }` for the longest free interval that is left of `workday`; of equal ones, the last. */
+/**
+ * Returns `{ kind, startsAt?, endsAt? }` for the longest free interval that is left of `workday`; of equal ones, the
+ * last. `workday` must cover the day's `visits`.
+ */
 export function summarizeAvailability(visits, workday, now) {
   if (now >= workday.endsAt) return { kind: 'ended' };
   const intervals = listFreeIntervals(visits, workday, now);
-  if (intervals.length === 0) return { kind: 'fullyBooked' };
+  if (intervals.length === 0) {
+    const endsAt = visits
+      .map((visit) => visit.endsAt)
+      .sort(compareStrings)
+      .at(-1);
+    return endsAt > now ? { kind: 'bookedUntil', endsAt } : { kind: 'ended' };
+  }
   const interval = intervals.reduce((longest, next) =>
     getDurationMs(next) >= getDurationMs(longest) ? next : longest,
   );
-  return { kind: classifyFreeInterval(interval, workday, now), interval };
+  return { kind: classifyFreeInterval(interval, visits), ...interval };
 }
 
 /** Returns the share of the whole `workday`, from 0 to 1, that is not free. */

@@ -53,13 +53,13 @@ describe('listFreeIntervals', () => {
 
 describe('summarizeAvailability', () => {
   test.each([
-    ['freeAllDay', [], WORKDAY],
+    ['noVisits', [], WORKDAY],
     ['freeFrom', ['09:00-11:00', '13:00-15:00'], buildInterval('15:00', '17:00')],
     ['freeUntil', ['15:00-16:00'], buildInterval('08:00', '15:00')],
-    ['freeBetween', ['07:00-10:00', '14:00-18:00'], buildInterval('10:00', '14:00')],
-    ['fullyBooked', ['08:00-17:00'], undefined],
-  ])('returns %s for the visits %j', (kind, ranges, interval) => {
-    expect(summarizeAvailability(buildVisits(...ranges), WORKDAY, BEFORE_WORKDAY)).toEqual({ kind, interval });
+    ['freeBetween', ['08:00-10:00', '14:00-17:00'], buildInterval('10:00', '14:00')],
+    ['bookedUntil', ['08:00-16:45'], { endsAt: toInstant('16:45') }],
+  ])('returns %s for the visits %j', (kind, ranges, times) => {
+    expect(summarizeAvailability(buildVisits(...ranges), WORKDAY, BEFORE_WORKDAY)).toEqual({ kind, ...times });
   });
 
   test('offers no free time once the workday has ended', () => {

@@ -20,11 +20,11 @@ export function createScheduleFormatters({ locale, formatTime, formatTimeRange, 
     return (isOneDay ? formatTimeRange : formatDayTimeRange)(startsAt, endsAt);
   }
 
-  /** Says when the technician of a `buildTechnicianDay` result is free. */
-  function formatAvailability({ availability: { kind, interval }, visits }) {
-    if (kind === 'ended') return t('visitCount', { count: visits.length });
-    const times = interval && { start: formatShortTime(interval.startsAt), end: formatShortTime(interval.endsAt) };
-    return t(`availability.${kind === 'freeAllDay' && visits.length > 0 ? 'freeBetween' : kind}`, times);
+  /** Describes the `availability` of a `buildTechnicianDay` result, or one of its `freeIntervals`. */
+  function formatAvailability(day, { kind, startsAt, endsAt } = day.availability) {
+    if (kind === 'ended' || day.visits.length === 0) return t('visitCount', { count: day.visits.length });
+    const times = { start: startsAt && formatShortTime(startsAt), end: endsAt && formatShortTime(endsAt) };
+    return t(`availability.${kind}`, times);
   }
 
   return {

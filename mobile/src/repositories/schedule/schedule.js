@@ -4,6 +4,8 @@ import { isAssignable, isOffice, WORKER_ROLES } from '@wrenchbook/domain/users/r
 import { compareByCreation, compareStrings } from '@wrenchbook/domain/values/sorting.js';
 import {
   calculateBookedFraction,
+  classifyFreeInterval,
+  clipInterval,
   isOverlapping,
   listFreeIntervals,
   listOverlappingVisits,
@@ -34,17 +36,19 @@ export function listOpenVisits(visits, technicianId) {
 /** Returns the visits and the free time of `technician` on `date`. `visits` come from `joinWorkOrders`. */
 export function buildTechnicianDay(technician, { visits, date, now }) {
   const day = getDayInterval(date);
-  const workday = getWorkday(date);
   const earliestStart = roundUpToHalfHour(now);
   const dayVisits = visits.filter((visit) => visit.technicianId === technician.id && isOverlapping(visit, day));
   const openVisits = listOpenVisits(dayVisits, technician.id);
   const hasOverlap = (visit) => isOpen(visit.workOrder) && listOverlappingVisits(visit, openVisits).length > 0;
+  const bookedIntervals = openVisits.map((visit) => clipInterval(visit, day));
+  const workday = getWorkday(date, openVisits);
+  const addKind = (interval) => ({ ...interval, kind: classifyFreeInterval(interval, bookedIntervals) });
   return {
     technician,
     visits: dayVisits.map((visit) => ({ ...visit, hasOverlap: hasOverlap(visit) })),
-    freeIntervals: listFreeIntervals(openVisits, workday, earliestStart),
-    availability: summarizeAvailability(openVisits, workday, earliestStart),
-    bookedFraction: calculateBookedFraction(dayVisits, workday),
+    freeIntervals: listFreeIntervals(bookedIntervals, workday, earliestStart).map(addKind),
+    availability: summarizeAvailability(bookedIntervals, workday, earliestStart),
+    bookedFraction: calculateBookedFraction(dayVisits, getWorkday(date, dayVisits)),
   };
 }
 

@@ -25,7 +25,27 @@ describe('buildTechnicianDay', () => {
 
     const day = buildTechnicianDay(TECHNICIAN, buildSchedule([visit], '10:10'));
 
-    expect(day.freeIntervals).toEqual([{ startsAt: toInstant('10:30'), endsAt: toInstant('17:00') }]);
+    expect(day.freeIntervals).toEqual([{ kind: 'noVisits', startsAt: toInstant('10:30'), endsAt: toInstant('17:00') }]);
+  });
+
+  test.each([
+    [
+      'an evening visit',
+      [buildVisit('08:00', '12:00'), buildVisit('19:00', '21:00')],
+      '07:00',
+      { kind: 'freeBetween', endsAt: toInstant('19:00') },
+    ],
+    ['an early visit', [buildVisit('05:00', '06:30')], '04:30', { kind: 'freeFrom', startsAt: toInstant('06:30') }],
+    [
+      'a visit that is running after 17:00',
+      [buildVisit('16:00', '20:00')],
+      '18:00',
+      { kind: 'bookedUntil', endsAt: toInstant('20:00') },
+    ],
+  ])('takes the availability from %s', (title, visits, time, expectedAvailability) => {
+    expect(buildTechnicianDay(TECHNICIAN, buildSchedule(visits, time)).availability).toMatchObject(
+      expectedAvailability,
+    );
   });
 
   test('includes a visit that began the day before', () => {

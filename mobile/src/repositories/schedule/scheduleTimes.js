@@ -32,8 +32,15 @@ export function getDayInterval(date) {
   return toInterval(parseISO(date), addDays(parseISO(date), 1));
 }
 
-export function getWorkday(date) {
-  return toInterval(setHours(parseISO(date), WORKDAY_START_HOUR), setHours(parseISO(date), WORKDAY_END_HOUR));
+/** The hours of `date` in which free time is looked for: the usual ones, widened to cover that day's `visits`. */
+export function getWorkday(date, visits = []) {
+  const usualHours = toInterval(
+    setHours(parseISO(date), WORKDAY_START_HOUR),
+    setHours(parseISO(date), WORKDAY_END_HOUR),
+  );
+  const intervals = [usualHours, ...visits.map((visit) => clipInterval(visit, getDayInterval(date)))];
+  const instants = intervals.flatMap(({ startsAt, endsAt }) => [startsAt, endsAt]).sort(compareStrings);
+  return { startsAt: instants[0], endsAt: instants.at(-1) };
 }
 
 export function listWeekDates(date) {
@@ -45,9 +52,8 @@ export function roundUpToHalfHour(instant) {
   return roundToNearestMinutes(instant, { nearestTo: 30, roundingMethod: 'ceil' }).toISOString();
 }
 
-/** Returns the workday of `date`, widened by whole hours to cover that day's part of each of `visits`. */
+/** Returns the workday that covers `visits`, in whole hours. */
 export function getTimelineInterval(date, visits) {
-  const intervals = [getWorkday(date), ...visits.map((visit) => clipInterval(visit, getDayInterval(date)))];
-  const instants = intervals.flatMap(({ startsAt, endsAt }) => [startsAt, endsAt]).sort(compareStrings);
-  return toInterval(startOfHour(instants[0]), roundToNearestHours(instants.at(-1), { roundingMethod: 'ceil' }));
+  const { startsAt, endsAt } = getWorkday(date, visits);
+  return toInterval(startOfHour(startsAt), roundToNearestHours(endsAt, { roundingMethod: 'ceil' }));
 }

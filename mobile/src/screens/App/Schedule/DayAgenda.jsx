@@ -6,19 +6,22 @@ import { Divider } from 'react-native-paper';
 import { AppText } from '#components/atoms/AppText.jsx';
 import { Touchable } from '#components/atoms/Touchable.jsx';
 import { useScheduleFormatters } from '#hooks/formatting/useScheduleFormatters.js';
-import { joinDetails } from '#i18n/joinDetails.js';
 import { sizes, spacing } from '#themes/layout.js';
 import { VisitRow } from './VisitRow.jsx';
 
-function FreeIntervalRow({ technician, interval, onPress }) {
+function FreeIntervalRow({ day, interval, onPress }) {
   const { t } = useTranslation('schedule');
-  const { formatInterval } = useScheduleFormatters();
-  const time = formatInterval(interval);
+  const { formatAvailability } = useScheduleFormatters();
+  const availability = formatAvailability(day, interval);
 
   return (
-    <Touchable aria-label={t('bookInterval', { name: technician.name, time })} onPress={onPress} style={styles.freeRow}>
+    <Touchable
+      aria-label={t('bookInterval', { name: day.technician.name, availability })}
+      onPress={onPress}
+      style={styles.freeRow}
+    >
       <AppText variant="small" color="textSecondary" style={styles.freeText}>
-        {joinDetails(time, t('free'))}
+        {availability}
       </AppText>
       <AppText variant="small" weight="semibold" color="primary">
         {t('book')}
@@ -37,11 +40,7 @@ export function DayAgenda({ day, date, actions }) {
       {item.workOrder ? (
         <VisitRow visit={item} date={date} actions={actions} />
       ) : (
-        <FreeIntervalRow
-          technician={technician}
-          interval={item}
-          onPress={() => actions.bookInterval(technician, item)}
-        />
+        <FreeIntervalRow day={day} interval={item} onPress={() => actions.bookInterval(technician, item)} />
       )}
     </Fragment>
   ));

@@ -62,7 +62,7 @@ function VisitBlock({ visit, position, onPress }) {
 /** One technician's visits and free time along `timeline`. Overlapping visits lie below each other. */
 export function TimelineRow({ day, timeline, actions }) {
   const { t } = useTranslation('schedule');
-  const { formatInterval } = useScheduleFormatters();
+  const { formatAvailability } = useScheduleFormatters();
   const styles = useStyles(buildStyles);
   const { technician } = day;
   const partitions = partitionByOverlap(day.visits);
@@ -79,7 +79,7 @@ export function TimelineRow({ day, timeline, actions }) {
         {day.freeIntervals.map((interval) => (
           <Touchable
             key={interval.startsAt}
-            aria-label={t('bookInterval', { name: technician.name, time: formatInterval(interval) })}
+            aria-label={t('bookInterval', { name: technician.name, availability: formatAvailability(day, interval) })}
             onPress={() => actions.bookInterval(technician, interval)}
             style={[styles.touchTarget, getBlockPosition(interval, timeline)]}
           >
