@@ -9,6 +9,7 @@ import { AppText } from '../atoms/AppText.jsx';
 import { ActionBar } from '../molecules/ActionBar.jsx';
 import { CameraPermissionGate } from './CameraPermissionGate.jsx';
 import { FullScreenOverlay } from './FullScreenOverlay.jsx';
+import { useCameraStatus } from './useCameraStatus.js';
 
 const SCANNER_SETTINGS = {
   barcodeTypes: ['qr', 'datamatrix', 'code128', 'code39', 'code93', 'ean13', 'ean8', 'upc_a', 'upc_e', 'itf14'],
@@ -19,6 +20,7 @@ export function BarcodeScanner({ onClose }) {
   const { t } = useTranslation();
   const styles = useStyles(buildStyles);
   const { CameraView } = useAdapters().media;
+  const { isReady, gateProps, cameraProps } = useCameraStatus();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const hasScannedRef = useRef(false);
 
@@ -38,13 +40,14 @@ export function BarcodeScanner({ onClose }) {
   };
 
   return (
-    <FullScreenOverlay title={t('scanner.title')} actions={[torchAction]} onDismiss={onClose}>
-      <CameraPermissionGate alternative={typeAction}>
+    <FullScreenOverlay title={t('scanner.title')} actions={isReady ? [torchAction] : []} onDismiss={onClose}>
+      <CameraPermissionGate alternative={typeAction} {...gateProps}>
         <View style={styles.viewfinder}>
           <CameraView
             style={StyleSheet.absoluteFill}
             enableTorch={isTorchOn}
             barcodeScannerSettings={SCANNER_SETTINGS}
+            {...cameraProps}
             onBarcodeScanned={handleScan}
           />
           <View style={styles.frame} />

@@ -5,8 +5,11 @@ import { useAdapters } from '#hooks/useEnvironment.js';
 import { ActionButton } from '../atoms/ActionButton.jsx';
 import { EmptyState } from '../molecules/EmptyState.jsx';
 
-/** Asks for the camera, and renders `children` once it is allowed. `alternative` holds the props of the fallback button. */
-export function CameraPermissionGate({ alternative, children }) {
+/**
+ * Asks for the camera, and renders `children` once it is allowed, unless it `hasFailed` to start.
+ * `alternative` holds the props of the fallback button.
+ */
+export function CameraPermissionGate({ alternative, hasFailed, onRetry, children }) {
   const { t } = useTranslation();
   const { useCameraPermissions } = useAdapters().media;
   const [permission, , refreshPermission] = useCameraPermissions({ request: true });
@@ -20,14 +23,19 @@ export function CameraPermissionGate({ alternative, children }) {
   }, [refreshPermission]);
 
   if (!permission) return null;
-  if (permission.granted) return children;
+  if (permission.granted && !hasFailed) return children;
+
+  const reason = permission.granted ? 'failed' : 'denied';
+  const action = permission.granted
+    ? { label: t('retry'), icon: 'refresh', onPress: onRetry }
+    : { label: t('openSettings'), onPress: () => Linking.openSettings() };
   return (
     <ScrollView>
       <EmptyState
         icon="camera-off-outline"
-        title={t('camera.deniedTitle')}
-        message={t('camera.deniedMessage')}
-        action={{ label: t('openSettings'), onPress: () => Linking.openSettings() }}
+        title={t(`camera.${reason}Title`)}
+        message={t(`camera.${reason}Message`)}
+        action={action}
       >
         <ActionButton variant="outlined" {...alternative} />
       </EmptyState>

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from '#hooks/useAsyncAction.js';
 import { useAdapters } from '#hooks/useEnvironment.js';
 import { useStyles } from '#hooks/useTheme.js';
-import { EmptyState } from '../../molecules/EmptyState.jsx';
 import { CameraPermissionGate } from '../CameraPermissionGate.jsx';
 import { FullScreenOverlay } from '../FullScreenOverlay.jsx';
+import { useCameraStatus } from '../useCameraStatus.js';
 import { CameraControls } from './CameraControls.jsx';
 
 const FLASH_MODES = {
@@ -25,7 +25,7 @@ export function PhotoCamera({ savePicture, onClose }) {
   const { CameraView } = useAdapters().media;
   const cameraRef = useRef(null);
   const filesPromiseRef = useRef(Promise.resolve([]));
-  const [cameraStatus, setCameraStatus] = useState('starting');
+  const { isReady, gateProps, cameraProps } = useCameraStatus();
   const [facing, setFacing] = useState('back');
   const [flash, setFlash] = useState('auto');
   const [photoFiles, setPhotoFiles] = useState([]);
@@ -61,38 +61,22 @@ export function PhotoCamera({ savePicture, onClose }) {
   ];
 
   return (
-    <FullScreenOverlay
-      title={t('camera.title')}
-      actions={cameraStatus === 'ready' ? actions : []}
-      onDismiss={handleDone}
-    >
-      <CameraPermissionGate alternative={filePickerAction}>
-        {cameraStatus === 'failed' ? (
-          <EmptyState
-            icon="camera-off-outline"
-            title={t('camera.failedTitle')}
-            message={t('camera.failedMessage')}
-            action={filePickerAction}
-          />
-        ) : (
-          <>
-            <CameraView
-              ref={cameraRef}
-              facing={facing}
-              flash={flash}
-              responsiveOrientationWhenOrientationLocked
-              onCameraReady={() => setCameraStatus('ready')}
-              onMountError={() => setCameraStatus('failed')}
-              style={styles.viewfinder}
-            />
-            <CameraControls
-              photoFiles={photoFiles}
-              isBusy={isCapturing || cameraStatus !== 'ready'}
-              onShutter={handleShutter}
-              onDone={handleDone}
-            />
-          </>
-        )}
+    <FullScreenOverlay title={t('camera.title')} actions={isReady ? actions : []} onDismiss={handleDone}>
+      <CameraPermissionGate alternative={filePickerAction} {...gateProps}>
+        <CameraView
+          ref={cameraRef}
+          facing={facing}
+          flash={flash}
+          responsiveOrientationWhenOrientationLocked
+          {...cameraProps}
+          style={styles.viewfinder}
+        />
+        <CameraControls
+          photoFiles={photoFiles}
+          isBusy={isCapturing || !isReady}
+          onShutter={handleShutter}
+          onDone={handleDone}
+        />
       </CameraPermissionGate>
     </FullScreenOverlay>
   );
