@@ -18,5 +18,8 @@ export const SheetContext = createContext(false);
 /** True inside the detail pane of a split view. */
 export const DetailPaneContext = createContext(false);
 
+/** The height of the bottom safe area that a screen's content extends into, and must leave free at its end. */
+export const BottomInsetContext = createContext(0);
+
 /** The `saveDraft` functions of the mounted `useAutosave` inputs. */
 export const AutosaveContext = createContext(new Set());

@@ -1,5 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
+import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { BottomInsetContext } from '#context/contexts.js';
 import { readableWidth, sizes, spacing } from '#themes/layout.js';
 import { SyncRefreshControl } from './SyncRefreshControl.jsx';
 
@@ -17,6 +19,7 @@ function ItemFrame({ children }) {
  * `renderItem(item)` renders one; `header`, `footer` and `empty` are elements. Other props go to FlashList.
  */
 export function RecordList({ items, renderItem, header, footer, empty, ...listProps }) {
+  const bottomInset = useContext(BottomInsetContext);
   return (
     <FlashList
       data={items}
@@ -29,13 +32,12 @@ export function RecordList({ items, renderItem, header, footer, empty, ...listPr
       maintainVisibleContentPosition={CONTENT_POSITION}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={{ paddingTop: spacing.md, paddingBottom: sizes.floatingButtonClearance + bottomInset }}
       {...listProps}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: spacing.md, paddingBottom: sizes.floatingButtonClearance },
   itemFrame: { ...readableWidth, gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

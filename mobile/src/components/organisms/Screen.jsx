@@ -3,7 +3,7 @@ import { useContext } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { DetailPaneContext } from '#context/contexts.js';
+import { BottomInsetContext, DetailPaneContext } from '#context/contexts.js';
 import { useStyles } from '#hooks/useTheme.js';
 import { spacing } from '#themes/layout.js';
 import { ActionBar } from '../molecules/ActionBar.jsx';
@@ -31,12 +31,14 @@ export function Screen({
   const hasActions = Boolean(primaryAction || secondaryAction);
 
   return (
-    <View style={[styles.screen, !hasActions && { paddingBottom: insets.bottom }]}>
+    <View style={styles.screen}>
       <AppBar {...navigationProps} {...appBarProps}>
         {toolbarContent}
       </AppBar>
       {hasBanner && !isDetailPane && <ConnectionBanner />}
-      <View style={styles.content}>{children}</View>
+      <View style={styles.content}>
+        <BottomInsetContext value={hasActions ? 0 : insets.bottom}>{children}</BottomInsetContext>
+      </View>
       {hasActions && (
         // The keyboard covers the bottom inset, so the bar gives that padding up while it is open.
         <KeyboardStickyView offset={{ opened: Math.max(0, insets.bottom - spacing.md) }}>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BottomInsetContext } from '#context/contexts.js';
 import { useLayout } from '#hooks/useLayout.js';
 import { useRows } from '#hooks/useRows.js';
 import { useSyncStatus } from '#hooks/useSyncStatus.js';
@@ -30,14 +31,16 @@ export function TabScreen({ toolbarContent, children, ...appBarProps }) {
   const insets = useSafeAreaInsets();
   const { hasNavigationRail } = useLayout();
   // Without a rail, the tab bar covers the bottom inset.
-  const paddingBottom = hasNavigationRail ? insets.bottom : 0;
+  const bottomInset = hasNavigationRail ? insets.bottom : 0;
 
   return (
-    <Column flex={1} style={{ paddingBottom }}>
+    <Column flex={1}>
       <MainAppBar {...appBarProps}>{toolbarContent}</MainAppBar>
       <ConnectionBanner />
-      <Column flex={1}>{children}</Column>
-      <TimerBar />
+      <BottomInsetContext value={bottomInset}>
+        <Column flex={1}>{children}</Column>
+        <TimerBar />
+      </BottomInsetContext>
     </Column>
   );
 }

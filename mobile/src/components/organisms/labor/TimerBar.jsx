@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { BottomInsetContext } from '#context/contexts.js';
 import { useAsyncAction } from '#hooks/useAsyncAction.js';
 import { useRow } from '#hooks/useRows.js';
 import { useStyles } from '#hooks/useTheme.js';
@@ -17,6 +19,7 @@ export function TimerBar() {
   const { t } = useTranslation('labor');
   const styles = useStyles(buildStyles);
   const navigation = useNavigation();
+  const bottomInset = useContext(BottomInsetContext);
   const { runningEntry, stopTimer } = useTimer();
   const [handleStop] = useAsyncAction(stopTimer);
   const workOrder = useRow('workOrder', runningEntry?.workOrderId);
@@ -24,7 +27,7 @@ export function TimerBar() {
   if (!workOrder) return null;
 
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, { paddingBottom: bottomInset }]}>
       <Touchable
         aria-label={t('openRunning')}
         onPress={() => navigation.navigate('WorkOrder', { workOrderId: workOrder.id })}
@@ -48,10 +51,15 @@ export function TimerBar() {
 }
 
 const buildStyles = (colors) => ({
-  bar: { minHeight: sizes.touchTarget, flexDirection: 'row', backgroundColor: colors.timerBar },
+  bar: { flexDirection: 'row', backgroundColor: colors.timerBar },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, paddingLeft: spacing.lg },
   subject: { flex: 1 },
-  stopTouchTarget: { justifyContent: 'center', paddingLeft: spacing.sm, paddingRight: spacing.lg },
+  stopTouchTarget: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.lg,
+  },
   stopButton: {
     paddingHorizontal: 18,
     paddingVertical: 6,

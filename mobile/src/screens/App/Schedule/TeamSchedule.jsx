@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '#components/atoms/Column.jsx';
 import { SectionHeader } from '#components/molecules/SectionHeader.jsx';
 import { SyncRefreshControl } from '#components/organisms/SyncRefreshControl.jsx';
@@ -24,6 +25,7 @@ export function TeamSchedule({ dateProps }) {
   const { t } = useTranslation('schedule');
   const navigation = useNavigation();
   const { hasNavigationRail, isSplitView } = useLayout();
+  const paddingBottom = sizes.floatingButtonClearance + useSafeAreaInsets().bottom;
   const { date } = dateProps;
   const now = useNow();
   const users = useRows('user');
@@ -36,7 +38,10 @@ export function TeamSchedule({ dateProps }) {
     <ScheduleFrame dateProps={dateProps} visits={visits} actions={actions}>
       <View style={styles.panes}>
         <Column flex={1}>
-          <ScrollView refreshControl={<SyncRefreshControl />} contentContainerStyle={styles.content}>
+          <ScrollView
+            refreshControl={<SyncRefreshControl />}
+            contentContainerStyle={[styles.content, { paddingBottom }]}
+          >
             <WeekControls {...dateProps} />
             {!isSplitView && <UnscheduledSummary date={date} />}
             <TeamView days={days} date={date} actions={actions} />
@@ -61,7 +66,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
-    paddingBottom: sizes.floatingButtonClearance,
   },
   sidePane: { width: 320, marginLeft: -spacing.lg },
   sideHeader: { minHeight: spacing.xxl },
