@@ -131,8 +131,7 @@ describe('a download that is not read', () => {
   }
 
   async function waitForOpenCursors(expectedCount) {
-    const sql =
-      "SELECT FROM pg_stat_activity WHERE datname = current_database() AND query LIKE 'SELECT generate_series%'";
+    const sql = "SELECT FROM pg_stat_activity WHERE datname = current_database() AND query LIKE 'FETCH %'";
     return waitUntil(async () => (await server.context.pool.query(sql)).rowCount === expectedCount);
   }
 

@@ -24,6 +24,8 @@ export function createPool(databaseUrl, logger) {
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    // A query is sent without waiting for the result of the one before it.
+    pipeline: true,
     // Row policies inflate plan costs, which would trigger JIT compilation of short queries.
     // The default random_page_cost suits spinning disks, and makes one company's queries scan whole tables.
     options: '-c timezone=UTC -c datestyle=ISO -c jit=off -c random_page_cost=1.1',

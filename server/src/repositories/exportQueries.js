@@ -1,14 +1,18 @@
-import QueryStream from 'pg-query-stream';
 import { knex } from './queryBuilder.js';
 import { selectUserNames } from './reports/reportSql.js';
 import { getColumnName, getTableName } from './tables.js';
 
 const ROWS_PER_FETCH = 200;
 
-/** Returns the rows of `builder` as a stream that reads from a database cursor on demand. */
-export function streamQuery(db, builder) {
+/** Yields the rows of `builder`, reading from a database cursor on demand. A transaction can do this once. */
+export async function* streamQuery(db, builder) {
   const { sql, bindings } = builder.toSQL().toNative();
-  return db.query(new QueryStream(sql, bindings, { batchSize: ROWS_PER_FETCH }));
+  await db.query(`DECLARE streamed_rows NO SCROLL CURSOR FOR ${sql}`, bindings);
+  let rows;
+  do {
+    ({ rows } = await db.query(`FETCH ${ROWS_PER_FETCH} FROM streamed_rows`));
+    yield* rows;
+  } while (rows.length === ROWS_PER_FETCH);
 }
 
 /** Each column is `{ name, field }`; with `references` and `nameField` it reads the row that `field` refers to. */

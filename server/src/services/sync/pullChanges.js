@@ -2,6 +2,7 @@ import { canRead } from '@wrenchbook/domain/mutations/serializeRow.js';
 import { getScopeKey, RECENT_WORK_ORDER_DAYS } from '@wrenchbook/domain/sync/syncScope.js';
 import { MS_PER_DAY } from '@wrenchbook/domain/values/dates.js';
 import { groupBy } from '@wrenchbook/domain/values/groupBy.js';
+import { awaitPipeline } from '../../repositories/awaitPipeline.js';
 import { findLatestChange, listRemovals } from '../../repositories/changeLog.js';
 import { listChangedEquipmentHistories } from '../../repositories/equipmentHistory.js';
 import { countWorkOrdersInScope, listWorkOrderIdsInScope, summarizePage } from '../../repositories/syncQueries.js';
@@ -26,10 +27,9 @@ function getScopeWindow(now) {
 }
 
 async function readChanges(db, role, entities, range) {
-  const changeTexts = [];
-  for (const entity of entities) changeTexts.push(...(await listChangedRows(db, role, entity, range)));
-  if (role === 'technician') changeTexts.push(...(await listChangedEquipmentHistories(db, range)));
-  return changeTexts;
+  const queries = entities.map((entity) => listChangedRows(db, role, entity, range));
+  if (role === 'technician') queries.push(listChangedEquipmentHistories(db, range));
+  return (await awaitPipeline(queries)).flat();
 }
 
 /** Work orders are left out: a device learns from `workOrderCount` that one has left its scope. */
@@ -52,12 +52,13 @@ function isCountCurrent(cursor, day, changedEntities) {
 
 async function readPage(db, actor, cursor, { day, cutoff }) {
   const { role } = actor;
-  await assertKnownCursor(db, cursor);
-  const latestChange = await findLatestChange(db);
   const afterSequence = cursor?.position ?? 0;
+  const [latestChange, summary] = await awaitPipeline([
+    findLatestChange(db),
+    summarizePage(db, role, { afterSequence, pageSize: PAGE_SIZE, cutoff }),
+    assertKnownCursor(db, cursor),
+  ]);
   const removalsAfter = Math.max(afterSequence, cursor?.removalsAfter ?? latestChange.sequence);
-
-  const summary = await summarizePage(db, role, { afterSequence, pageSize: PAGE_SIZE, cutoff });
   const isFull = summary.reduce((total, { rowCount }) => total + rowCount, 0) === PAGE_SIZE;
   const lastSequence = isFull ? Math.max(...summary.map((group) => group.lastSequence)) : latestChange.sequence;
   const hasMore = lastSequence < latestChange.sequence;

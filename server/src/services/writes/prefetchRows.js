@@ -2,18 +2,21 @@ import { getStockId } from '@wrenchbook/domain/inventory/stock.js';
 import { listReferences } from '@wrenchbook/domain/mutations/checkReferences.js';
 import { groupBy } from '@wrenchbook/domain/values/groupBy.js';
 import { toComparisonKey } from '@wrenchbook/domain/values/text.js';
+import { awaitPipeline } from '../../repositories/awaitPipeline.js';
 
 const UNIQUE_KEYS = [
   { entity: 'equipment', field: 'serial', keyField: 'serialKey' },
   { entity: 'part', field: 'sku', keyField: 'skuKey' },
 ];
 
-async function prefetchNamedRows(source, mutations) {
+// Each `request` function sends its queries at once, and returns their promises.
+
+function requestNamedRows(source, mutations) {
   const namedRows = mutations.flatMap((mutation) => [mutation, ...listReferences(mutation.entity, mutation.fields)]);
-  for (const [entity, references] of groupBy(namedRows, (reference) => reference.entity)) {
+  return [...groupBy(namedRows, (reference) => reference.entity)].map(([entity, references]) => {
     const ids = references.map((reference) => reference.rowId);
-    await source.prefetchRows(entity, ids);
-  }
+    return source.prefetchRows(entity, ids);
+  });
 }
 
 /** Returns `mutation` with `row`, its stored row with the new fields, and the id of the work order concerned. */
@@ -31,7 +34,7 @@ function affectsLabor({ entity, action, fields }) {
   return action === 'create' || Boolean(fields.status ?? fields.assigneeIds ?? fields.type);
 }
 
-async function prefetchLaborRows(source, writes) {
+function requestLaborRows(source, writes) {
   const laborWrites = writes.filter(affectsLabor);
   const customerIds = laborWrites.map(
     ({ row, workOrderId }) =>
@@ -39,36 +42,41 @@ async function prefetchLaborRows(source, writes) {
       source.getCachedRow('workOrder', workOrderId)?.customerId ??
       source.getCachedRow('equipment', row.equipmentId)?.customerId,
   );
-  await source.prefetchLists('laborEntry', 'workOrderId', listWorkOrderIds(laborWrites));
-  await source.prefetchRows('customer', customerIds);
-  await source.prefetchLists('laborRate', 'customerId', customerIds);
-  await source.prefetchLists('hoursBank', 'customerId', customerIds);
+  return [
+    source.prefetchLists('laborEntry', 'workOrderId', listWorkOrderIds(laborWrites)),
+    source.prefetchRows('customer', customerIds),
+    source.prefetchLists('laborRate', 'customerId', customerIds),
+    source.prefetchLists('hoursBank', 'customerId', customerIds),
+  ];
 }
 
-async function prefetchCompletionRows(source, writes) {
+function requestCompletionRows(source, writes) {
   const workOrderIds = listWorkOrderIds(writes.filter(({ fields }) => fields.status === 'completed'));
-  await source.prefetchLists('workOrderTask', 'workOrderId', workOrderIds);
-  await source.prefetchLists('questionnaireResponse', 'workOrderId', workOrderIds);
+  return [
+    source.prefetchLists('workOrderTask', 'workOrderId', workOrderIds),
+    source.prefetchLists('questionnaireResponse', 'workOrderId', workOrderIds),
+  ];
 }
 
-async function prefetchInventoryRows(source, writes, defaultWarehouseId) {
+function requestInventoryRows(source, writes, defaultWarehouseId) {
   const demandWrites = writes.filter(({ row, fields }) => row.partId || fields.status);
-  await source.prefetchLists('plannedPart', 'workOrderId', listWorkOrderIds(demandWrites));
-
   const stockWrites = writes.filter(({ entity }) => entity === 'partUsage' || entity === 'stockMovement');
   const stockIds = stockWrites.flatMap(({ row }) => {
     const warehouseIds = [row.warehouseId ?? defaultWarehouseId, row.destinationWarehouseId].filter(Boolean);
     return warehouseIds.map((warehouseId) => getStockId(row.partId, warehouseId));
   });
-  await source.prefetchRows('stock', stockIds);
+  return [
+    source.prefetchLists('plannedPart', 'workOrderId', listWorkOrderIds(demandWrites)),
+    source.prefetchRows('stock', stockIds),
+  ];
 }
 
-async function prefetchUniqueKeys(source, mutations) {
-  for (const { entity, field, keyField } of UNIQUE_KEYS) {
+function requestUniqueKeys(source, mutations) {
+  return UNIQUE_KEYS.map(({ entity, field, keyField }) => {
     const keyedMutations = mutations.filter((mutation) => mutation.entity === entity && mutation.fields[field]);
     const keys = keyedMutations.map(({ fields }) => toComparisonKey(fields[field]));
-    await source.prefetchLists(entity, keyField, keys);
-  }
+    return source.prefetchLists(entity, keyField, keys);
+  });
 }
 
 /**
@@ -76,11 +84,12 @@ async function prefetchUniqueKeys(source, mutations) {
  * misses costs a query later and changes no result. `defaultWarehouseId` is that of the user who made the mutations.
  */
 export async function prefetchRows(source, mutations, defaultWarehouseId) {
-  await prefetchNamedRows(source, mutations);
+  await awaitPipeline([...requestNamedRows(source, mutations), ...requestUniqueKeys(source, mutations)]);
   const writes = mutations.map((mutation) => describeWrite(source, mutation));
   await source.prefetchRows('workOrder', listWorkOrderIds(writes));
-  await prefetchLaborRows(source, writes);
-  await prefetchCompletionRows(source, writes);
-  await prefetchInventoryRows(source, writes, defaultWarehouseId);
-  await prefetchUniqueKeys(source, mutations);
+  await awaitPipeline([
+    ...requestLaborRows(source, writes),
+    ...requestCompletionRows(source, writes),
+    ...requestInventoryRows(source, writes, defaultWarehouseId),
+  ]);
 }

@@ -2,6 +2,7 @@ import { getEntityDefinition } from '@wrenchbook/domain/entities.js';
 import { groupBy } from '@wrenchbook/domain/values/groupBy.js';
 import { buildSearchText } from '@wrenchbook/domain/values/text.js';
 import { diffAssignees } from '@wrenchbook/domain/workOrders/assignees.js';
+import { awaitPipeline } from '../../repositories/awaitPipeline.js';
 import { findLatestChange, insertChange, insertRemovals } from '../../repositories/changeLog.js';
 import { discardStalePlans } from '../../repositories/discardStalePlans.js';
 import { deleteRows, insertRows, updateRows } from '../../repositories/rowWrites.js';
@@ -59,10 +60,10 @@ function getSearchText({ entity, row }) {
   return row && getSearchValues ? buildSearchText(getSearchValues(row)) : undefined;
 }
 
-async function writeByEntity(db, writeRows, changes) {
-  for (const [entity, entityChanges] of groupBy(changes, (change) => change.entity)) {
-    await writeRows(db, entity, entityChanges);
-  }
+/** Sends one statement per entity, and returns their promises. */
+function writeByEntity(db, writeRows, changes) {
+  const changesByEntity = groupBy(changes, (change) => change.entity);
+  return [...changesByEntity].map(([entity, entityChanges]) => writeRows(db, entity, entityChanges));
 }
 
 /** Stamps each changed row with the company's next sequence value, and stores it. */
@@ -80,24 +81,18 @@ export async function saveChanges(transaction, ruleChanges) {
     return { ...change, stamp: { changeSequence, changedAt: now, searchText: getSearchText(change) } };
   });
 
-  // Deletions and updates come first, since they can free a unique value that a new row takes.
-  await writeByEntity(
-    db,
-    deleteRows,
-    changes.filter(({ row }) => !row),
-  );
-  await writeByEntity(
-    db,
-    updateRows,
-    changes.filter(({ row, previousRow }) => row && previousRow),
-  );
-  await writeByEntity(
-    db,
-    insertRows,
-    changes.filter(({ previousRow }) => !previousRow),
-  );
-  await insertRemovals(db, removals);
+  const deletions = changes.filter(({ row }) => !row);
+  const updates = changes.filter(({ row, previousRow }) => row && previousRow);
+  const insertions = changes.filter(({ previousRow }) => !previousRow);
   const lastSequence = changes.at(-1).stamp.changeSequence;
-  await insertChange(db, lastSequence);
-  await discardStalePlans(db, lastSequence);
+
+  // Deletions and updates come first, since they can free a unique value that a new row takes.
+  await awaitPipeline([
+    ...writeByEntity(db, deleteRows, deletions),
+    ...writeByEntity(db, updateRows, updates),
+    ...writeByEntity(db, insertRows, insertions),
+    insertRemovals(db, removals),
+    insertChange(db, lastSequence),
+    discardStalePlans(db, lastSequence),
+  ]);
 }
