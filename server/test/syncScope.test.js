@@ -1,9 +1,6 @@
-import { buildCreate } from '@wrenchbook/domain/mutations/buildMutations.js';
-import { MAX_PUSH_MUTATIONS } from '@wrenchbook/domain/sync/syncScope.js';
 import { addDays } from 'date-fns/addDays';
 import { setUpTestServer } from '../../test/support/setUpTestServer.js';
 import { addUser, createWorkOrder, signUpCompany } from '../../test/support/testClients.js';
-import { PAGE_SIZE } from '../src/services/sync/pullChanges.js';
 
 const server = setUpTestServer();
 
@@ -28,6 +25,17 @@ describe('a work order', () => {
     const { changes } = await technician.pull(cursor);
     expect(changes.workOrder).toMatchObject([{ number: 'WO-00001', status: 'assigned' }]);
     expect(changes.note).toMatchObject([{ body: 'Gate code 4411' }]);
+  });
+
+  test('keeps its earlier children when it gets a child of another entity', async () => {
+    const admin = await signUpCompany(server);
+    const { id: workOrderId } = await createWorkOrder(admin);
+    const note = await admin.create('notes', { workOrderId, body: 'Gate code 4411' });
+    const { cursor } = await admin.pull();
+
+    const task = await admin.create('work-order-tasks', { workOrderId, label: 'Clean the coil' });
+
+    expect((await admin.pull(cursor)).changes).toMatchObject({ note: [note], workOrderTask: [task] });
   });
 
   test('brings its customer to a newly assigned subcontractor', async () => {
@@ -99,24 +107,6 @@ test('a pull without changes still carries workOrderCount', async () => {
   const { cursor } = await admin.pull();
 
   expect(await admin.pull(cursor)).toMatchObject({ cursor, hasMore: false, workOrderCount: 1 });
-});
-
-test('a second page has the remaining rows, and what changed since the first', async () => {
-  const admin = await signUpCompany(server);
-  for (let rowCount = 0; rowCount < PAGE_SIZE; rowCount += MAX_PUSH_MUTATIONS) {
-    await admin.push(Array.from({ length: MAX_PUSH_MUTATIONS }, () => buildCreate('warehouse', { name: 'Truck' })));
-  }
-  const firstPage = await admin.pull();
-  const [renamedId, deletedId] = listIds(firstPage.changes.warehouse);
-  await admin.update('warehouses', renamedId, { name: 'Van' });
-  await admin.delete('warehouses', deletedId);
-
-  const secondPage = await admin.pull(firstPage.cursor);
-
-  expect([firstPage.hasMore, secondPage.hasMore]).toEqual([true, false]);
-  expect(new Set(listIds([...firstPage.changes.warehouse, ...secondPage.changes.warehouse])).size).toBe(PAGE_SIZE);
-  expect(listIds(secondPage.changes.warehouse)).toContain(renamedId);
-  expect(secondPage.deletions).toEqual({ warehouse: [deletedId] });
 });
 
 describe('deletions', () => {

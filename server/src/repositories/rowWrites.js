@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { runPrepared } from './queryBuilder.js';
 import { getColumnName, getTableName, listStoredFields, SQL_TYPES } from './tables.js';
 
@@ -37,7 +38,7 @@ export async function insertRows(db, entity, changes) {
 
 export async function updateRows(db, entity, changes) {
   const changedFields = listStoredFields(entity).filter(({ name }) =>
-    changes.some(({ row, previousRow }) => row[name] !== previousRow[name]),
+    changes.some(({ row, previousRow }) => !isDeepStrictEqual(row[name], previousRow[name])),
   );
   const rowFields = [{ name: 'id', kind: 'id' }, ...changedFields];
   const assignments = [...changedFields, ...STAMP_FIELDS].map(

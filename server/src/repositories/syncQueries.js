@@ -1,4 +1,5 @@
 import { ENTITY_DEFINITIONS } from '@wrenchbook/domain/entities.js';
+import { WORK_ORDER_CONTEXT_FIELDS } from '@wrenchbook/domain/sync/syncScope.js';
 import { runPrepared } from './queryBuilder.js';
 import { ASSIGNED_IDS_QUERY, OWN_CUSTOMER_CONDITION, OWN_USER_CONDITION } from './readConditions.js';
 import { buildVisibleSelectList, getColumnName, getTableName } from './tables.js';
@@ -7,6 +8,8 @@ import { buildVisibleSelectList, getColumnName, getTableName } from './tables.js
 
 const ASSIGNEE_ROLES = ['technician', 'subcontractor'];
 const ENTITY_CONDITIONS = { attachment: 'work_order_id IS NULL', notification: OWN_USER_CONDITION };
+// A change can concern a row that the device already holds. $4 is the cursor's `heldAfterSequence`.
+const HELD_ROW_CONDITION = 'change_sequence > $4';
 
 /** A work order is recent when one of these conditions holds. They exclude each other, and each has its index. */
 function listRecencyConditions(cutoffParameter) {
@@ -45,17 +48,27 @@ function listTopLevelEntities(role) {
   ).map((definition) => definition.name);
 }
 
+/** Whether `role` gets the rows of `entity` with its work orders, and on their own only when they change later. */
+export function isContextEntity(role, entity) {
+  return role === 'subcontractor' && entity in WORK_ORDER_CONTEXT_FIELDS;
+}
+
 function buildChangeQuery(label, table, condition) {
   return `(SELECT ${label} AS entity, change_sequence FROM ${table}
            WHERE change_sequence > $1 AND ${condition} ORDER BY change_sequence LIMIT $2)`;
+}
+
+function buildEntityChangeQuery(role, entity) {
+  const condition = isContextEntity(role, entity) ? HELD_ROW_CONDITION : buildSyncScope(entity, role);
+  return buildChangeQuery(`'${entity}'`, getTableName(entity), condition);
 }
 
 /** Most work orders are out of scope, so their scan ends where the other tables alone would fill the page. */
 function buildSummaryQuery(role) {
   const otherQueries = listTopLevelEntities(role)
     .filter((entity) => entity !== 'workOrder')
-    .map((entity) => buildChangeQuery(`'${entity}'`, getTableName(entity), buildSyncScope(entity, role)))
-    .concat(buildChangeQuery('NULL', 'row_removals', 'true'));
+    .map((entity) => buildEntityChangeQuery(role, entity))
+    .concat(buildChangeQuery('NULL', 'row_removals', HELD_ROW_CONDITION));
   const scanEnd = `(SELECT CASE count(*) WHEN $2 THEN max(change_sequence) ELSE ${Number.MAX_SAFE_INTEGER} END FROM others)`;
   const workOrderCondition = `change_sequence <= ${scanEnd} AND ${buildSyncScope('workOrder', role)}`;
   return `
@@ -70,8 +83,9 @@ function buildSummaryQuery(role) {
  * Looks at the first `pageSize` changes after `afterSequence`.
  * Returns `[{ entity, rowCount, lastSequence }]`; removals have a null entity.
  */
-export function summarizePage(db, role, { afterSequence, pageSize, cutoff }) {
-  return runPrepared(db, `summarizePage:${role}`, () => buildSummaryQuery(role), [afterSequence, pageSize, cutoff]);
+export function summarizePage(db, role, { afterSequence, heldAfterSequence, cutoff }, pageSize) {
+  const values = [afterSequence, pageSize, cutoff, heldAfterSequence];
+  return runPrepared(db, `summarizePage:${role}`, () => buildSummaryQuery(role), values);
 }
 
 /** Returns the readable rows of `entity` whose `field` is one of `ids`. */

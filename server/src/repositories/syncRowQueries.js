@@ -3,8 +3,8 @@ import { canRead } from '@wrenchbook/domain/mutations/serializeRow.js';
 import { WORK_ORDER_CONTEXT_FIELDS } from '@wrenchbook/domain/sync/syncScope.js';
 import { runPrepared } from './queryBuilder.js';
 import { buildMembership } from './readConditions.js';
-import { buildSyncScope } from './syncQueries.js';
-import { buildJsonSelectList, getTableName } from './tables.js';
+import { buildSyncScope, isContextEntity } from './syncQueries.js';
+import { buildJsonSelectList, getColumnName, getTableName } from './tables.js';
 
 // These queries return `[{ entity, json }]`, with one item per entity that has rows. `json` is the text of an array:
 // parsing the rows only to serialize them again would take most of a pull's time and memory.
@@ -18,26 +18,33 @@ export function buildJsonQuery(entity, rowQuery) {
           FROM (${rowQuery}) AS item HAVING count(*) > 0`;
 }
 
+function buildChildQuery(role, entity) {
+  const parentIdsQuery = `SELECT id FROM parents WHERE '${entity}' = ANY(child_entities)`;
+  return buildJsonQuery(entity, buildRowQuery(role, entity, buildMembership('work_order_id', parentIdsQuery)));
+}
+
+/** Selects the rows of `entity` whose `column` equals a work order's `workOrderField`. */
+function buildContextQuery(role, entity, column, workOrderField) {
+  const idsQuery = `SELECT ${getColumnName(workOrderField)} FROM page`;
+  return buildJsonQuery(entity, buildRowQuery(role, entity, buildMembership(column, idsQuery)));
+}
+
 /** Selects the work orders that match `condition`, their children and, for a subcontractor, the rows that they name. */
 function buildWholeWorkOrderQuery(role, condition) {
-  const buildRelatedQuery = (entity, column, workOrderField) =>
-    buildJsonQuery(
-      entity,
-      buildRowQuery(role, entity, buildMembership(column, `SELECT "${workOrderField}" FROM page`)),
-    );
-
   const childEntities = WORK_ORDER_CHILD_ENTITIES.filter((entity) => canRead(role, entity));
   const queries = [
-    buildJsonQuery('workOrder', 'SELECT * FROM page'),
-    ...childEntities.map((entity) => buildRelatedQuery(entity, 'work_order_id', 'id')),
+    buildJsonQuery('workOrder', `SELECT ${buildJsonSelectList('workOrder', role)} FROM page`),
+    ...childEntities.map((entity) => buildChildQuery(role, entity)),
   ];
   if (role === 'subcontractor') {
+    const contextFields = Object.entries(WORK_ORDER_CONTEXT_FIELDS);
     queries.push(
-      ...Object.entries(WORK_ORDER_CONTEXT_FIELDS).map(([entity, field]) => buildRelatedQuery(entity, 'id', field)),
-      buildRelatedQuery('attachment', 'owner_id', 'equipmentId'),
+      ...contextFields.map(([entity, field]) => buildContextQuery(role, entity, 'id', field)),
+      buildContextQuery(role, 'attachment', 'owner_id', 'equipmentId'),
     );
   }
-  return `WITH page AS (${buildRowQuery(role, 'workOrder', condition)}) ${queries.join(' UNION ALL ')}`;
+  return `WITH page AS (SELECT * FROM work_orders WHERE ${condition}), parents AS (SELECT id, child_entities FROM page)
+          ${queries.join(' UNION ALL ')}`;
 }
 
 function buildChangedRowQuery(role, entity) {
@@ -47,8 +54,10 @@ function buildChangedRowQuery(role, entity) {
 }
 
 /** Returns the rows of `entity` in a device's scope that changed in the sequence range. Work orders come whole. */
-export function listChangedRows(db, role, entity, { afterSequence, lastSequence, cutoff }) {
-  const values = entity === 'workOrder' ? [afterSequence, lastSequence, cutoff] : [afterSequence, lastSequence];
+export function listChangedRows(db, role, entity, range) {
+  const afterSequence = isContextEntity(role, entity) ? range.heldAfterSequence : range.afterSequence;
+  const values = [afterSequence, range.lastSequence];
+  if (entity === 'workOrder') values.push(range.cutoff);
   return runPrepared(db, `listChangedRows:${role}:${entity}`, () => buildChangedRowQuery(role, entity), values);
 }
 

@@ -30,9 +30,10 @@ export function getTableName(entity) {
   return IRREGULAR_TABLE_NAMES[entity] ?? `${getColumnName(entity)}s`;
 }
 
-/** The fields that rules read and write, including the internal `fieldWrites`. */
+/** The fields of a row in a write transaction, including the internal ones that no output has. */
 export function listStoredFields(entity) {
-  return [...getEntityDefinition(entity).fieldList, { name: 'fieldWrites', kind: 'json' }];
+  const fields = [...getEntityDefinition(entity).fieldList, { name: 'fieldWrites', kind: 'json' }];
+  return entity === 'workOrder' ? [...fields, { name: 'childEntities', kind: 'textList' }] : fields;
 }
 
 export function buildInstantText(column) {

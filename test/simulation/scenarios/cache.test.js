@@ -2,7 +2,7 @@ import { buildCreate } from '@wrenchbook/domain/mutations/buildMutations.js';
 import { MAX_PUSH_MUTATIONS } from '@wrenchbook/domain/sync/syncScope.js';
 import { MS_PER_DAY } from '@wrenchbook/domain/values/dates.js';
 import { createSessionStore } from '@wrenchbook/mobile/store/createSessionStore.js';
-import { PAGE_SIZE } from '@wrenchbook/server/services/sync/pullChanges.js';
+import { PAGE_SIZE } from '@wrenchbook/server/services/sync/readPage.js';
 import { vi } from 'vitest';
 import { WebSocket } from 'ws';
 import { createBlobFiles } from '../../../dev/createBlobFiles.js';

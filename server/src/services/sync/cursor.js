@@ -5,9 +5,9 @@ import { isKnownChange } from '../../repositories/changeLog.js';
 // A cursor holds:
 // - `token` and `sequence`: the company's latest write transaction when the page was read;
 // - `position`: the last sequence value that the device has received;
-// - `removalsAfter`: removals up to this value concern rows that the device never received;
+// - `heldAfterSequence`: only changes after this value can concern rows that the device already holds;
 // - `day` and `workOrderCount`: the count in scope, which holds until the next change or the next UTC day.
-const NUMBER_KEYS = ['sequence', 'position', 'removalsAfter', 'day', 'workOrderCount'];
+const NUMBER_KEYS = ['sequence', 'position', 'heldAfterSequence', 'day', 'workOrderCount'];
 
 function createCursorError() {
   return new DomainError('cursor_invalid', 'the cursor was not issued by this database; pull again without one');
