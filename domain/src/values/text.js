@@ -1,8 +1,11 @@
+const NON_ASCII_CHARACTER = /[\u0080-\uffff]/;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const STROKED_LETTERS = { ł: 'l', ø: 'o', đ: 'd', ß: 'ss', æ: 'ae', œ: 'oe', '’': "'" };
 
 /** Lowercases `text` and removes accents, so that `helene` matches `Hélène`. */
 export function normalizeSearchText(text) {
+  // Unicode normalization is costly, and changes no ASCII text.
+  if (!NON_ASCII_CHARACTER.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .toLowerCase()

@@ -1,14 +1,8 @@
 import { getEntityDefinition } from '@wrenchbook/domain/entities.js';
-import {
-  buildSearchText,
-  includesAllTerms,
-  normalizeSearchText,
-  splitSearchTerms,
-} from '@wrenchbook/domain/values/text.js';
+import { buildSearchText, normalizeSearchText, splitSearchTerms } from '@wrenchbook/domain/values/text.js';
 
 const SORT_KEY_DIGIT_COUNT = 12;
 const DIGIT_SEQUENCES = /\d+/g;
-const NON_ASCII_CHARACTER = /[^ -~]/;
 
 // Rows are immutable, so a row's text is normalized once.
 const searchTextsByRow = new WeakMap();
@@ -23,16 +17,15 @@ export function getSearchText(entity, row) {
 
 /** Returns the `items` whose `searchText` has every word of `query`. */
 export function filterByQuery(items, query) {
-  const terms = splitSearchTerms(query);
-  return terms.length === 0 ? items : items.filter((item) => includesAllTerms(item.searchText, terms));
+  let matches = items;
+  for (const term of splitSearchTerms(query)) matches = matches.filter((item) => item.searchText.includes(term));
+  return matches;
 }
 
 const padDigits = (digits) => digits.padStart(SORT_KEY_DIGIT_COUNT, '0');
 
-/** ASCII text skips the costly Unicode normalization, which would only lowercase it. */
 function buildSortKey(text) {
-  const normalizedText = NON_ASCII_CHARACTER.test(text) ? normalizeSearchText(text) : text.toLowerCase();
-  return normalizedText.replace(DIGIT_SEQUENCES, padDigits);
+  return normalizeSearchText(text).replace(DIGIT_SEQUENCES, padDigits);
 }
 
 function compareKeys(first, second) {

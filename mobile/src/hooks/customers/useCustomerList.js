@@ -1,7 +1,7 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { buildCustomerSearchIndex, searchCustomers } from '#repositories/customers/customerList.js';
 import { sortByText } from '#repositories/search.js';
-import { useRowSearchPreparation } from '../lists/useSearchPreparation.js';
+import { useSearchIndex } from '../lists/useSearchIndex.js';
 import { useRows } from '../useRows.js';
 
 /** Returns the `items` of the customer list and the counts of its views. A `query` finds archived customers too, last. */
@@ -10,9 +10,6 @@ export function useCustomerList({ query, isArchiveView }) {
   const customers = useRows('customer');
   const contacts = useRows('contact');
   const branches = useRows('branch');
-  useRowSearchPreparation('customer', customers);
-  useRowSearchPreparation('contact', contacts);
-  useRowSearchPreparation('branch', branches);
 
   const { active, archived } = useMemo(() => {
     const sortedCustomers = sortByText(customers);
@@ -21,11 +18,16 @@ export function useCustomerList({ query, isArchiveView }) {
       archived: sortedCustomers.filter((customer) => customer.archivedAt),
     };
   }, [customers]);
-  const searchIndex = useMemo(
-    () => (hasQuery ? buildCustomerSearchIndex([...active, ...archived], contacts, branches) : null),
-    [hasQuery, active, archived, contacts, branches],
+  const getSearchIndex = useSearchIndex(
+    useCallback(
+      () => buildCustomerSearchIndex([...active, ...archived], contacts, branches),
+      [active, archived, contacts, branches],
+    ),
   );
-  const matches = useMemo(() => searchIndex && searchCustomers(searchIndex, query), [searchIndex, query]);
+  const matches = useMemo(
+    () => (hasQuery ? searchCustomers(getSearchIndex(), query) : null),
+    [hasQuery, getSearchIndex, query],
+  );
   const viewItems = isArchiveView ? archived : active;
 
   return { items: matches ?? viewItems, hasQuery, activeCount: active.length, archivedCount: archived.length };

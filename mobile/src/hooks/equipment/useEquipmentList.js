@@ -1,8 +1,8 @@
 import { getEquipmentTitle } from '@wrenchbook/domain/equipment/getEquipmentTitle.js';
-import { useMemo } from 'react';
-import { buildEquipmentSearchIndex, filterEquipment } from '#repositories/equipment/equipmentList.js';
-import { filterByQuery, sortByText } from '#repositories/search.js';
-import { useRowSearchPreparation } from '../lists/useSearchPreparation.js';
+import { useCallback, useMemo } from 'react';
+import { buildEquipmentSearchIndex, filterEquipment, searchEquipment } from '#repositories/equipment/equipmentList.js';
+import { sortByText } from '#repositories/search.js';
+import { useSearchIndex } from '../lists/useSearchIndex.js';
 import { useToday } from '../useNow.js';
 import { useRows } from '../useRows.js';
 
@@ -12,23 +12,17 @@ export function useEquipmentList({ query = '', view = 'active', customerId, owne
   const equipmentRows = useRows('equipment', customerId ? { customerId } : {});
   const customers = useRows('customer');
   const branches = useRows('branch');
-  useRowSearchPreparation('equipment', equipmentRows);
   const hasQuery = query.trim() !== '';
   const searchedView = hasQuery && view === 'active' ? 'all' : view;
 
   const sortedRows = useMemo(() => sortByText(equipmentRows, getEquipmentTitle), [equipmentRows]);
-  const filteredRows = useMemo(
-    () => filterEquipment(sortedRows, { view: searchedView, ownership }, today),
-    [sortedRows, searchedView, ownership, today],
+  const getSearchIndex = useSearchIndex(
+    useCallback(() => buildEquipmentSearchIndex(sortedRows, customers, branches), [sortedRows, customers, branches]),
   );
-  const searchIndex = useMemo(
-    () => (hasQuery ? buildEquipmentSearchIndex(filteredRows, customers, branches) : null),
-    [hasQuery, filteredRows, customers, branches],
-  );
-  const items = useMemo(
-    () => (searchIndex ? filterByQuery(searchIndex, query).map(({ equipment }) => equipment) : filteredRows),
-    [searchIndex, filteredRows, query],
-  );
+  const items = useMemo(() => {
+    const matches = hasQuery ? searchEquipment(getSearchIndex(), query) : sortedRows;
+    return filterEquipment(matches, { view: searchedView, ownership }, today);
+  }, [hasQuery, getSearchIndex, query, sortedRows, searchedView, ownership, today]);
 
   return { items, hasQuery };
 }

@@ -8,7 +8,7 @@ import {
 } from '#repositories/workOrders/workOrderFilters.js';
 import { addSearchTexts, buildWorkOrderEntries, insertSectionHeaders } from '#repositories/workOrders/workOrderList.js';
 import { useDebouncedValue } from '../lists/useDebouncedValue.js';
-import { useSearchPreparation } from '../lists/useSearchPreparation.js';
+import { useSearchPreparation } from '../lists/useSearchIndex.js';
 import { useOnlinePages } from '../online/useOnlineQuery.js';
 import { useToday } from '../useNow.js';
 import { useRows } from '../useRows.js';

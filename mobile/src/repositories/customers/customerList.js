@@ -1,6 +1,6 @@
 import { groupBy } from '@wrenchbook/domain/values/groupBy.js';
 import { extractDigits, includesAllTerms, splitSearchTerms } from '@wrenchbook/domain/values/text.js';
-import { getSearchText } from '../search.js';
+import { filterByQuery, getSearchText } from '../search.js';
 
 const PHONE_QUERY = /^[\d\s()+./-]+$/;
 // A country code or trunk prefix may be typed without being stored, so a whole number is matched by its last digits.
@@ -27,9 +27,10 @@ export function buildCustomerSearchIndex(customers, contacts, branches) {
 
 /** Returns the customers that have every word of `query`, or its digits when it is a phone number in any spelling. */
 export function searchCustomers(searchIndex, query) {
-  const terms = splitSearchTerms(query);
   const digits = PHONE_QUERY.test(query) ? extractDigits(query).slice(-SIGNIFICANT_DIGIT_COUNT) : '';
-  return searchIndex
-    .filter(({ searchText }) => includesAllTerms(searchText, terms) || (digits !== '' && searchText.includes(digits)))
-    .map(({ customer }) => customer);
+  const terms = splitSearchTerms(query);
+  const matches = digits
+    ? searchIndex.filter(({ searchText }) => searchText.includes(digits) || includesAllTerms(searchText, terms))
+    : filterByQuery(searchIndex, query);
+  return matches.map(({ customer }) => customer);
 }

@@ -2,7 +2,7 @@ import { ENDING_SOON_DAYS } from '@wrenchbook/domain/equipment/coverage.js';
 import { addCalendarDays } from '@wrenchbook/domain/values/dates.js';
 import { compareStrings } from '@wrenchbook/domain/values/sorting.js';
 import { normalizeSearchText } from '@wrenchbook/domain/values/text.js';
-import { getSearchText } from '../search.js';
+import { filterByQuery, getSearchText } from '../search.js';
 
 /** The end date field of each kind of coverage. */
 export const COVERAGE_END_FIELDS = { warranty: 'warrantyEnd', contract: 'contractEnd' };
@@ -36,4 +36,8 @@ export function buildEquipmentSearchIndex(equipmentRows, customers, branches) {
     const texts = [getSearchText('equipment', equipment), namesById.get(customerId), namesById.get(branchId)];
     return { equipment, searchText: texts.join(' ') };
   });
+}
+
+export function searchEquipment(searchIndex, query) {
+  return filterByQuery(searchIndex, query).map(({ equipment }) => equipment);
 }
