@@ -33,7 +33,9 @@ export function createChangeBuffer() {
 
   /** Returns `[{ entity, id, row }]`. */
   function listChanges() {
-    return [...rowsByEntity].flatMap(([entity, rows]) => [...rows].map(([id, row]) => ({ entity, id, row })));
+    const changes = [];
+    rowsByEntity.forEach((rows, entity) => rows.forEach((row, id) => changes.push({ entity, id, row })));
+    return changes;
   }
 
   return {

@@ -58,6 +58,8 @@ test.each([
   ['flag', 'maybe', 'invalid'],
   ['calendarDate', '2027-02-29', 'date'],
   ['calendarDate', '0000-01-01', 'date'],
+  ['calendarDate', '2027-13-01', 'date'],
+  ['calendarDate', '2027-01-00', 'date'],
   ['instant', '2027-02-30T09:00:00Z', 'date'],
   ['instant', '2027-01-11T09:00:00', 'date'],
   ['valueMap', { toString: 1 }, 'invalid'],

@@ -1,19 +1,19 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
-import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 
 export const MS_PER_HOUR = 3_600_000;
 export const MS_PER_DAY = 24 * MS_PER_HOUR;
 
-const CALENDAR_DATE_PATTERN = /^(19|2\d)\d{2}-\d{2}-\d{2}$/;
+const CALENDAR_DATE_PATTERN = /^(19|2\d)\d{2}-(0[1-9]|1[0-2])-\d{2}$/;
 const INSTANT_PATTERN = /^(19|2\d)\d{2}-\d{2}-\d{2}T\d{2}:\d{2}(:\d{2}(\.\d{1,9})?)?(Z|[+-]\d{2}:\d{2})$/;
 
 const dateFormatsByTimeZone = new Map();
 
 export function isCalendarDate(text) {
-  return CALENDAR_DATE_PATTERN.test(text) && isValid(parseISO(text));
+  // Date reads a day past the month's end, such as February 30, as a day of the next month.
+  return CALENDAR_DATE_PATTERN.test(text) && new Date(text).getUTCDate() === Number(text.slice(-2));
 }
 
 export function isInstant(text) {
