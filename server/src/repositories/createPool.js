@@ -2,6 +2,8 @@ import pg from 'pg';
 
 const POOL_SIZE = 16;
 const CONNECTION_TIMEOUT_MS = 15_000;
+// A new connection plans every prepared statement again, which takes several times as long as a whole pull.
+const IDLE_TIMEOUT_MS = 15 * 60_000;
 
 /** Converts `2027-01-11 09:00:00.5+00` to `2027-01-11T09:00:00.500Z`, several times as fast as Date would. */
 function parseInstant(text) {
@@ -23,6 +25,7 @@ export function createPool(databaseUrl, logger) {
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     keepAlive: true,
     // A query is sent without waiting for the result of the one before it.
     pipeline: true,
