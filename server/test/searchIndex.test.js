@@ -1,6 +1,7 @@
 import { buildCreate } from '@wrenchbook/domain/mutations/buildMutations.js';
 import { setUpTestServer } from '../../test/support/setUpTestServer.js';
 import { addUser, createWorkOrder, signUpCompany } from '../../test/support/testClients.js';
+import { indexPendingSearchEntries } from '../src/repositories/indexPendingSearchEntries.js';
 import { withReadTransaction } from '../src/repositories/transactions.js';
 
 const server = setUpTestServer();
@@ -16,29 +17,55 @@ function searchCustomerIds(client, pattern, maxCount) {
   });
 }
 
-test('a renamed row is found by its new text only', async () => {
-  const admin = await signUpCompany(server);
-  const customer = await admin.create('customers', { name: 'Harbor Market' });
+describe.each([
+  ['pending', () => undefined],
+  ['in the trigram index', () => indexPendingSearchEntries(server.context.pool)],
+])('a text that is %s', (state, prepareIndex) => {
+  async function setUpCustomer() {
+    const admin = await signUpCompany(server);
+    const customer = await admin.create('customers', { name: 'Harbor Market' });
+    await prepareIndex();
+    return { admin, customer };
+  }
 
-  await admin.update('customers', customer.id, { name: 'Summit Bakery' });
+  test('finds its row', async () => {
+    const { admin } = await setUpCustomer();
 
-  expect(await searchNames(admin, 'customers', 'summit')).toEqual(['Summit Bakery']);
-  expect(await searchNames(admin, 'customers', 'harbor')).toEqual([]);
+    expect(await searchNames(admin, 'customers', 'harbor')).toEqual(['Harbor Market']);
+  });
+
+  test('is replaced when its row is renamed', async () => {
+    const { admin, customer } = await setUpCustomer();
+
+    await admin.update('customers', customer.id, { name: 'Summit Bakery' });
+
+    expect(await searchNames(admin, 'customers', 'summit')).toEqual(['Summit Bakery']);
+    expect(await searchNames(admin, 'customers', 'harbor')).toEqual([]);
+  });
+
+  test('is removed with its row', async () => {
+    const { admin, customer } = await setUpCustomer();
+
+    await admin.delete('customers', customer.id);
+
+    expect(await searchCustomerIds(admin, '%harbor%', 10)).toEqual([]);
+  });
+
+  test('is not found by another company', async () => {
+    await setUpCustomer();
+
+    expect(await searchCustomerIds(await signUpCompany(server), '%harbor%', 10)).toEqual([]);
+  });
 });
 
-test('a deleted row leaves the index', async () => {
+test('indexing continues past a full batch', async () => {
+  const { pool } = server.context;
   const admin = await signUpCompany(server);
-  const customer = await admin.create('customers', { name: 'Harbor Market' });
+  await admin.push(['Harbor Market', 'Harbor Hotel', 'Summit Bakery'].map((name) => buildCreate('customer', { name })));
 
-  await admin.delete('customers', customer.id);
+  await indexPendingSearchEntries(pool, { batchSize: 2 });
 
-  expect(await searchCustomerIds(admin, '%harbor%', 10)).toEqual([]);
-});
-
-test("the index returns no other company's ids", async () => {
-  await (await signUpCompany(server)).create('customers', { name: 'Harbor Market' });
-
-  expect(await searchCustomerIds(await signUpCompany(server), '%harbor%', 10)).toEqual([]);
+  expect((await pool.query('SELECT FROM pending_search_entries')).rowCount).toBe(0);
 });
 
 test('the index returns null instead of an incomplete list', async () => {

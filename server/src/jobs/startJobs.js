@@ -1,10 +1,12 @@
 import { setTimeout } from 'node:timers/promises';
 import { MS_PER_HOUR } from '@wrenchbook/domain/values/dates.js';
+import { indexPendingSearchEntries } from '../repositories/indexPendingSearchEntries.js';
 import { unlockAbandonedJobs } from '../repositories/jobQueue.js';
 import { runDailyJobs } from './daily/runDailyJobs.js';
 import { runWorker } from './worker.js';
 
 const WORKER_RESTART_DELAY_MS = 2000;
+const SEARCH_INDEX_INTERVAL_MS = 30_000;
 const UNLOCK_INTERVAL_MS = 60_000;
 /** A queued job takes seconds, so an older lock belongs to a server that died. The queue itself waits 4 hours. */
 const MAX_JOB_LOCK_MINUTES = 5;
@@ -28,6 +30,9 @@ export function startJobs(context) {
     repeatTask('runDailyJobs', MS_PER_HOUR, () => runDailyJobs(context, signal)),
     repeatTask('unlockAbandonedJobs', UNLOCK_INTERVAL_MS, () =>
       unlockAbandonedJobs(context.pool, MAX_JOB_LOCK_MINUTES),
+    ),
+    repeatTask('indexPendingSearchEntries', SEARCH_INDEX_INTERVAL_MS, () =>
+      indexPendingSearchEntries(context.pool, { signal }),
     ),
   ];
 
