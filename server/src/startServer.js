@@ -13,6 +13,7 @@ async function closeApp(app) {
 
 /** Migrates the database, then serves HTTP and runs jobs. `stop` waits for running requests and jobs. */
 export async function startServer(context) {
+  await context.fileStore.prepareDirectory();
   await migrateDatabase(context);
   const app = await buildApp(context);
   const url = await app.listen({ host: context.config.host, port: context.config.port });

@@ -96,3 +96,10 @@ test('SIGTERM lets a running request finish, then ends the process although clie
   await waitUntil(() => !server.isRunning());
   expect(await server.exitCode).toBe(0);
 });
+
+test('a server does not start with a MEDIA_DIRECTORY that it cannot create', async () => {
+  const { exitCode, getOutput } = deployment.runEntryPoint('main.js', { MEDIA_DIRECTORY: '/dev/null/media' });
+
+  expect(await exitCode).toBe(1);
+  expect(getOutput()).toContain('MEDIA_DIRECTORY must be a writable directory');
+});

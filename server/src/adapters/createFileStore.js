@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { mkdir, open, readdir, readFile, rename, rm, stat } from 'node:fs/promises';
+import { access, constants, mkdir, open, readdir, readFile, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
@@ -28,6 +28,16 @@ async function flushDirectory(directory) {
  */
 export function createFileStore({ mediaDirectory }) {
   const temporaryDirectory = path.join(mediaDirectory, 'tmp');
+
+  /** Creates `mediaDirectory` if it is missing, and throws unless this process may write there. */
+  async function prepareDirectory() {
+    try {
+      await mkdir(mediaDirectory, { recursive: true });
+      await access(mediaDirectory, constants.W_OK);
+    } catch (error) {
+      throw new Error(`MEDIA_DIRECTORY must be a writable directory: ${error.message}`, { cause: error });
+    }
+  }
 
   function getPath(companyId, name) {
     return path.join(mediaDirectory, companyId, name);
@@ -91,6 +101,7 @@ export function createFileStore({ mediaDirectory }) {
   }
 
   return {
+    prepareDirectory,
     getPath,
     findFile,
     writeTemporaryFile,
