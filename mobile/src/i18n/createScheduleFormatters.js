@@ -1,5 +1,5 @@
 import { toCalendarDate } from '@wrenchbook/domain/values/dates.js';
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 
 const ZERO_MINUTES_BEFORE_DAY_PERIOD = /:00(?=\s)/;
 

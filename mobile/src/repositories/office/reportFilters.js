@@ -1,5 +1,11 @@
 import { toCalendarDate } from '@wrenchbook/domain/values/dates.js';
-import { endOfMonth, endOfWeek, parseISO, startOfMonth, startOfWeek, subMonths, subWeeks } from 'date-fns';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { endOfWeek } from 'date-fns/endOfWeek';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { startOfWeek } from 'date-fns/startOfWeek';
+import { subMonths } from 'date-fns/subMonths';
+import { subWeeks } from 'date-fns/subWeeks';
 import { WEEK_OPTIONS } from '../schedule/scheduleTimes.js';
 
 const getWeek = (day) => [startOfWeek(day, WEEK_OPTIONS), endOfWeek(day, WEEK_OPTIONS)];

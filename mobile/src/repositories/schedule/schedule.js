@@ -14,7 +14,7 @@ import {
 } from '@wrenchbook/domain/visits/availability.js';
 import { canWorkOn, isParticipant } from '@wrenchbook/domain/workOrders/workOrderAccess.js';
 import { isOpen, PRIORITIES } from '@wrenchbook/domain/workOrders/workOrderValues.js';
-import { differenceInMinutes } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { sortByText } from '../search.js';
 import { isOwnerOrOffice } from '../users.js';
 import { buildInterval, getDayInterval, getWorkday, roundUpToHalfHour } from './scheduleTimes.js';

@@ -1,16 +1,14 @@
 import { toCalendarDate } from '@wrenchbook/domain/values/dates.js';
 import { compareStrings } from '@wrenchbook/domain/values/sorting.js';
 import { clipInterval } from '@wrenchbook/domain/visits/availability.js';
-import {
-  addDays,
-  addMinutes,
-  parseISO,
-  roundToNearestHours,
-  roundToNearestMinutes,
-  setHours,
-  startOfHour,
-  startOfWeek,
-} from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMinutes } from 'date-fns/addMinutes';
+import { parseISO } from 'date-fns/parseISO';
+import { roundToNearestHours } from 'date-fns/roundToNearestHours';
+import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
+import { setHours } from 'date-fns/setHours';
+import { startOfHour } from 'date-fns/startOfHour';
+import { startOfWeek } from 'date-fns/startOfWeek';
 
 // Visits are shown in the device's time zone, so the schedule's days and hours are local too.
 

@@ -1,7 +1,7 @@
 import { isAssignable, isOffice } from '@wrenchbook/domain/users/roles.js';
 import { toCalendarDate } from '@wrenchbook/domain/values/dates.js';
 import { listOverlappingVisits } from '@wrenchbook/domain/visits/availability.js';
-import { differenceInMinutes } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { useState } from 'react';
 import { useEntityForm } from '#hooks/forms/useEntityForm.js';
 import { useNow, useToday } from '#hooks/useNow.js';

@@ -1,5 +1,5 @@
 import { getProgressSummary } from '@wrenchbook/domain/workOrders/customerProgress.js';
-import { isSameDay } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { useNow } from '#hooks/useNow.js';

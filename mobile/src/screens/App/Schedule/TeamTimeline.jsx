@@ -1,4 +1,4 @@
-import { eachHourOfInterval } from 'date-fns';
+import { eachHourOfInterval } from 'date-fns/eachHourOfInterval';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '#components/atoms/AppText.jsx';
 import { Column } from '#components/atoms/Column.jsx';

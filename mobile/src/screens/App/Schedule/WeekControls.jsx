@@ -1,5 +1,5 @@
 import { addCalendarDays, toCalendarDate } from '@wrenchbook/domain/values/dates.js';
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '#components/atoms/Chip.jsx';

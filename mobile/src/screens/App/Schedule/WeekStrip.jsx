@@ -1,6 +1,6 @@
 import { addCalendarDays } from '@wrenchbook/domain/values/dates.js';
 import { isOverlapping } from '@wrenchbook/domain/visits/availability.js';
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
