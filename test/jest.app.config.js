@@ -1,5 +1,4 @@
 import { createRequire } from 'node:module';
-import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 
 const require = createRequire(import.meta.url);
@@ -16,15 +15,16 @@ const UNTRANSPILED_PACKAGES = [
   'reanimated-color-picker',
 ];
 
-// These need Flow, Expo's platform constants or the worklets plugin. SWC compiles the rest many times faster.
+// These need Expo's platform constants, the worklets plugin or, in the picker, `const` compiled to `var`.
+// SWC compiles the rest many times faster.
 const BABEL_PACKAGES = [
-  'react-native/',
-  '@react-native',
   'expo',
   '@expo',
   'reanimated-color-picker',
   'react-native-zoom-toolkit',
+  '@react-native-picker',
 ];
+const FLOW_PARSER = { syntax: 'flow', jsx: true, enums: true, components: true, patternMatching: true };
 
 function defineSwcTransform(parser) {
   return [
@@ -46,6 +46,8 @@ function defineProject(platform) {
     roots: ['mobile/src', 'test'],
     testMatch: ['**/*.test.jsx'],
     testEnvironment: '<rootDir>/test/support/app/AppEnvironment.cjs',
+    // Reading a global is slow in a vm context, so modules receive the most used ones as parameters.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Map', 'Math', 'Number', 'Object', 'Set', 'String', 'Symbol'],
     haste,
     moduleFileExtensions,
     moduleNameMapper,
@@ -55,6 +57,7 @@ function defineProject(platform) {
     // The first matching pattern applies.
     transform: {
       [`/node_modules/(${BABEL_PACKAGES.join('|')}).*\\.[jt]sx?$`]: ['babel-jest', babelOptions],
+      '/node_modules/(react-native/|@react-native).*\\.js$': defineSwcTransform(FLOW_PARSER),
       '\\.jsx?$': defineSwcTransform({ syntax: 'ecmascript', jsx: true }),
       '\\.tsx?$': defineSwcTransform({ syntax: 'typescript' }),
       ...transform,
@@ -73,6 +76,6 @@ export default {
   globalSetup: '<rootDir>/test/support/app/startAppTestServer.cjs',
   globalTeardown: '<rootDir>/test/support/app/stopAppTestServer.cjs',
   testTimeout: 120_000,
-  maxWorkers: Math.min(4, availableParallelism()),
-  workerIdleMemoryLimit: '2GB',
+  // `npm test` runs one process per platform. Workers would each compile and resolve the whole app for both.
+  maxWorkers: 1,
 };

@@ -35,10 +35,19 @@ jest.mock('expo-localization', () => {
 
 configure({ asyncUtilTimeout: 20_000 });
 
-// A query's five-minute cache timer would keep the test process alive.
+// React's development build captures a stack trace for each element, and Jest raises their length to 100 frames.
+Error.stackTraceLimit = 10;
+
+// A query's five-minute cache timer would keep the test process alive, and the modules of its test file in memory.
+const queryTimers = [];
 timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setTimeout(callback, delayMs) {
+    const timer = setTimeout(callback, delayMs);
+    queryTimers.push(timer);
+    return timer;
+  },
   clearTimeout,
   setInterval,
   clearInterval,
 });
+afterAll(() => queryTimers.forEach(clearTimeout));
