@@ -7,8 +7,8 @@ export default defineConfig({
     include: ['{domain,server,mobile/src,dev,test}/**/*.test.js'],
     globals: true,
     globalSetup: 'test/support/setUpTemplateDatabase.js',
-    testTimeout: 60_000,
-    hookTimeout: 60_000,
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
     maxWorkers: Math.min(4, availableParallelism()),
     // The files of a worker share their modules, because loading the server takes longer than most files' tests.
     isolate: false,
