@@ -59,6 +59,11 @@ const ITERATOR_HELPER_CALL = {
   message: 'Hermes has no iterator helpers. Spread the iterator into an array first.',
 };
 
+const DATE_FNS_INDEX_IMPORT = {
+  selector: "ImportDeclaration[source.value='date-fns']",
+  message: "Metro would bundle all of date-fns. Import from the function's module, such as date-fns/addDays.",
+};
+
 export default defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', 'dev/.data/', 'dev/preview/public/', 'screenshots/']),
   {
@@ -88,7 +93,7 @@ export default defineConfig([
     files: ['domain/src/**', 'mobile/src/**'],
     rules: {
       'no-restricted-properties': ['error', ...MISSING_IN_HERMES],
-      'no-restricted-syntax': ['error', ITERATOR_HELPER_CALL],
+      'no-restricted-syntax': ['error', ITERATOR_HELPER_CALL, DATE_FNS_INDEX_IMPORT],
     },
   },
   restrictImports(['domain/**'], [...NON_PRODUCTION, ...SERVER, ...MOBILE, 'node:*', 'react', 'react-native']),
