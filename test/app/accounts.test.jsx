@@ -106,8 +106,11 @@ describe('ending a session', () => {
     const admin = await signUpCompany(server);
     const technician = await addUser(admin, 'technician');
     const device = await launchSignedIn(technician);
-
+    // A connected app could sign out before the restart, which would then have no session to refuse.
+    device.setServerReachable(false);
     await admin.update('users', technician.user.id, { active: false });
+
+    device.setServerReachable(true);
     device.launch();
 
     expect(await screen.findByText(/You were signed out/)).toBeOnTheScreen();
