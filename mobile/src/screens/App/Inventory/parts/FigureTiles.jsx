@@ -9,6 +9,8 @@ import { usePartFormatters } from '#hooks/formatting/usePartFormatters.js';
 import { spacing } from '#themes/layout.js';
 import { FIGURE_NAMES, getFigureColor } from './figureNames.js';
 
+const FIRST_ROW_COUNT = 3;
+
 /** The five figures of `part`. Each opens what is behind it: stock changes, work orders or purchase orders. */
 export function FigureTiles({ part, figures }) {
   const { t } = useTranslation('inventory');
@@ -22,11 +24,16 @@ export function FigureTiles({ part, figures }) {
 
   return (
     <View style={styles.grid}>
-      {FIGURE_NAMES.map((name) => {
+      {FIGURE_NAMES.map((name, index) => {
         const label = t(`figure.${name}`);
         const value = formatPartQuantity(figures[name], part.unit);
         return (
-          <Panel key={name} aria-label={`${label} ${value}`} style={styles.tile} onPress={() => openFigure(name)}>
+          <Panel
+            key={name}
+            aria-label={`${label} ${value}`}
+            style={[styles.tile, index >= FIRST_ROW_COUNT && styles.wideTile]}
+            onPress={() => openFigure(name)}
+          >
             <Row gap="xs" style={styles.valueLine}>
               <AppText variant="title" color={getFigureColor(name, figures[name])}>
                 {value}
@@ -46,5 +53,6 @@ export function FigureTiles({ part, figures }) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: { flexGrow: 1, minWidth: '30%', gap: 0, padding: spacing.md, paddingRight: spacing.sm },
+  wideTile: { minWidth: '45%' },
   valueLine: { justifyContent: 'space-between' },
 });
