@@ -7,7 +7,7 @@ import { Column } from '#components/atoms/Column.jsx';
 import { Icon } from '#components/atoms/Icon.jsx';
 import { StatusBarBackground } from '#components/atoms/StatusBarBackground.jsx';
 import { AppBar } from '#components/molecules/AppBar.jsx';
-import { useStyles } from '#hooks/useTheme.js';
+import { useAppTheme, useStyles } from '#hooks/useTheme.js';
 import { spacing } from '#themes/layout.js';
 
 // Keeps the button below the focused field above the keyboard too.
@@ -34,10 +34,13 @@ function BrandHeader() {
 /** The frame of the sign-in screens. With `onBack` it has a toolbar; otherwise the brand header. */
 export function AuthLayout({ title, message, onBack, footer, children }) {
   const styles = useStyles(buildStyles);
+  const { colors, isDark } = useAppTheme();
   const insets = useSafeAreaInsets();
+  // The dark surface is too close to the toolbar's color to set the header apart.
+  const backgroundColor = isDark ? colors.background : colors.surface;
 
   return (
-    <View style={styles.screen}>
+    <View style={[styles.screen, { backgroundColor }]}>
       {onBack ? <AppBar title={title} onBack={onBack} /> : <StatusBarBackground />}
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_OFFSET}
@@ -62,7 +65,7 @@ export function AuthLayout({ title, message, onBack, footer, children }) {
 }
 
 const buildStyles = (colors) => ({
-  screen: { flex: 1, backgroundColor: colors.surface },
+  screen: { flex: 1 },
   scrollContent: { flexGrow: 1 },
   header: { backgroundColor: colors.toolbar },
   column: { width: '100%', maxWidth: 480, alignSelf: 'center', paddingHorizontal: spacing.xl },

@@ -11,6 +11,7 @@ import { useServerUrl } from '#hooks/useEnvironment.js';
 import { useSession } from '#hooks/useSession.js';
 import { getServerName, parseServerUrl } from '#services/api/parseServerUrl.js';
 import { AuthLayout } from './AuthLayout.jsx';
+import { MagicLinkForm } from './MagicLinkScreen.jsx';
 
 /** Spends the token of a magic link or invitation. It asks first when that changes the server or the account. */
 export function LinkSignInScreen({ link, onClose }) {
@@ -19,6 +20,7 @@ export function LinkSignInScreen({ link, onClose }) {
   const [chosenServerUrl] = useServerUrl();
   const serverUrl = parseServerUrl(link.server) ?? chosenServerUrl;
   const { signInWithLink } = useAuthRequests(serverUrl);
+  const [isRequestingLink, setIsRequestingLink] = useState(false);
   useBackHandler(onClose);
 
   const [warnings] = useState(() =>
@@ -39,6 +41,14 @@ export function LinkSignInScreen({ link, onClose }) {
     if (warnings.length === 0) submit();
   }, [warnings]);
 
+  if (isRequestingLink) {
+    return (
+      <View style={StyleSheet.absoluteFill}>
+        <MagicLinkForm serverUrl={serverUrl} onBack={onClose} />
+      </View>
+    );
+  }
+
   return (
     <View style={StyleSheet.absoluteFill}>
       <AuthLayout title={t('link.title')}>
@@ -46,7 +56,10 @@ export function LinkSignInScreen({ link, onClose }) {
           <InlineMessage key={warning} tone="warning" message={warning} />
         ))}
         {form.requestError?.code === 'link_invalid' ? (
-          <InlineMessage tone="error" message={t('errors:code.link_invalid')} />
+          <>
+            <InlineMessage tone="error" message={t('errors:code.link_invalid')} />
+            <ActionButton icon="email-outline" label={t('link.requestNew')} onPress={() => setIsRequestingLink(true)} />
+          </>
         ) : (
           <OnlineSubmitButton form={form} label={t('link.continue')} />
         )}

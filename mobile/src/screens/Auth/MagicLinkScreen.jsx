@@ -8,9 +8,10 @@ import { useAuthRequests } from '#hooks/accounts/useAuthRequests.js';
 import { useOnlineForm } from '#hooks/forms/useOnlineForm.js';
 import { AuthLayout } from './AuthLayout.jsx';
 
-export function MagicLinkScreen({ navigation, route }) {
+/** Requests a sign-in link from `serverUrl`, or from the chosen server when that is omitted. */
+export function MagicLinkForm({ initialEmail = '', serverUrl, onBack }) {
   const { t } = useTranslation('auth');
-  const { requestMagicLink } = useAuthRequests();
+  const { requestMagicLink } = useAuthRequests(serverUrl);
   const [isSent, setIsSent] = useState(false);
 
   async function handleSubmit({ email }) {
@@ -18,11 +19,15 @@ export function MagicLinkScreen({ navigation, route }) {
     setIsSent(true);
   }
 
-  const form = useOnlineForm({ initialValues: route.params, schemas: magicLinkSchema.fields, onSubmit: handleSubmit });
+  const form = useOnlineForm({
+    initialValues: { email: initialEmail },
+    schemas: magicLinkSchema.fields,
+    onSubmit: handleSubmit,
+  });
 
   if (isSent) {
     return (
-      <AuthLayout title={t('magicLink.title')} onBack={navigation.goBack}>
+      <AuthLayout title={t('magicLink.title')} onBack={onBack}>
         <EmptyState
           icon="email-check-outline"
           title={t('magicLink.sentTitle')}
@@ -34,7 +39,7 @@ export function MagicLinkScreen({ navigation, route }) {
   }
 
   return (
-    <AuthLayout title={t('magicLink.title')} message={t('magicLink.message')} onBack={navigation.goBack}>
+    <AuthLayout title={t('magicLink.title')} message={t('magicLink.message')} onBack={onBack}>
       <TextField
         kind="email"
         autoComplete="email"
@@ -45,4 +50,8 @@ export function MagicLinkScreen({ navigation, route }) {
       <OnlineSubmitButton form={form} label={t('magicLink.send')} />
     </AuthLayout>
   );
+}
+
+export function MagicLinkScreen({ navigation, route }) {
+  return <MagicLinkForm initialEmail={route.params.email} onBack={navigation.goBack} />;
 }
