@@ -106,6 +106,16 @@ describe('access', () => {
     expect(text.match(/Guide for \w+/g)).toEqual(['Guide for customers']);
   });
 
+  test('an article shows its headings and bullets without their markup', async () => {
+    const { admin, portal } = await setUpPortalUser(server);
+    const body = '# Checks\n- Door closed';
+    const { id } = await admin.create('articles', { title: 'Guide', body, audience: 'everyone' });
+
+    const { text } = await portal.openPage(`/portal/articles/${id}`);
+
+    expect(text).toContain('Checks • Door closed');
+  });
+
   test('the logo is the only file that needs no session', async () => {
     const admin = await signUpCompany(server);
     const { companyId } = admin.user;

@@ -1,4 +1,5 @@
 import * as iconPaths from '@mdi/js';
+import { parseArticleBody } from '@wrenchbook/domain/articles/articleBody.js';
 import { MAX_ATTACHMENT_BYTES } from '@wrenchbook/domain/attachments/attachment.js';
 import { isViewableImage } from '@wrenchbook/domain/attachments/isViewableImage.js';
 import { STATUS_TONES } from '@wrenchbook/domain/branding/colorTokens.js';
@@ -46,6 +47,7 @@ export const VIEW_HELPERS = {
   isViewableImage,
   joinTexts,
   listTabs,
+  parseArticleBody,
   renderIcon,
   splitDescription,
   translateError,

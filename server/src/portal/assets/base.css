@@ -108,6 +108,10 @@ a {
   margin-block: 4px -4px;
 }
 
+.nowrap {
+  white-space: nowrap;
+}
+
 .multiline {
   white-space: pre-wrap;
 }

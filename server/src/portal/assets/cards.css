@@ -189,3 +189,41 @@ body:has(.floating) .toast {
     visibility: hidden;
   }
 }
+
+.reading-column {
+  max-width: 720px;
+}
+
+.article {
+  display: grid;
+  gap: 12px;
+}
+
+.article > header {
+  padding-bottom: 12px;
+  border-bottom: 1px solid var(--border);
+}
+
+.article > p {
+  font-size: 1.0625rem;
+  line-height: 1.625rem;
+}
+
+.article-item {
+  display: flex;
+  align-items: start;
+  gap: 12px;
+}
+
+.article-step,
+.article-bullet {
+  flex: 0 0 1.625rem;
+  color: var(--primary);
+  text-align: center;
+}
+
+.article-step {
+  border-radius: 50%;
+  background: var(--primary-tint);
+  font-size: 0.8125rem;
+}

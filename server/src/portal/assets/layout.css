@@ -85,6 +85,13 @@
   background: var(--surface);
 }
 
+/* The dark surface is too close to the toolbar's color to set the header apart. */
+@media (prefers-color-scheme: dark) {
+  .auth {
+    background: var(--background);
+  }
+}
+
 .auth-header {
   padding: 56px 24px 32px;
 }
@@ -160,13 +167,14 @@
     flex: auto;
     flex-direction: column;
     gap: 2px;
+    padding-inline: 4px;
     color: var(--text-secondary);
     font-size: min(0.75rem, 3.75vw);
     white-space: nowrap;
   }
 
   .tabs .icon {
-    width: 56px;
+    width: min(56px, 15vw);
     height: 30px;
     padding-block: 3px;
     border-radius: 15px;

@@ -1,9 +1,9 @@
+import { parseArticleBody } from '@wrenchbook/domain/articles/articleBody.js';
 import { View } from 'react-native';
 import { AppText } from '#components/atoms/AppText.jsx';
 import { Column } from '#components/atoms/Column.jsx';
 import { Row } from '#components/atoms/Row.jsx';
 import { useStyles } from '#hooks/useTheme.js';
-import { parseArticleBody } from '#repositories/articles/articleBody.js';
 import { radius, spacing } from '#themes/layout.js';
 
 const LINE_HEIGHT = 26;
