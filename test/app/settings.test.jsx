@@ -156,7 +156,7 @@ describe('API keys', () => {
 
     await press('Done');
 
-    await screen.findByText(`${key.slice(0, 10)}…`);
+    await screen.findByText(`${key.slice(0, 10)}… · Never used`);
     expect(screen.queryByText(key, { includeHiddenElements: true })).toBeNull();
   });
 

@@ -28,7 +28,7 @@ const buildStyles = (colors) => ({
     justifyContent: 'center',
     paddingHorizontal: 12,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: `${colors.outline}66`,
     borderRadius: radius.pill,
     backgroundColor: colors.surface,
   },

@@ -21,7 +21,7 @@ const buildStyles = (colors) => ({
   track: {
     flexDirection: 'row',
     borderRadius: radius.pill,
-    backgroundColor: colors.tones.neutral.fill,
+    backgroundColor: colors.border,
     overflow: 'hidden',
   },
   segment: { borderRadius: radius.pill },

@@ -48,7 +48,7 @@ export function AppBar({ title, subtitle, onBack, onClose, actions = [], childre
 const buildStyles = (colors) => ({
   bar: { backgroundColor: colors.toolbar },
   row: { minHeight: sizes.toolbar, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
-  titles: { flex: 1, paddingHorizontal: spacing.xs },
+  titles: { flex: 1, padding: spacing.xs },
   leadingTitles: { paddingLeft: spacing.md },
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

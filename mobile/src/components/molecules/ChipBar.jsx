@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { spacing } from '#themes/layout.js';
+import { readableWidth, spacing } from '#themes/layout.js';
 
 /** A horizontally scrolling line of chips below a toolbar. */
 export function ChipBar({ children }) {
@@ -17,6 +17,6 @@ export function ChipBar({ children }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexGrow: 0, flexShrink: 0, marginBottom: -6 },
+  bar: { ...readableWidth, flexGrow: 0, flexShrink: 0, marginBottom: -6 },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: 6 },
 });

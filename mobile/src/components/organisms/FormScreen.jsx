@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { FormHeading } from '../molecules/fields/FormHeading.jsx';
 import { CustomFieldInputs } from './CustomFieldInputs.jsx';
 import { DiscardGuard } from './DiscardGuard.jsx';
 import { Screen } from './Screen.jsx';
@@ -13,7 +14,12 @@ export function FormScreen({ form, submitLabel, children, ...screenProps }) {
       <DiscardGuard isDirty={form.isDirty} hasUnsavedChanges={form.hasUnsavedChanges} />
       <ScrollContent gap="lg">
         {children}
-        {form.customFieldDefinitions && <CustomFieldInputs form={form} />}
+        {form.customFieldDefinitions?.length > 0 && (
+          <>
+            <FormHeading title={t('terms:field.customFields')} />
+            <CustomFieldInputs form={form} />
+          </>
+        )}
       </ScrollContent>
     </Screen>
   );

@@ -5,7 +5,7 @@ import { useHasRoute } from '#hooks/routing/useHasRoute.js';
 
 /** Opens the spreadsheet import of `collection`. It renders nothing for roles that may not import. */
 export function ImportButton({ collection }) {
-  const { t } = useTranslation('workOrders');
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const hasRoute = useHasRoute();
   if (!hasRoute('Import')) return null;
@@ -13,7 +13,7 @@ export function ImportButton({ collection }) {
   return (
     <ActionButton
       variant="text"
-      label={t('first.Import.title')}
+      label={t('importSpreadsheet')}
       onPress={() => navigation.navigate('Import', { collection })}
     />
   );

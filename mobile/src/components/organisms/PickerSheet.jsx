@@ -8,6 +8,7 @@ import { useOverlay } from '#hooks/useOverlay.js';
 import { filterByQuery } from '#repositories/search.js';
 import { spacing } from '#themes/layout.js';
 import { AppText } from '../atoms/AppText.jsx';
+import { Avatar } from '../atoms/Avatar.jsx';
 import { Icon } from '../atoms/Icon.jsx';
 import { ListRow } from '../molecules/ListRow.jsx';
 import { SearchBar } from '../molecules/SearchBar.jsx';
@@ -20,7 +21,7 @@ const SNAP_POINTS = ['92%'];
  * `creation` (`{ label, Sheet, props }`) adds a row that opens `Sheet` with the query as `initialText`; the id that
  * this sheet closes with becomes the choice.
  */
-export function PickerSheet({ title, options, selectedValue, canScan, creation, onClose }) {
+export function PickerSheet({ title, options, selectedValue, canScan, hasAvatars, creation, onClose }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const showOverlay = useOverlay();
@@ -36,6 +37,7 @@ export function PickerSheet({ title, options, selectedValue, canScan, creation, 
     const trailing = isSelected ? <Icon name="check" color="primary" /> : null;
     return (
       <ListRow
+        leading={hasAvatars && <Avatar name={item.title} size={40} />}
         title={item.title}
         subtitle={item.subtitle}
         aria-selected={isSelected}

@@ -18,8 +18,8 @@ function ToastCard({ type, message, action }) {
   }
 
   return (
-    <Row style={styles.container}>
-      <Row gap="md" style={[styles.card, !action && styles.passive]}>
+    <Row style={[styles.container, action && styles.besideBackButton]}>
+      <Row gap="md" style={[styles.card, styles[type], !action && styles.passive]}>
         <Icon name={ICONS[type]} color={type} />
         <AppText weight="medium" style={styles.message}>
           {message}
@@ -34,7 +34,7 @@ const renderToast = ({ type, text1, props, isVisible }) =>
   isVisible && <ToastCard type={type} message={text1} action={props.action} />;
 const TOAST_CONFIG = { success: renderToast, error: renderToast };
 
-/** Toasts cover the toolbar's title, clear of the back button, the content and the keyboard. */
+/** Toasts cover the toolbar, clear of the content and the keyboard. One without an action lets touches through. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   return <Toast config={TOAST_CONFIG} topOffset={insets.top} />;
@@ -44,10 +44,10 @@ const buildStyles = (colors) => ({
   container: {
     width: '100%',
     justifyContent: 'center',
-    paddingLeft: sizes.touchTarget + spacing.xs,
-    paddingRight: spacing.sm,
+    paddingHorizontal: spacing.sm,
     pointerEvents: 'box-none',
   },
+  besideBackButton: { paddingLeft: sizes.touchTarget + spacing.xs },
   passive: { pointerEvents: 'none' },
   card: {
     flex: 1,
@@ -56,10 +56,10 @@ const buildStyles = (colors) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderWidth: 1,
-    borderColor: colors.border,
     borderRadius: radius.card,
-    backgroundColor: colors.surface,
     boxShadow: '0 6px 20px rgba(17, 24, 39, 0.3)',
   },
+  success: { borderColor: `${colors.tones.success.text}66`, backgroundColor: colors.tones.success.fill },
+  error: { borderColor: `${colors.tones.error.text}66`, backgroundColor: colors.tones.error.fill },
   message: { flex: 1 },
 });

@@ -5,6 +5,7 @@ import { getRecordTitle, listRecordOptions } from '#repositories/recordOptions.j
 import { PickerSheet } from '../../organisms/PickerSheet.jsx';
 import { PickerField } from './PickerField.jsx';
 
+const AVATAR_ENTITIES = ['user', 'customer', 'contact'];
 const SCANNABLE_ENTITIES = ['equipment', 'part'];
 
 /**
@@ -31,6 +32,7 @@ export function RecordField({
       options: listRecordOptions(database, entity, filter, isSelectable),
       selectedValue: value,
       canScan: SCANNABLE_ENTITIES.includes(entity),
+      hasAvatars: AVATAR_ENTITIES.includes(entity),
       creation,
     });
     if (id) onChange(id);

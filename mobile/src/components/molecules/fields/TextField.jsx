@@ -69,5 +69,5 @@ const buildStyles = (colors) => ({
   outline: { borderRadius: radius.field },
   singleLine: { height: sizes.button, backgroundColor: colors.surface },
   multiline: { backgroundColor: colors.surface },
-  multilineContent: { minHeight: 104, paddingTop: 14, paddingBottom: 14 },
+  multilineContent: { minHeight: 104, paddingTop: 14, paddingBottom: 14, lineHeight: 22 },
 });

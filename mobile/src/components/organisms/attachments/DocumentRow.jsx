@@ -37,6 +37,7 @@ export function DocumentRow({ attachment, canEdit }) {
       trailing={isExporting && <LoadingIndicator />}
       accessory={
         <IconButton
+          isRowEnd
           icon="dots-vertical"
           color="textSecondary"
           label={t('fileOptions', { title })}

@@ -1,4 +1,6 @@
+import { getBankBalance } from '@wrenchbook/domain/hoursBanks/hoursBankCharges.js';
 import { useTranslation } from 'react-i18next';
+import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { useEntityForm } from '#hooks/forms/useEntityForm.js';
 import { useToday } from '#hooks/useNow.js';
 import { isBankExpired } from '#repositories/customers/hoursBanks.js';
@@ -10,6 +12,7 @@ import { useDeleteAction } from '../useDeleteAction.js';
 /** Adds hours to `bank`, or corrects its `topUp`. */
 export function TopUpSheet({ bank, topUp, onClose }) {
   const { t } = useTranslation('customers');
+  const { formatHours } = useFormatters();
   const today = useToday();
   const confirmation = { title: t('bank.deleteTopUp'), message: t('bank.deleteTopUpMessage') };
   const deleteAction = useDeleteAction('hoursBankTopUp', topUp, confirmation, onClose);
@@ -25,6 +28,7 @@ export function TopUpSheet({ bank, topUp, onClose }) {
     <FormSheet
       form={form}
       title={t(topUp ? 'bank.editTopUp' : 'bank.topUp')}
+      message={t('bank.currentBalance', { hours: formatHours(getBankBalance(bank)) })}
       secondaryAction={deleteAction}
       onClose={onClose}
     >

@@ -29,7 +29,12 @@ export function VisitTechnicianField({ visitId, date, value, onChange, ...fieldP
       subtitle: joinDetails(describeAvailability(user), user.role !== 'technician' && t(`value.${user.role}`)),
       searchText: getSearchText('user', user),
     }));
-    const id = await showOverlay(PickerSheet, { title: fieldProps.label, options, selectedValue: value });
+    const id = await showOverlay(PickerSheet, {
+      title: fieldProps.label,
+      options,
+      selectedValue: value,
+      hasAvatars: true,
+    });
     if (id) onChange(id);
   }
 

@@ -56,7 +56,7 @@ export function StripedCard({
       )}
       <Row style={styles.footer}>
         <Icon name="clock-outline" size={16} color={footnoteColor} />
-        <AppText variant="small" color={footnoteColor} numberOfLines={1} style={styles.grow}>
+        <AppText variant="small" color={footnoteColor} numberOfLines={2} style={styles.grow}>
           {footnote}
         </AppText>
         {trailing || <AssigneeAvatars userIds={workOrder.assigneeIds} />}

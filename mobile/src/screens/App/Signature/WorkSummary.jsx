@@ -4,6 +4,7 @@ import { AppText } from '#components/atoms/AppText.jsx';
 import { Column } from '#components/atoms/Column.jsx';
 import { Panel } from '#components/atoms/Panel.jsx';
 import { useFormatters } from '#hooks/formatting/useFormatters.js';
+import { usePartFormatters } from '#hooks/formatting/usePartFormatters.js';
 import { useCustomerView } from '#hooks/workOrders/useCustomerView.js';
 import { SummaryLine } from './SummaryLine.jsx';
 import { WorkDetails } from './WorkDetails.jsx';
@@ -11,7 +12,8 @@ import { WorkDetails } from './WorkDetails.jsx';
 /** What the customer signs for. */
 export function WorkSummary({ workOrder }) {
   const { t } = useTranslation('signature');
-  const { formatHours, formatQuantity } = useFormatters();
+  const { formatHours } = useFormatters();
+  const { formatPartQuantity } = usePartFormatters();
   const view = useCustomerView(workOrder.id);
   const descriptions = view.labor.map((entry) => entry.description).filter(Boolean);
 
@@ -26,7 +28,7 @@ export function WorkSummary({ workOrder }) {
       <Column>
         <SummaryLine label={t('labor')} value={formatHours(view.billableHours)} />
         {view.parts.map(({ id, name, quantity, unit }) => (
-          <SummaryLine key={id} label={name} value={formatQuantity(quantity, unit)} />
+          <SummaryLine key={id} label={name} value={formatPartQuantity(quantity, unit)} />
         ))}
       </Column>
       <WorkDetails view={view} />

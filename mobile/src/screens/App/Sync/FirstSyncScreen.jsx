@@ -16,12 +16,13 @@ export function FirstSyncScreen() {
   const showOverlay = useOverlay();
   const syncError = useSyncStore((state) => state.syncError);
   const [retry, isRetrying] = useAsyncAction(useSession().triggerSync);
+  const hasFailed = Boolean(syncError) && !isRetrying;
 
   return (
     <Column flex={1}>
-      <AppBar title={t('common:appName')} subtitle={t('firstSync')} />
+      <AppBar title={t('common:appName')} subtitle={hasFailed ? undefined : t('firstSync')} />
       <ScrollContent>
-        {syncError && !isRetrying ? (
+        {hasFailed ? (
           <ErrorState error={syncError} onRetry={retry}>
             <ActionButton
               variant="text"

@@ -45,6 +45,7 @@ export function TemplateCard({ entity, template, icon }) {
       )}
       accessory={
         <IconButton
+          isRowEnd
           icon="dots-vertical"
           color="textSecondary"
           label={t('templates.actionsOf', { name })}

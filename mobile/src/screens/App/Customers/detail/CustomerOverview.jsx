@@ -1,6 +1,9 @@
 import { canRead } from '@wrenchbook/domain/mutations/serializeRow.js';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '#components/atoms/AppText.jsx';
+import { Avatar } from '#components/atoms/Avatar.jsx';
+import { Column } from '#components/atoms/Column.jsx';
+import { Row } from '#components/atoms/Row.jsx';
 import { ContactFacts } from '#components/molecules/ContactFacts.jsx';
 import { DetailRow } from '#components/molecules/DetailRow.jsx';
 import { ArchivedMessage } from '#components/organisms/ArchivedMessage.jsx';
@@ -23,9 +26,14 @@ export function CustomerOverview({ customer }) {
   return (
     <ScrollContent isRefreshable>
       <ArchivedMessage entity="customer" row={customer} message={t('archivedMessage')} />
-      <AppText variant="title" selectable>
-        {customer.name}
-      </AppText>
+      <Row gap="md">
+        <Avatar name={customer.name} size={40} />
+        <Column flex={1}>
+          <AppText variant="headline" selectable>
+            {customer.name}
+          </AppText>
+        </Column>
+      </Row>
       <LocationCard site={customer} />
       <ContactFacts contact={customer}>
         {Boolean(customer.notes) && <DetailRow label={t('terms:field.notes')} value={customer.notes} />}

@@ -5,8 +5,8 @@ import { ActionButton } from '#components/atoms/ActionButton.jsx';
 import { Column } from '#components/atoms/Column.jsx';
 import { DecimalField } from '#components/molecules/fields/DecimalField.jsx';
 import { FieldRow } from '#components/molecules/fields/FieldRow.jsx';
+import { FormHeading } from '#components/molecules/fields/FormHeading.jsx';
 import { InlineMessage } from '#components/molecules/InlineMessage.jsx';
-import { SectionHeader } from '#components/molecules/SectionHeader.jsx';
 import { useAsyncAction } from '#hooks/useAsyncAction.js';
 import { useAdapters } from '#hooks/useEnvironment.js';
 import { parseCoordinatePair } from '#repositories/customers/coordinates.js';
@@ -47,7 +47,7 @@ export function CoordinateFields({ form }) {
   const settingsAction = { label: t('location.settings'), onPress: () => Linking.openSettings() };
   return (
     <Column gap="md">
-      <SectionHeader title={t('location.title')} />
+      <FormHeading title={t('location.title')} />
       <ActionButton
         variant="outlined"
         icon="crosshairs-gps"

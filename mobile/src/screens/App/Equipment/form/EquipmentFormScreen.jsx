@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ChipsField } from '#components/molecules/fields/ChipsField.jsx';
 import { DateField } from '#components/molecules/fields/DateField.jsx';
 import { FieldRow } from '#components/molecules/fields/FieldRow.jsx';
+import { FormHeading } from '#components/molecules/fields/FormHeading.jsx';
 import { RecordField } from '#components/molecules/fields/RecordField.jsx';
 import { TextField } from '#components/molecules/fields/TextField.jsx';
 import { CreatableRecordField } from '#components/organisms/CreatableRecordField.jsx';
@@ -64,6 +65,7 @@ export function EquipmentFormScreen({ navigation, route }) {
         />
       )}
       <ChipsField options={ownershipOptions} {...form.getField('ownership')} />
+      <FormHeading title={t('form.coverageTitle')} />
       <DateField {...form.getField('saleDate')} />
       <FieldRow>
         <DateField {...form.getField('warrantyEnd')} />
@@ -76,6 +78,7 @@ export function EquipmentFormScreen({ navigation, route }) {
         hint={t('form.technicianHint')}
         {...form.getField('technicianId')}
       />
+      <FormHeading title={t('form.notesTitle')} />
       <TextField kind="multiline" hint={t('customers:notesHint')} {...form.getField('notes')} />
     </FormScreen>
   );

@@ -5,6 +5,7 @@ import { DetailRow } from '#components/molecules/DetailRow.jsx';
 import { RowGroup } from '#components/molecules/RowGroup.jsx';
 import { Sheet } from '#components/organisms/Sheet.jsx';
 import { useFormatters } from '#hooks/formatting/useFormatters.js';
+import { usePartFormatters } from '#hooks/formatting/usePartFormatters.js';
 import { useUserNames } from '#hooks/formatting/useUserNames.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 import { getHistoryInstant } from '#repositories/workOrders/workHistory.js';
@@ -12,11 +13,12 @@ import { getHistoryInstant } from '#repositories/workOrders/workHistory.js';
 /** What was done on a finished work order that the device does not hold. Closes with true to open it online. */
 export function WorkSummarySheet({ summary, onClose }) {
   const { t } = useTranslation('equipment');
-  const { formatDate, formatHours, formatQuantity } = useFormatters();
+  const { formatDate, formatHours } = useFormatters();
+  const { formatPartQuantity } = usePartFormatters();
   const assigneeNames = useUserNames(summary.assigneeIds);
   const { title, details } = splitDescription(summary);
-  const partLines = summary.parts.map((part) =>
-    joinDetails(part.partName, formatQuantity(part.quantity, part.partUnit)),
+  const partLines = summary.parts.map(
+    (part) => `${formatPartQuantity(part.quantity, part.partUnit)} × ${part.partName}`,
   );
   const facts = [
     { icon: 'text-box-outline', label: t('terms:field.description'), value: details },

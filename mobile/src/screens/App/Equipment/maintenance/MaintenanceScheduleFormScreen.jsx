@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { ChipsField } from '#components/molecules/fields/ChipsField.jsx';
 import { DateField } from '#components/molecules/fields/DateField.jsx';
 import { FieldRow } from '#components/molecules/fields/FieldRow.jsx';
+import { FormHeading } from '#components/molecules/fields/FormHeading.jsx';
 import { RecordField } from '#components/molecules/fields/RecordField.jsx';
 import { SwitchField } from '#components/molecules/fields/SwitchField.jsx';
 import { TextField } from '#components/molecules/fields/TextField.jsx';
-import { SectionHeader } from '#components/molecules/SectionHeader.jsx';
 import { FormScreen } from '#components/organisms/FormScreen.jsx';
 import { AssigneesField } from '#components/organisms/workOrders/AssigneesField.jsx';
 import { useEntityForm } from '#hooks/forms/useEntityForm.js';
@@ -67,7 +67,7 @@ export function MaintenanceScheduleFormScreen({ navigation, route }) {
         />
       </FieldRow>
       <DueDatesPreview values={form.values} savedSchedule={schedule} />
-      <SectionHeader title={t('schedule.eachOrder')} />
+      <FormHeading title={t('schedule.eachOrder')} />
       <TextField kind="multiline" hint={t('workOrders:form.descriptionHint')} {...form.getField('description')} />
       <ChipsField options={typeOptions} {...form.getField('workOrderType')} />
       <RecordField

@@ -1,12 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '#components/atoms/AppText.jsx';
+import { Icon } from '#components/atoms/Icon.jsx';
 import { ListRow } from '#components/molecules/ListRow.jsx';
 import { RowFigure } from '#components/molecules/RowFigure.jsx';
 import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { usePartFormatters } from '#hooks/formatting/usePartFormatters.js';
 import { useRow, useRowsByIds } from '#hooks/useRows.js';
 import { joinDetails } from '#i18n/joinDetails.js';
+
+const KIND_ICONS = {
+  adjustment: 'plus-minus-variant',
+  count: 'clipboard-list-outline',
+  transfer: 'swap-horizontal',
+  usage: 'wrench-outline',
+  reception: 'truck-delivery-outline',
+};
 
 /** One stock change of `part`. A usage opens its work order, and a delivery its purchase order. */
 export function MovementRow({ movement, part }) {
@@ -35,6 +44,7 @@ export function MovementRow({ movement, part }) {
 
   return (
     <ListRow
+      leading={<Icon name={KIND_ICONS[kind]} size={22} />}
       title={t(isReversal ? `history.reversed.${kind}` : `terms:value.${kind}`)}
       subtitle={subtitleLines.join('\n')}
       trailing={

@@ -17,9 +17,9 @@ export function ExportScreen() {
   const { role } = useCurrentUser();
   const [shareCsv, isSharing] = useShareCsv();
   const [lastCollection, setLastCollection] = useState(null);
-  const isReadable = (collection) => collection !== 'api-keys' || canRead(role, 'apiKey');
+  const isReadable = ([collection]) => collection !== 'api-keys' || canRead(role, 'apiKey');
 
-  function renderRow(collection) {
+  function renderRow([collection, icon]) {
     const name = t(`collection.${collection}`);
 
     function handlePress() {
@@ -30,6 +30,7 @@ export function ExportScreen() {
     return (
       <ListRow
         key={collection}
+        icon={icon}
         title={name}
         aria-label={t('export.action', { name })}
         disabled={isSharing}
@@ -49,9 +50,9 @@ export function ExportScreen() {
     <Screen title={t('export.title')}>
       <ScrollContent>
         <InlineMessage message={t('export.intro')} />
-        {Object.entries(EXPORT_SECTIONS).map(([section, collections]) => (
+        {Object.entries(EXPORT_SECTIONS).map(([section, icons]) => (
           <Section key={section} title={t(`export.section.${section}`)}>
-            {collections.filter(isReadable).map(renderRow)}
+            {Object.entries(icons).filter(isReadable).map(renderRow)}
           </Section>
         ))}
       </ScrollContent>

@@ -3,6 +3,7 @@ import { RowFrame } from '#components/molecules/RowFrame.jsx';
 import { Section } from '#components/molecules/Section.jsx';
 import { ScrollContent } from '#components/organisms/ScrollContent.jsx';
 import { joinDetails } from '#i18n/joinDetails.js';
+import { getStatusColor } from '#themes/getStatusColor.js';
 import { describeAge } from './describeAge.js';
 import { OpenOrdersCard } from './OpenOrdersCard.jsx';
 import { ReportBar } from './ReportBar.jsx';
@@ -29,7 +30,13 @@ export function OpenOrdersReport({ reportName, data, onOpenDetails }) {
     );
     return (
       <RowFrame key={label} onPress={() => onOpenDetails(detailParams)}>
-        <ReportBar label={label} valueText={valueText} value={count} maxValue={totals.orderCount} />
+        <ReportBar
+          label={label}
+          valueText={valueText}
+          value={count}
+          maxValue={totals.orderCount}
+          color={detailParams.status && getStatusColor(detailParams.status)}
+        />
       </RowFrame>
     );
   }

@@ -2,15 +2,17 @@ import { View } from 'react-native';
 import { AppText } from '#components/atoms/AppText.jsx';
 import { Column } from '#components/atoms/Column.jsx';
 import { Row } from '#components/atoms/Row.jsx';
-import { useStyles } from '#hooks/useTheme.js';
+import { useAppTheme, useStyles } from '#hooks/useTheme.js';
 import { radius, spacing } from '#themes/layout.js';
+import { resolveColor } from '#themes/resolveColor.js';
 
 const BAR_THICKNESS = 12;
 
 const toWidth = (value, maxValue) => `${maxValue > 0 ? (100 * value) / maxValue : 0}%`;
 
 /** A labeled bar of `value` against `maxValue`, over a lighter one of `baseValue`. `valueText` states the figures. */
-export function ReportBar({ label, valueText, value, baseValue = 0, maxValue }) {
+export function ReportBar({ label, valueText, value, baseValue = 0, maxValue, color = 'primary' }) {
+  const { colors } = useAppTheme();
   const styles = useStyles(buildStyles);
 
   return (
@@ -25,7 +27,7 @@ export function ReportBar({ label, valueText, value, baseValue = 0, maxValue }) 
       </Row>
       <View style={styles.track} aria-hidden>
         <View style={[styles.bar, styles.base, { width: toWidth(baseValue, maxValue) }]} />
-        <View style={[styles.bar, styles.main, { width: toWidth(value, maxValue) }]} />
+        <View style={[styles.bar, { width: toWidth(value, maxValue), backgroundColor: resolveColor(colors, color) }]} />
       </View>
     </Column>
   );

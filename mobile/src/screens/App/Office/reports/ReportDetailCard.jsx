@@ -6,19 +6,21 @@ import { Panel } from '#components/atoms/Panel.jsx';
 import { Row } from '#components/atoms/Row.jsx';
 import { RowFigure } from '#components/molecules/RowFigure.jsx';
 import { useFormatters } from '#hooks/formatting/useFormatters.js';
+import { usePartFormatters } from '#hooks/formatting/usePartFormatters.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 
 /** A labor entry, part usage or open order behind `reportName`. */
 export function ReportDetailCard({ reportName, row, onPress }) {
   const { t } = useTranslation('office');
-  const { formatDay, formatShortDate, formatHours, formatMoney, formatQuantity } = useFormatters();
+  const { formatDay, formatShortDate, formatHours, formatMoney } = useFormatters();
+  const { formatPartQuantity } = usePartFormatters();
 
   function describeRow() {
     switch (reportName) {
       case 'parts-usage':
         return {
           details: joinDetails(formatDay(row.usedAt), row.technicianName, row.warehouseName),
-          value: formatQuantity(row.quantity, row.unit),
+          value: formatPartQuantity(row.quantity, row.unit),
           caption: formatMoney(row.amount, row.currency),
         };
       case 'open-orders':

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '#hooks/formatting/useFormatters.js';
+import { usePartFormatters } from '#hooks/formatting/usePartFormatters.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 
 /**
@@ -8,7 +9,8 @@ import { joinDetails } from '#i18n/joinDetails.js';
  */
 export function useReportBars(reportName, rows) {
   const { t } = useTranslation('office');
-  const { formatNumber, formatMoney, formatQuantity } = useFormatters();
+  const { formatNumber, formatMoney } = useFormatters();
+  const { formatPartQuantity } = usePartFormatters();
 
   function buildHoursBar(label, { billableHours, workedHours }) {
     const valueText = t('reports.billableOfWorked', {
@@ -44,7 +46,7 @@ export function useReportBars(reportName, rows) {
       },
       note: joinDetails(
         row.sku,
-        formatQuantity(row.quantity, row.unit),
+        t('reports.quantityUsed', { quantity: formatPartQuantity(row.quantity, row.unit) }),
         t('reports.costOf', { amount: formatMoney(row.cost, row.currency) }),
       ),
       detailParams: { partId: row.partId },

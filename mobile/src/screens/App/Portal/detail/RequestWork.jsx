@@ -6,6 +6,7 @@ import { ListRow } from '#components/molecules/ListRow.jsx';
 import { Section } from '#components/molecules/Section.jsx';
 import { SignatureSection } from '#components/organisms/signatures/SignatureSection.jsx';
 import { useFormatters } from '#hooks/formatting/useFormatters.js';
+import { usePartFormatters } from '#hooks/formatting/usePartFormatters.js';
 import { useTypedValueFormatter } from '#hooks/formatting/useTypedValueFormatter.js';
 import { useCustomerView } from '#hooks/workOrders/useCustomerView.js';
 import { joinDetails } from '#i18n/joinDetails.js';
@@ -26,7 +27,8 @@ function TaskBadge({ isDone }) {
 /** The labor, parts, tasks, answers and signatures of the customer view. */
 export function RequestWork({ workOrder }) {
   const { t } = useTranslation('portal');
-  const { formatDay, formatHours, formatQuantity } = useFormatters();
+  const { formatDay, formatHours } = useFormatters();
+  const { formatPartQuantity } = usePartFormatters();
   const formatTypedValue = useTypedValueFormatter();
   const { labor, billableHours, parts, tasks, questionnaires, signatures } = useCustomerView(workOrder.id);
 
@@ -45,7 +47,7 @@ export function RequestWork({ workOrder }) {
       </Section>
       <Section title={t('detail.parts')}>
         {parts.map(({ id, name, quantity, unit }) => (
-          <WorkRow key={id} title={name} quantityText={formatQuantity(quantity, unit)} />
+          <WorkRow key={id} title={name} quantityText={formatPartQuantity(quantity, unit)} />
         ))}
       </Section>
       <Section title={t('detail.tasks')}>

@@ -6,6 +6,7 @@ import { EmptyState } from '#components/molecules/EmptyState.jsx';
 import { FloatingButton } from '#components/molecules/FloatingButton.jsx';
 import { ListCard } from '#components/molecules/ListCard.jsx';
 import { NoMatches } from '#components/molecules/NoMatches.jsx';
+import { ImportButton } from '#components/organisms/ImportButton.jsx';
 import { SectionedList } from '#components/organisms/SectionedList.jsx';
 import { useScrollReset } from '#hooks/lists/useScrollReset.js';
 import { useCurrentUser, useRows } from '#hooks/useRows.js';
@@ -35,7 +36,9 @@ export function SupplierList({ query, selectedId, onOpen }) {
       title={t('suppliers.emptyTitle')}
       message={t('suppliers.emptyMessage')}
       action={canCreate && { label: t('suppliers.createFirst'), icon: 'plus', onPress: openForm }}
-    />
+    >
+      <ImportButton collection="suppliers" />
+    </EmptyState>
   );
 
   return (

@@ -12,12 +12,14 @@ import { ConfirmSheet } from '#components/organisms/ConfirmSheet.jsx';
 import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { useAsyncAction } from '#hooks/useAsyncAction.js';
 import { useOverlay } from '#hooks/useOverlay.js';
+import { joinDetails } from '#i18n/joinDetails.js';
 
 export function ApiKeyCard({ apiKey: { id, label, keyPrefix, isReadOnly, lastUsedAt, revokedAt }, onRevoke }) {
   const { t } = useTranslation('settings');
   const { formatDayTime, formatShortDate } = useFormatters();
   const showOverlay = useOverlay();
   const [revokeKey, isRevoking] = useAsyncAction(onRevoke);
+  const usageText = lastUsedAt ? t('apiKeys.lastUsed', { time: formatDayTime(lastUsedAt) }) : t('apiKeys.neverUsed');
 
   async function handleRevoke() {
     const isConfirmed = await showOverlay(ConfirmSheet, {
@@ -42,10 +44,7 @@ export function ApiKeyCard({ apiKey: { id, label, keyPrefix, isReadOnly, lastUse
         <Column flex={1}>
           <AppText weight="medium">{label}</AppText>
           <AppText variant="small" color="textSecondary">
-            {`${keyPrefix}…`}
-          </AppText>
-          <AppText variant="small" color="textSecondary">
-            {lastUsedAt ? t('apiKeys.lastUsed', { time: formatDayTime(lastUsedAt) }) : t('apiKeys.neverUsed')}
+            {joinDetails(`${keyPrefix}…`, usageText)}
           </AppText>
         </Column>
       </Row>

@@ -25,8 +25,9 @@ function ApiReferenceCard() {
   return (
     <RowGroup>
       <DetailRow
+        icon="book-open-page-variant-outline"
         label={t('apiKeys.reference')}
-        value={url}
+        value={url.replace(/^https?:\/\//, '')}
         accessory={
           <IconButton isTinted icon="content-copy" label={t('invitation.copy')} onPress={() => copyText(url)} />
         }
@@ -40,8 +41,18 @@ export function ApiKeysScreen() {
   const showOverlay = useOverlay();
   const { query, createApiKey, revokeApiKey } = useApiKeys();
   const isLoaded = Boolean(query.data);
+  const createAction = {
+    label: t('apiKeys.new'),
+    icon: 'plus',
+    onPress: () => showOverlay(NewApiKeySheet, { createApiKey }),
+  };
   const emptyState = (
-    <EmptyState icon="key-outline" title={t('apiKeys.emptyTitle')} message={t('apiKeys.emptyMessage')} />
+    <EmptyState
+      icon="key-outline"
+      title={t('apiKeys.emptyTitle')}
+      message={t('apiKeys.emptyMessage')}
+      action={createAction}
+    />
   );
 
   return (
@@ -53,9 +64,7 @@ export function ApiKeysScreen() {
         empty={isLoaded ? emptyState : <QueryPlaceholder query={query} />}
         footer={isLoaded && <OnlinePagesFooter query={query} offlineMessage={t('apiKeys.outdated')} />}
       />
-      {isLoaded && (
-        <FloatingButton label={t('apiKeys.new')} onPress={() => showOverlay(NewApiKeySheet, { createApiKey })} />
-      )}
+      {query.items.length > 0 && <FloatingButton {...createAction} />}
     </Screen>
   );
 }

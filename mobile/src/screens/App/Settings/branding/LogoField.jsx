@@ -24,6 +24,7 @@ export function LogoField({ value, onChange }) {
         accessory={
           value && (
             <IconButton
+              isRowEnd
               icon="delete-outline"
               color="error"
               label={t('branding.removeLogo')}

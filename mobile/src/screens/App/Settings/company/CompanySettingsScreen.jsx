@@ -2,6 +2,7 @@ import { LANGUAGES } from '@wrenchbook/domain/schemas/fieldTypes.js';
 import { useTranslation } from 'react-i18next';
 import { ChipsField } from '#components/molecules/fields/ChipsField.jsx';
 import { DecimalField } from '#components/molecules/fields/DecimalField.jsx';
+import { FormHeading } from '#components/molecules/fields/FormHeading.jsx';
 import { TextField } from '#components/molecules/fields/TextField.jsx';
 import { InlineMessage } from '#components/molecules/InlineMessage.jsx';
 import { FormScreen } from '#components/organisms/FormScreen.jsx';
@@ -29,11 +30,14 @@ export function CompanySettingsScreen({ navigation }) {
 
   return (
     <FormScreen form={form} title={t('account:more.CompanySettings.title')}>
+      <FormHeading title={t('company.contactTitle')} />
       <TextField kind="name" {...form.getField('name')} label={t('terms:field.companyName')} />
       <TextField kind="multiline" {...form.getField('addressText')} />
       <TextField kind="phone" hint={t('company.contactHint')} {...form.getField('phone')} />
+      <FormHeading title={t('company.regionTitle')} />
       <TimeZoneField {...form.getField('timeZone')} />
       <ChipsField options={languageOptions} hint={t('company.languageHint')} {...form.getField('language')} />
+      <FormHeading title={t('company.pricesTitle')} />
       <TextField kind="code" maxLength={3} hint={t('company.currencyHint')} {...form.getField('currency')} />
       {currency !== company.currency && <InlineMessage tone="warning" message={t('company.currencyWarning')} />}
       <DecimalField suffix={currency || undefined} hint={t('company.rateHint')} {...form.getField('defaultRate')} />

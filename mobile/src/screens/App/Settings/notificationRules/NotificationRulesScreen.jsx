@@ -14,6 +14,13 @@ import { joinDetails } from '#i18n/joinDetails.js';
 import { isExpiryEvent } from '#repositories/settings/ruleEvents.js';
 import { NotificationRuleSheet } from './NotificationRuleSheet.jsx';
 
+const EVENT_ICONS = {
+  warranty_ending: 'shield-check-outline',
+  contract_ending: 'file-sign',
+  wo_assigned: 'account-hard-hat-outline',
+  wo_completed: 'check-circle-outline',
+};
+
 const compareRules = (first, second) => second.leadDays - first.leadDays || compareByCreation(first, second);
 
 function NotificationRuleRow({ rule: { event, leadDays, recipients, active }, onPress }) {
@@ -21,7 +28,7 @@ function NotificationRuleRow({ rule: { event, leadDays, recipients, active }, on
   const leadText = leadDays > 0 ? t('rules.daysBefore', { count: leadDays }) : t('rules.onEndDate');
   return (
     <ListRow
-      icon={active ? 'bell-outline' : 'bell-off-outline'}
+      icon={active ? EVENT_ICONS[event] : 'bell-off-outline'}
       tone={active ? undefined : 'neutral'}
       title={isExpiryEvent(event) ? leadText : t('rules.immediately')}
       subtitle={joinDetails(...recipients.map((kind) => t(`terms:value.${kind}`)))}

@@ -26,7 +26,7 @@ export function LastSyncRow({ user }) {
       icon="cloud-sync-outline"
       label={t('team.lastSynced')}
       value={describeLastSync()}
-      accessory={error && <IconButton icon="refresh" label={t('common:retry')} onPress={refetch} />}
+      accessory={error && <IconButton isRowEnd icon="refresh" label={t('common:retry')} onPress={refetch} />}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { useContext, useEffect, useRef } from 'react';
+import { useCallback, useContext, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { DARK_COLORS } from '@wrenchbook/domain/branding/colorTokens.js';
@@ -48,9 +48,10 @@ export function WorkOrderTabBar({ state, descriptors, navigation }) {
   const scrollViewRef = useRef(null);
 
   // Keeps the two tabs before the selected one in view.
-  useEffect(() => {
+  const scrollToSelectedTab = useCallback(() => {
     scrollViewRef.current.scrollTo({ x: Math.max(0, state.index - 2) * MIN_TAB_WIDTH });
   }, [state.index]);
+  useEffect(scrollToSelectedTab, [scrollToSelectedTab]);
 
   return (
     <View>
@@ -60,6 +61,8 @@ export function WorkOrderTabBar({ state, descriptors, navigation }) {
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
+        onLayout={scrollToSelectedTab}
+        onContentSizeChange={scrollToSelectedTab}
         style={styles.strip}
         contentContainerStyle={styles.tabs}
       >

@@ -23,6 +23,11 @@ export function useReportActions(workOrder) {
     isBusy: isSharing,
     onPress: shareReport,
   };
-  const emailAction = { icon: 'email-outline', label: t('report.email'), onPress: emailReport };
+  const emailAction = {
+    icon: 'email-outline',
+    label: t('report.email'),
+    hint: t('report.emailHint'),
+    onPress: emailReport,
+  };
   return isParticipant(user, workOrder) ? [shareAction, emailAction] : [shareAction];
 }

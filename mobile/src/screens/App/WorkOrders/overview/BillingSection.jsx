@@ -5,6 +5,7 @@ import { canWrite } from '@wrenchbook/domain/mutations/writeAccess.js';
 import { findCoverageAtCreation } from '@wrenchbook/domain/workOrders/workOrderDates.js';
 import { useTranslation } from 'react-i18next';
 import { Column } from '#components/atoms/Column.jsx';
+import { Icon } from '#components/atoms/Icon.jsx';
 import { DetailRow } from '#components/molecules/DetailRow.jsx';
 import { SwitchField } from '#components/molecules/fields/SwitchField.jsx';
 import { InlineMessage } from '#components/molecules/InlineMessage.jsx';
@@ -52,7 +53,7 @@ export function BillingSection({ workOrder, canEdit }) {
     if (canChange) {
       const handleChange = (value) => saveFields({ useHoursBank: value });
       return (
-        <RowFrame>
+        <RowFrame leading={<Icon name="timer-sand" size={22} />}>
           <SwitchField label={label} hint={hint} value={workOrder.useHoursBank} onChange={handleChange} />
         </RowFrame>
       );
