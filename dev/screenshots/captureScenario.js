@@ -3,7 +3,7 @@ import { createDriver } from './createDriver.js';
 
 const LOAD_TIMEOUT_MS = 240_000;
 const STEP_TIMEOUT_MS = 20_000;
-const ANIMATION_DURATION_MS = 600;
+const ANIMATION_FRAME_COUNT = 36;
 const SAFE_AREA_INSETS = { top: 44, bottom: 24 };
 
 /** The states in which each scenario is captured, side by side in one PNG. */
@@ -26,7 +26,10 @@ async function captureVariant(page, { width, height, colorScheme, language }) {
     Object.defineProperty(navigator, 'languages', { value: [languageTag], configurable: true });
     globalThis.dispatchEvent(new Event('languagechange'));
   }, language);
-  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  // Frames are counted instead of milliseconds, so that animations also end on a busy computer.
+  await page.evaluate(async (frameCount) => {
+    for (let index = 0; index < frameCount; index += 1) await new Promise(globalThis.requestAnimationFrame);
+  }, ANIMATION_FRAME_COUNT);
   return page.screenshot();
 }
 

@@ -22,11 +22,31 @@ export function createDriver(page) {
     await fileChooser.setFiles(file);
   }
 
+  /** Drags the mouse across `locator`. `start` and `end` are `[x, y]`, as fractions of its size. */
+  async function drag(locator, start, end) {
+    const { x, y, width, height } = await locator.boundingBox();
+    await page.mouse.move(x + width * start[0], y + height * start[1]);
+    await page.mouse.down();
+    await page.mouse.move(x + width * end[0], y + height * end[1], { steps: 5 });
+    await page.mouse.up();
+  }
+
+  async function throttleUploads(bytesPerSecond) {
+    const devTools = await page.context().newCDPSession(page);
+    const conditions = { offline: false, latency: 0, downloadThroughput: -1, uploadThroughput: bytesPerSecond };
+    await devTools.send('Network.enable');
+    await devTools.send('Network.emulateNetworkConditions', conditions);
+  }
+
   return {
     page,
     press,
     type,
     chooseFile,
+    drag,
+    throttleUploads,
+    /** Requests that match `urlPattern` get no response. */
+    stallRequests: (urlPattern) => page.route(urlPattern, () => {}),
     waitForText: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
     goOffline: () => page.context().setOffline(true),
   };

@@ -1,7 +1,7 @@
 import { set } from 'date-fns/set';
 import { startOfWeek } from 'date-fns/startOfWeek';
 import { startTestServer } from '../../test/support/startTestServer.js';
-import { createTestClient, signUpCompany } from '../../test/support/testClients.js';
+import { addUser, createTestClient, signUpCompany } from '../../test/support/testClients.js';
 import { DEMO_LOGINS, DEMO_PASSWORD } from '../demo/demoLogins.js';
 import { loadDemoCompany } from '../demo/loadDemoCompany.js';
 
@@ -12,9 +12,14 @@ export async function startDemoServer() {
   server.setNow(now);
   await loadDemoCompany(server.context);
 
-  /** `login` is a role of the demo company, or `newCompany` for the admin of an empty one. */
+  /** `login` is a role of the demo company, or an empty company's admin (`newCompany`) or portal user (`newCustomer`). */
   async function createClient(login) {
     if (login === 'newCompany') return signUpCompany(server);
+    if (login === 'newCustomer') {
+      const admin = await signUpCompany(server);
+      const customer = await admin.create('customers', { name: 'Harbor Market' });
+      return addUser(admin, 'portal', { customerId: customer.id });
+    }
     const credentials = { email: DEMO_LOGINS[login], password: DEMO_PASSWORD };
     return createTestClient(server, await createTestClient(server).post('/auth/login', credentials));
   }

@@ -1,15 +1,33 @@
+import { DEMO_PASSWORD } from '../../demo/demoLogins.js';
 import { getDemoId } from '../../demo/getDemoId.js';
 
-async function signIn(app) {
+async function signIn(app, password = 'not-the-password') {
   await app.type('Email', 'marco@example.com');
-  await app.page.getByLabel('Password', { exact: true }).fill('not-the-password');
+  await app.page.getByLabel('Password', { exact: true }).fill(password);
   await app.press('Sign in');
+}
+
+async function signInWithoutResponse(app) {
+  await app.stallRequests('**/auth/login');
+  await signIn(app, DEMO_PASSWORD);
 }
 
 export const scenarios = [
   { name: 'sign-in' },
-  { name: 'sign-in-refused', run: signIn },
+  { name: 'sign-in-refused', run: (app) => signIn(app) },
   { name: 'sign-in-unreachable', run: (app) => app.goOffline().then(() => signIn(app)) },
+  { name: 'sign-in-slow', run: signInWithoutResponse },
+  { name: 'sign-in-timeout', run: (app) => signInWithoutResponse(app).then(() => app.waitForText('taking too long')) },
+  {
+    name: 'sign-in-retried',
+    async run(app) {
+      await signInWithoutResponse(app);
+      await app.waitForText('taking too long');
+      await app.page.unroute('**/auth/login');
+      await app.press('Try again');
+      await app.waitForText('Walk-in cooler');
+    },
+  },
   { name: 'sign-up', run: (app) => app.press('Create your company') },
   { name: 'server', run: (app) => app.press('Change server') },
   {
@@ -27,6 +45,16 @@ export const scenarios = [
     },
   },
   {
+    name: 'link-requested-again',
+    async run(app) {
+      await app.page.goto(`${app.page.url()}&token=expired`);
+      await app.press('Email me a new link');
+      await app.type('Email', 'ruth@example.com');
+      await app.press('Send link');
+      await app.waitForText('Check your email');
+    },
+  },
+  {
     name: 'link-choose-password',
     async run(app, { server }) {
       const admin = await server.createClient('admin');
@@ -36,7 +64,36 @@ export const scenarios = [
       await app.waitForText('Choose a password');
     },
   },
+  {
+    name: 'first-sync-loading',
+    login: 'technician',
+    async run(app) {
+      await app.press('More', 'Account', 'Sign out', 'Sign out');
+      await app.stallRequests('**/sync*');
+      await signIn(app, DEMO_PASSWORD);
+    },
+  },
+  {
+    name: 'first-sync-failed',
+    login: 'technician',
+    async run(app) {
+      await app.press('More', 'Account', 'Sign out', 'Sign out');
+      await app.page.route('**/sync*', (route) => route.abort());
+      await signIn(app, DEMO_PASSWORD);
+      await app.waitForText('This needs a connection');
+    },
+  },
+  {
+    name: 'session-ended',
+    login: 'technician',
+    async run(app, { client }) {
+      await client.post('/auth/logout');
+      await app.page.reload();
+      await app.waitForText('Email me a sign-in link');
+    },
+  },
   { name: 'more', login: 'admin', height: 1300, run: (app) => app.press('More') },
+  { name: 'more-portal', login: 'portal', run: (app) => app.press('More') },
   { name: 'account', login: 'technician', run: (app) => app.press('More', 'Account') },
   { name: 'change-password', login: 'technician', run: (app) => app.press('More', 'Account', /Change password/) },
   { name: 'inbox', login: 'technician', run: (app) => app.press(/^Inbox/) },
@@ -45,6 +102,16 @@ export const scenarios = [
     name: 'sign-out-with-unsent-work',
     login: 'technician',
     run: (app) => app.goOffline().then(() => app.press('Stop', 'Save', 'More', 'Account', 'Sign out')),
+  },
+  { name: 'sync-synced', login: 'technician', run: (app) => app.press(/^Sync status/) },
+  {
+    name: 'sync-unreachable',
+    login: 'technician',
+    async run(app) {
+      await app.page.route('**/sync*', (route) => route.abort());
+      await app.press('Stop', 'Save');
+      await app.waitForText("Can't reach the server");
+    },
   },
   {
     name: 'sync-offline',
@@ -68,6 +135,19 @@ export const scenarios = [
       await admin.update('work-orders', workOrder.id, { status: 'cancelled' });
       await app.page.context().setOffline(false);
       await app.press(/needs attention/);
+    },
+  },
+  {
+    name: 'sync-edit-rejected',
+    login: 'newCompany',
+    async run(app, { client }) {
+      await app.goOffline();
+      await client.create('equipment', { serial: 'KC-1', ownership: 'owned' });
+      await app.press('More', /^Equipment/, 'New equipment', 'Our own');
+      await app.type('Serial number', 'KC-1');
+      await app.press('Save');
+      await app.page.context().setOffline(false);
+      await app.press(/needs attention/, 'Edit');
     },
   },
 ];

@@ -4,6 +4,14 @@ export const scenarios = [
   { name: 'list', login: 'admin', run: (app) => app.press('More', KNOWLEDGE_BASE) },
   { name: 'empty', login: 'newCompany', run: (app) => app.press('More', KNOWLEDGE_BASE) },
   {
+    name: 'no-matches',
+    login: 'admin',
+    async run(app) {
+      await app.press('More', KNOWLEDGE_BASE);
+      await app.type('Model, fault or topic', 'zzz');
+    },
+  },
+  {
     name: 'model-search',
     login: 'technician',
     run: (app) => app.press(/Walk-in cooler not holding temp/, KNOWLEDGE_BASE),

@@ -19,6 +19,7 @@ export const scenarios = [
     login: 'technician',
     run: (app) => app.press(SHOWCASE, 'Complete job', /^Temperature on leaving/),
   },
+  { name: 'questions-empty', login: 'admin', run: (app) => app.press(WITHOUT_TASKS, 'Questions') },
   { name: 'fields-editable', login: 'technician', run: (app) => app.press(SHOWCASE, 'Fields') },
   {
     name: 'fields-ask-office',
@@ -46,5 +47,6 @@ export const scenarios = [
     run: (app) => app.press('More', TEMPLATES, 'Questionnaires', /^Refrigeration readings/, /^Overall condition/),
   },
   { name: 'custom-fields-list', login: 'admin', run: (app) => app.press('More', CUSTOM_FIELDS) },
+  { name: 'custom-fields-empty', login: 'newCompany', run: (app) => app.press('More', CUSTOM_FIELDS) },
   { name: 'custom-fields-new', login: 'admin', run: (app) => app.press('More', CUSTOM_FIELDS, 'New field', 'Choice') },
 ];

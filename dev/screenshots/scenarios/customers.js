@@ -38,7 +38,7 @@ export const scenarios = [
   },
   { name: 'delete-blocked', login: 'admin', run: openHarbor('More actions', 'Delete') },
   { name: 'archived', login: 'admin', run: runOffline(openHarbor('More actions', /^Archive/)) },
-  { name: 'form', login: 'admin', height: 1200, run: openHarbor('Edit', 'Use my current location') },
+  { name: 'form', login: 'admin', height: 1300, run: openHarbor('Edit', 'Use my current location') },
   { name: 'contact-menu', login: 'admin', run: openHarbor(/^Dana Whitlock/) },
   { name: 'contact-form', login: 'admin', run: openHarbor('Add contact') },
   { name: 'contact-portal', login: 'admin', run: openCustomer('Alder Legal', /^Tom Reyes/, /^Give portal access/) },

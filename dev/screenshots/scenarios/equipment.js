@@ -15,6 +15,14 @@ export const scenarios = [
   { name: 'list-ending', login: 'admin', run: openList('Coverage ending') },
   { name: 'list-filter', login: 'admin', run: openList('Filter') },
   { name: 'list-new-company', login: 'newCompany', run: openList() },
+  {
+    name: 'list-no-matches',
+    login: 'admin',
+    async run(app) {
+      await app.press('More', /^Equipment/);
+      await app.type('Serial, model or customer', 'zzz');
+    },
+  },
   { name: 'detail-history', login: 'admin', height: 1000, run: openList(COOLER) },
   { name: 'detail-files', login: 'admin', height: 1000, run: openList(COOLER, /^Files/) },
   { name: 'detail-facts', login: 'admin', height: 1200, run: openList(COOLER, 'Details') },
@@ -30,9 +38,18 @@ export const scenarios = [
     },
   },
   {
+    name: 'history-unavailable-order',
+    login: 'technician',
+    async run(app) {
+      await openCoolerOffline(app);
+      await app.press(/^Door.*Closed/, 'Open the full work order');
+      await app.waitForText('This needs a connection');
+    },
+  },
+  {
     name: 'form-duplicate',
     login: 'admin',
-    height: 1350,
+    height: 1500,
     async run(app) {
       await openList('New equipment')(app);
       await app.type('Serial number', 'kc-20931');

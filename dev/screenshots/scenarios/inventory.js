@@ -50,6 +50,14 @@ export const scenarios = [
   { name: 'parts-office', login: 'admin', run: pressInInventory() },
   { name: 'parts-technician', login: 'technician', run: pressInInventory() },
   { name: 'parts-new-company', login: 'newCompany', run: pressInInventory() },
+  {
+    name: 'parts-no-matches',
+    login: 'admin',
+    async run(app) {
+      await app.press('Inventory');
+      await app.type('Name or part number', 'zzz');
+    },
+  },
   { name: 'part-form', login: 'admin', height: 1000, run: pressInInventory('New part', 'Save') },
   { name: 'part-detail', login: 'admin', run: pressInInventory(/Refrigerant R-448A/) },
   {

@@ -1,6 +1,8 @@
 import { createWorkOrder } from '../../../test/support/testClients.js';
 import { addLabor } from '../../../test/support/testWork.js';
 
+const IMPORT_TIMEOUT_MS = 120_000;
+
 const PARTS_CSV = `Part Number,Name,Cost,Quantity,Location,Shelf
 TXV-410,Expansion valve R-410A,48.20,6,North depot,A4
 BLT-A42,V-belt A42,7.15,24,North depot,B1
@@ -61,6 +63,13 @@ async function createBillingExceptions(client) {
 const OFFICE_SCENARIOS = [
   { name: 'reports', height: 1080, run: (app) => openReports(app) },
   { name: 'reports-new-company', login: 'newCompany', run: (app) => openReports(app) },
+  {
+    name: 'reports-loading',
+    async run(app) {
+      await app.stallRequests('**/api/v1/reports/**');
+      await app.press('More', /^Reports/);
+    },
+  },
   { name: 'reports-filter', run: (app) => openReports(app, 'Custom') },
   {
     name: 'report-customers-offline',
@@ -90,6 +99,14 @@ const OFFICE_SCENARIOS = [
     },
   },
   { name: 'billing-empty', login: 'newCompany', run: (app) => app.press('More', /^Ready to bill/) },
+  {
+    name: 'billing-offline',
+    async run(app) {
+      await app.goOffline();
+      await app.press('More', /^Ready to bill/);
+      await app.waitForText('This needs a connection');
+    },
+  },
   { name: 'export', run: (app) => app.press('More', /^Export/) },
   {
     name: 'import-file-error',
@@ -125,15 +142,13 @@ const OFFICE_SCENARIOS = [
   },
   {
     name: 'import-progress',
+    login: 'newCompany',
     async run(app) {
-      await startImport(app, /^Parts/, PARTS_CSV);
-      await app.waitForText('Refused rows');
-      // The upload is held back, so that the screen stays in this state.
-      await app.page.route('**/api/v1/imports/**', () => {});
-      const json = { processedCount: 4200, rowCount: 10_000, result: null };
-      await app.page.route('**/api/v1/import-runs/*', (route) => route.fulfill({ json }));
-      await app.press('Import 3 rows');
-      await app.waitForText('4,200 of 10,000 rows');
+      const lines = Array.from({ length: 50_000 }, (_, index) => `P-${index},Part ${index},4,North depot`);
+      await startImport(app, /^Parts/, ['Part Number,Name,Quantity,Location', ...lines].join('\n'));
+      app.page.setDefaultTimeout(IMPORT_TIMEOUT_MS);
+      await app.press('Import 50,000 rows');
+      await app.waitForText(/^\d\d,\d+ of 50,000 rows/);
     },
   },
   { name: 'tablet-reports', device: 'tablet', run: (app) => openReports(app) },

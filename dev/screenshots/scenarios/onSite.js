@@ -1,7 +1,10 @@
+import sharp from 'sharp';
 import { createImage } from '../../../test/support/testFiles.js';
 import { getDemoId } from '../../demo/getDemoId.js';
 import { SHOWCASE } from '../showcase.js';
 
+const WITHOUT_FILES = /Deli case glass fogs up/;
+const UPLOAD_DURATION_SECONDS = 20;
 const PERMIT = { name: 'Roof access permit.pdf', mimeType: 'application/pdf', buffer: Buffer.alloc(1_260_000, 1) };
 
 /** Drags the mouse over the area `name`. `getPoint(fraction)` returns the offset from the center of that area. */
@@ -18,10 +21,14 @@ async function drawStroke({ page }, name, getPoint) {
 }
 
 /** A press during the tab's slide would make the browser scroll the pager sideways. */
-async function pressInFilesTab(app, ...names) {
-  await app.press(SHOWCASE, 'Files');
+async function openFilesTab(app, workOrderTitle) {
+  await app.press(workOrderTitle, 'Files');
   const heading = await app.page.getByRole('heading', { name: 'Photos' }).elementHandle();
   await app.page.waitForFunction((element) => element.getBoundingClientRect().left < 17, heading);
+}
+
+async function pressInFilesTab(app, ...names) {
+  await openFilesTab(app, SHOWCASE);
   await app.press(...names);
 }
 
@@ -39,6 +46,29 @@ async function takePhoto(app) {
   await app.page.waitForFunction(() => globalThis.document.querySelector('video')?.readyState === 4);
   await app.press('Take photo');
   await app.page.getByRole('img', { name: '1 photo taken' }).waitFor();
+}
+
+/** Presses `names` while the camera is allowed but cannot start. */
+async function openBusyCamera(app, ...names) {
+  await app.page.context().grantPermissions(['camera']);
+  await app.page.evaluate(() => {
+    // The permission request asks for any camera; the viewfinder names one.
+    navigator.mediaDevices.getUserMedia = async ({ video }) => {
+      if (video === true) return new globalThis.MediaStream();
+      throw new DOMException('Device in use', 'NotReadableError');
+    };
+  });
+  await app.press(...names);
+  await app.waitForText('Another app may be using it');
+}
+
+/** Without a BarcodeDetector, expo-camera downloads a decoder. */
+function stubBarcodeDetector({ page }) {
+  return page.evaluate(() => {
+    globalThis.BarcodeDetector = class {
+      detect = async () => [];
+    };
+  });
 }
 
 function rejectUploads({ page }) {
@@ -59,6 +89,31 @@ export const scenarios = [
       await takePhoto(app);
       await app.press('Done');
       await app.chooseFile('Add file', PERMIT);
+    },
+  },
+  {
+    name: 'files-uploading-document',
+    login: 'technician',
+    async run(app) {
+      await openFilesTab(app, WITHOUT_FILES);
+      await app.throttleUploads(PERMIT.buffer.length / UPLOAD_DURATION_SECONDS);
+      await app.chooseFile('Add file', PERMIT);
+      await app.waitForText(/^\d\d%$/);
+    },
+  },
+  {
+    name: 'files-uploading-photo',
+    login: 'technician',
+    async run(app) {
+      const noise = { type: 'gaussian', mean: 128, sigma: 30 };
+      const buffer = await sharp({ create: { width: 1600, height: 1200, channels: 3, noise } })
+        .jpeg()
+        .toBuffer();
+      await openFilesTab(app, WITHOUT_FILES);
+      await app.press('Add photo');
+      await app.throttleUploads(buffer.length / UPLOAD_DURATION_SECONDS);
+      await app.chooseFile('Choose from library', { name: 'coil.jpg', mimeType: 'image/jpeg', buffer });
+      await app.waitForText(/^\d\d%$/);
     },
   },
   {
@@ -94,6 +149,30 @@ export const scenarios = [
     async run(app) {
       await app.press(SHOWCASE, 'Open camera');
       await app.waitForText('The camera is turned off');
+    },
+  },
+  { name: 'camera-failed', login: 'technician', run: (app) => openBusyCamera(app, SHOWCASE, 'Open camera') },
+  {
+    name: 'camera-retried',
+    login: 'technician',
+    async run(app) {
+      await openBusyCamera(app, SHOWCASE, 'Open camera');
+      await app.page.evaluate(() => delete navigator.mediaDevices.getUserMedia);
+      await app.press('Try again', 'Flash: automatic');
+    },
+  },
+  {
+    name: 'camera-scanner-failed',
+    login: 'technician',
+    run: (app) => stubBarcodeDetector(app).then(() => openBusyCamera(app, 'Scan a code')),
+  },
+  {
+    name: 'camera-scanner',
+    login: 'technician',
+    async run(app) {
+      await app.page.context().grantPermissions(['camera']);
+      await stubBarcodeDetector(app);
+      await app.press('Scan a code', 'Turn the light on');
     },
   },
   { name: 'viewer', login: 'admin', run: (app) => pressInFilesTab(app, /^Photo 2/) },
@@ -142,7 +221,7 @@ export const scenarios = [
   {
     name: 'report-email',
     login: 'technician',
-    run: (app) => app.press(SHOWCASE, 'More actions', 'Email service report'),
+    run: (app) => app.press(SHOWCASE, 'More actions', /^Email service report/),
   },
   {
     name: 'report-unsent-work',

@@ -2,6 +2,9 @@ import { SHOWCASE } from '../showcase.js';
 
 export const scenarios = [
   { name: 'home', login: 'portal', height: 1100 },
+  { name: 'empty-home', login: 'newCustomer' },
+  { name: 'empty-equipment', login: 'newCustomer', run: (app) => app.press('Equipment') },
+  { name: 'empty-hours', login: 'newCustomer', run: (app) => app.press('Hours') },
   { name: 'request-open', login: 'portal', height: 2100, run: (app) => app.press(SHOWCASE) },
   {
     name: 'request-closed',

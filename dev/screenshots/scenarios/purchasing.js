@@ -27,6 +27,7 @@ export const scenarios = [
       );
     },
   },
+  { name: 'draft-add-parts', login: 'admin', run: (app) => app.press('Inventory', 'Orders', DRAFT, 'Add parts') },
   { name: 'send', login: 'admin', run: pressInOrders(DRAFT, 'Send order') },
   {
     name: 'email-offline',
@@ -59,6 +60,7 @@ export const scenarios = [
   },
   { name: 'parts-to-order', login: 'admin', run: (app) => app.press('Inventory', /parts to order/) },
   { name: 'suppliers', login: 'admin', run: (app) => app.press('Inventory', 'Suppliers') },
+  { name: 'suppliers-new-company', login: 'newCompany', run: (app) => app.press('Inventory', 'Suppliers') },
   { name: 'supplier-detail', login: 'admin', run: (app) => app.press('Inventory', 'Suppliers', /Cascade Supply/) },
   { name: 'supplier-form', login: 'admin', run: (app) => app.press('Inventory', 'Suppliers', 'New supplier') },
 ];

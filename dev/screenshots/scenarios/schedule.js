@@ -3,6 +3,16 @@ import { SHOWCASE } from '../showcase.js';
 export const scenarios = [
   { name: 'team', login: 'admin', height: 1100, run: (app) => app.press('Schedule', /^Marco Ortiz/) },
   { name: 'team-new-company', login: 'newCompany', run: (app) => app.press('Schedule', 'Next week') },
+  {
+    name: 'team-swiped',
+    login: 'admin',
+    async run(app) {
+      await app.press('Schedule');
+      await app.waitForText('Marco Ortiz');
+      await app.drag(app.page.getByRole('tablist').filter({ hasText: 'Wed' }), [0.9, 0.5], [0.1, 0.5]);
+      await app.page.getByRole('button', { name: 'Today', exact: true }).waitFor();
+    },
+  },
   { name: 'own-technician', login: 'technician', run: (app) => app.press('Schedule') },
   { name: 'own-subcontractor-empty', login: 'subcontractor', run: (app) => app.press('Schedule', 'Next week') },
   { name: 'unscheduled', login: 'admin', run: (app) => app.press('Schedule', /need a visit/) },

@@ -13,17 +13,16 @@ async function inviteUser(app, email) {
   await app.press('Send invitation');
 }
 
-async function dragHueSlider(page) {
-  await page.waitForTimeout(SHEET_ANIMATION_MS);
-  const { x, y, width, height } = await page.getByLabel('Hue', { exact: true }).boundingBox();
-  await page.mouse.move(x + width / 5, y + height / 2);
-  await page.mouse.down();
-  await page.mouse.move(x + width / 2, y + height / 2, { steps: 10 });
-  await page.mouse.up();
+async function pickAccentColor(app) {
+  await app.press(...BRANDING, 'Pick accent color');
+  await app.page.waitForTimeout(SHEET_ANIMATION_MS);
+  await app.drag(app.page.getByLabel('Hue', { exact: true }), [0.2, 0.5], [0.5, 0.5]);
+  await app.drag(app.page.getByLabel('Saturation and brightness'), [0.85, 0.1], [0.6, 0.5]);
 }
 
 export const scenarios = [
   { name: 'team-list', login: 'admin', run: (app) => app.press(...TEAM) },
+  { name: 'team-new-company', login: 'newCompany', run: (app) => app.press(...TEAM) },
   { name: 'team-user', login: 'admin', run: (app) => app.press(...TEAM, /^Marco Ortiz/) },
   {
     name: 'team-deactivation',
@@ -74,7 +73,7 @@ export const scenarios = [
       await app.waitForText('The invitation was not sent');
     },
   },
-  { name: 'company-details', login: 'admin', height: 1100, run: (app) => app.press(...COMPANY) },
+  { name: 'company-details', login: 'admin', height: 1250, run: (app) => app.press(...COMPANY) },
   { name: 'company-time-zone', login: 'admin', run: (app) => app.press(...COMPANY, 'Time zone') },
   {
     name: 'branding-form',
@@ -85,15 +84,15 @@ export const scenarios = [
       await app.type('Primary color', '#0B6E4F');
     },
   },
+  { name: 'branding-picker', login: 'admin', run: pickAccentColor },
   {
-    name: 'branding-picker',
+    name: 'branding-picked',
     login: 'admin',
-    async run(app) {
-      await app.press(...BRANDING, 'Pick accent color');
-      await dragHueSlider(app.page);
-    },
+    height: 950,
+    run: (app) => pickAccentColor(app).then(() => app.press('Done')),
   },
   { name: 'rules-list', login: 'admin', run: (app) => app.press(...RULES) },
+  { name: 'rules-new-company', login: 'newCompany', run: (app) => app.press(...RULES) },
   { name: 'rules-editor', login: 'admin', run: (app) => app.press(...RULES, /days before/) },
   {
     name: 'keys-list',
@@ -107,6 +106,7 @@ export const scenarios = [
       await app.waitForText('Booking form');
     },
   },
+  { name: 'keys-empty', login: 'newCompany', run: (app) => app.press(...API_KEYS) },
   { name: 'keys-new', login: 'newCompany', run: (app) => app.press(...API_KEYS, 'New key') },
   {
     name: 'keys-secret',

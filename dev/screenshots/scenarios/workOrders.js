@@ -27,6 +27,45 @@ export const scenarios = [
   { name: 'form-errors', login: 'admin', height: 1100, run: (app) => app.press('New work order', 'Save') },
   { name: 'form-customer-picker', login: 'admin', run: (app) => app.press('New work order', 'Customer') },
   { name: 'form-new-customer', login: 'admin', run: (app) => app.press('New work order', 'Customer', 'New customer') },
+  {
+    name: 'form-discard',
+    login: 'admin',
+    async run(app) {
+      await app.press('New work order');
+      await app.type('Description', 'Door sticks');
+      await app.press('Close');
+    },
+  },
+  {
+    name: 'detail-unsent',
+    login: 'technician',
+    async run(app) {
+      await app.goOffline();
+      await app.press('New work order', 'Customer', /^Harbor Market/);
+      await app.type('Description', 'Door sticks');
+      await app.press('Save');
+      await app.waitForText('Number pending');
+    },
+  },
+  { name: 'detail-labor-empty', login: 'subcontractor', run: (app) => app.press(/Gym air handler/, 'Labor') },
+  { name: 'detail-notes-empty', login: 'subcontractor', run: (app) => app.press(/Gym air handler/, 'Notes') },
+  {
+    name: 'detail-complete',
+    login: 'subcontractor',
+    async run(app) {
+      await app.goOffline();
+      await app.press(/Gym air handler/, 'Labor', 'Add time by hand', 'Save', 'Complete job');
+    },
+  },
+  {
+    name: 'detail-not-assigned',
+    login: 'technician',
+    async run(app) {
+      await app.type('Number, customer or serial', 'vaccine');
+      await app.press(/Calibrate vaccine/);
+      await app.waitForText('You are not on this job');
+    },
+  },
   { name: 'detail-overview', login: 'technician', run: (app) => app.press(SHOWCASE) },
   { name: 'detail-overview-office', login: 'admin', height: 1700, run: (app) => app.press(SHOWCASE) },
   {
