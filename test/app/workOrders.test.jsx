@@ -38,6 +38,31 @@ describe('labor', () => {
     await waitForRows(admin, 'labor-entries', [{ workedHours: '2.50', billableHours: '2.50' }]);
   });
 
+  test("ending a colleague's five-minute timer suggests the current time", async () => {
+    const { admin, technician, workOrder } = await setUpAssignedWorkOrder();
+    await technician.create('labor-entries', { workOrderId: workOrder.id, startedAt: '2025-01-13T09:00:00Z' });
+    await launchSignedIn(admin);
+    setDeviceTime('2025-01-13T09:05:00Z');
+
+    await press('Cooler is warm', 'Labor', /Running/, 'Save');
+
+    await waitForRows(admin, 'labor-entries', [{ endedAt: '2025-01-13T09:05:00.000Z', billableHours: '0.08' }]);
+  });
+
+  test('billable hours that are typed back after a later end time are kept', async () => {
+    const { admin, technician, workOrder } = await setUpAssignedWorkOrder();
+    const times = { startedAt: new Date('2025-01-13T09:00'), endedAt: new Date('2025-01-13T10:00') };
+    await technician.create('labor-entries', { workOrderId: workOrder.id, ...times, description: 'Replaced the fan' });
+    await launchSignedIn(technician);
+    await press('Cooler is warm', 'Labor', /Replaced the fan/);
+
+    await pickDate('End time', '2025-01-13T11:00');
+    await type('Billable hours', '1.00');
+    await press('Save');
+
+    await waitForRows(admin, 'labor-entries', [{ workedHours: '2.00', billableHours: '1.00' }]);
+  });
+
   test('an entry shows its custom fields to a colleague who cannot edit it', async () => {
     const { admin, technician, workOrder } = await setUpAssignedWorkOrder();
     await admin.create('custom-field-defs', { entity: 'laborEntry', key: 'miles', label: 'Miles', type: 'number' });

@@ -1,6 +1,7 @@
 import { calculateWorkedHours } from '@wrenchbook/domain/labor/laborHours.js';
 import { isAssignable, isOffice } from '@wrenchbook/domain/users/roles.js';
 import { addHours } from 'date-fns/addHours';
+import { clamp } from 'date-fns/clamp';
 import { startOfMinute } from 'date-fns/startOfMinute';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '#hooks/formatting/useFormatters.js';
@@ -15,8 +16,14 @@ import { useDeleteAction } from '../useDeleteAction.js';
 
 const FIELD_NAMES = ['workOrderId', 'technicianId', 'startedAt', 'endedAt', 'billableHours', 'description', 'rate'];
 
+/** Suggests that a running timer ended after an hour, or now if it has run for less. */
+function suggestEnd({ startedAt }) {
+  const endedAt = clamp(new Date(), { start: startedAt, end: addHours(startedAt, 1) }).toISOString();
+  return { endedAt, billableHours: calculateWorkedHours(startedAt, endedAt) };
+}
+
 function getInitialValues({ mode, entry, workOrderId }, user) {
-  if (mode === 'forgotten') return { endedAt: addHours(entry.startedAt, 1).toISOString(), billableHours: '1.00' };
+  if (mode === 'forgotten') return suggestEnd(entry);
   if (mode !== 'new') return {};
   const endTime = startOfMinute(new Date());
   const times = { startedAt: addHours(endTime, -1).toISOString(), endedAt: endTime.toISOString() };
@@ -27,9 +34,15 @@ function findWorkedHours({ startedAt, endedAt }) {
   return endedAt >= startedAt ? calculateWorkedHours(startedAt, endedAt) : null;
 }
 
+/** New times carry the form's billable hours even when those are unchanged, or the rules would recalculate them. */
+function includeBillableHours(mutation, { billableHours }) {
+  const { fields } = mutation;
+  return [fields.startedAt || fields.endedAt ? { ...mutation, fields: { ...fields, billableHours } } : mutation];
+}
+
 /**
  * Edits a labor entry, and closes with its id once it is saved. `mode` is new (time added by hand), edit,
- * stopped (the timer has just stopped) or forgotten (the timer ran too long and needs its real end).
+ * stopped (the timer has just stopped) or forgotten (the timer still runs and needs its real end).
  */
 export function LaborEntrySheet({ mode, entry, workOrderId, onClose }) {
   const { t } = useTranslation('labor');
@@ -41,6 +54,7 @@ export function LaborEntrySheet({ mode, entry, workOrderId, onClose }) {
     row: entry,
     fieldNames: FIELD_NAMES,
     initialValues: getInitialValues({ mode, entry, workOrderId }, user),
+    extendSave: includeBillableHours,
     onSaved: onClose,
   });
   const workedHours = findWorkedHours(form.values);
@@ -61,7 +75,7 @@ export function LaborEntrySheet({ mode, entry, workOrderId, onClose }) {
       form={form}
       title={t(`sheetTitle.${mode}`)}
       message={messages[mode]?.()}
-      secondaryAction={mode === 'edit' && deleteAction}
+      secondaryAction={(mode === 'edit' || mode === 'forgotten') && deleteAction}
       onClose={onClose}
     >
       {mode === 'new' && isOffice(user.role) && (
