@@ -1,5 +1,6 @@
 import { serializeQuantity } from '@wrenchbook/domain/values/decimals.js';
 import * as Haptics from 'expo-haptics';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { parseTypedQuantity } from '#hooks/forms/parseTypedQuantity.js';
@@ -17,6 +18,9 @@ export function Stepper({ label, value, onChange, max, hasError = false }) {
   const { fontScale } = useWindowDimensions();
   const decimalInput = useDecimalInput(value, onChange);
   const current = parseTypedQuantity(String(value ?? ''));
+  const [isFocused, setIsFocused] = useState(false);
+  // Android selects all text at a focused input's first layout change, so the width must not change during typing.
+  const isWide = isFocused || decimalInput.value.length * fontScale > 4;
 
   function handleStep(difference) {
     const next = current.plus(difference);
@@ -40,7 +44,9 @@ export function Stepper({ label, value, onChange, max, hasError = false }) {
         keyboardType="decimal-pad"
         selectTextOnFocus
         maxLength={12}
-        style={[styles.input, decimalInput.value.length * fontScale > 4 && styles.wideInput]}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[styles.input, isWide && styles.wideInput]}
       />
       <IconButton
         icon="plus"

@@ -49,6 +49,8 @@ export function SheetFrame({ onDismiss, canSwipeDown = true, snapPoints, footer,
         collapsable={false}
       >
         <BottomSheet
+          // The library reads the screen's height once, and derives the keyboard's height from it.
+          key={width > height ? 'landscape' : 'portrait'}
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}

@@ -45,5 +45,13 @@ const buildStyles = (colors) => ({
   },
   invalid: { borderStyle: 'solid', borderWidth: 2, borderColor: colors.tones.error.text },
   baseline: { margin: spacing.lg, paddingTop: spacing.xs, borderTopWidth: 1, borderTopColor: LIGHT_COLORS.outline },
-  clearButton: { position: 'absolute', top: 0, right: 0, padding: spacing.lg },
+  // On Android, a touch on a view without a background would reach the pad's gesture below it.
+  clearButton: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    padding: spacing.lg,
+    borderRadius: radius.card,
+    backgroundColor: `${LIGHT_COLORS.surface}99`,
+  },
 });
