@@ -103,6 +103,25 @@ describe('work that the server rejects', () => {
   });
 });
 
+test.each([
+  ['cancels', { status: 'cancelled' }, /cancelled/],
+  ['unassigns', { assigneeIds: [] }, 'Nothing assigned to you'],
+])(
+  'a note being typed while the office %s its work order is kept under Needs attention',
+  async (verb, fields, text) => {
+    const { admin, technician, workOrder } = await setUpAssignedWorkOrder();
+    await launchSignedIn(technician);
+    await press('Cooler is warm', 'Notes', 'Add note');
+    await type('Note', 'Gate code 4411');
+    await admin.update('work-orders', workOrder.id, fields);
+    await screen.findAllByText(text, { includeHiddenElements: true });
+
+    await press('Save', '1 change needs attention');
+
+    expect(await screen.findByText(/Gate code 4411/)).toBeOnTheScreen();
+  },
+);
+
 test('a save that the phone cannot store keeps the form open with its text', async () => {
   const { device } = await launchOffline();
   jest.spyOn(device.adapters.keyValueStorage, 'setItem').mockRejectedValue(new Error('disk is full'));

@@ -2,7 +2,13 @@ import { DomainError } from '@wrenchbook/domain/errors/DomainError.js';
 import { isEmptyUpdate } from '@wrenchbook/domain/mutations/buildMutations.js';
 import { validateMutation } from '@wrenchbook/domain/mutations/validateMutation.js';
 import { createMutex } from './createMutex.js';
-import { buildRetry, isCauseResolved, listDependentEntries, omitSupersededFields } from './queue/rejections.js';
+import {
+  buildRetry,
+  isCauseResolved,
+  isLateWork,
+  listDependentEntries,
+  omitSupersededFields,
+} from './queue/rejections.js';
 
 /** Makes every change to the mutation queue and the local rows, one at a time, and calls `onChange` after each. */
 export function createLocalWriter({ database, queue, getNow, onChange }) {
@@ -24,8 +30,8 @@ export function createLocalWriter({ database, queue, getNow, onChange }) {
   }
 
   /** The rows change only after the save is stored, so screens never show work that a restart would lose. */
-  async function appendSave(mutations, { replacedEntry, isRejectionIgnored = false } = {}) {
-    const changes = await database.predictChanges(mutations, { isRejectionIgnored });
+  async function appendSave(mutations, { replacedEntry, isErrorIgnored } = {}) {
+    const changes = await database.predictChanges(mutations, { isErrorIgnored });
     await queue.appendSave(mutations, replacedEntry);
     database.addPendingChanges(changes);
     onChange();
@@ -48,7 +54,7 @@ export function createLocalWriter({ database, queue, getNow, onChange }) {
 
   function retryUnchanged(entry) {
     const fields = omitSupersededFields(entry.mutation, queue.listMutationsAfter(entry));
-    return appendRetry(entry, fields, { isRejectionIgnored: true });
+    return appendRetry(entry, fields, { isErrorIgnored: () => true });
   }
 
   /** Entries are checked in order, so the retry of a create also releases the entries that needed its row. */
@@ -90,10 +96,10 @@ export function createLocalWriter({ database, queue, getNow, onChange }) {
   }
 
   return {
-    /** Validates, applies and stores `inputs`, all or none. Throws the DomainError of the first that fails. */
-    save: (inputs) => saveInputs(inputs),
+    /** Validates, applies and stores `inputs`, all or none. Throws the first DomainError, except for late work. */
+    save: (inputs) => saveInputs(inputs, { isErrorIgnored: isLateWork }),
     /** Like `save`, but leaves a refusal by the rules to the server. */
-    saveUnchecked: (inputs) => saveInputs(inputs, { isRejectionIgnored: true }),
+    saveUnchecked: (inputs) => saveInputs(inputs, { isErrorIgnored: () => true }),
     rebase: (pull) => runWithLock(() => rebase(pull)),
     recordRejections: (errorsById) => runWithLock(() => recordRejections(errorsById)),
     retryResolvedEntries: () => runWithLock(retryResolvedEntries),

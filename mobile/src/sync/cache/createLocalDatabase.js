@@ -49,17 +49,16 @@ export function createLocalDatabase(sessionUser, loadStoredRows) {
   }
 
   /**
-   * Runs `mutations` over `source` and returns their changes. With `isRejectionIgnored`, a mutation that fails has no
-   * effect here and is left for the server to decide. That covers any error, since a queued mutation must never keep
-   * the device from opening or syncing.
+   * Runs `mutations` over `source` and returns their changes. When `isErrorIgnored(error, mutation)` holds, the failed
+   * mutation has no effect here and is left for the server to decide.
    */
-  async function runMutations(source, mutations, { actor = getActor(), isRejectionIgnored }) {
+  async function runMutations(source, mutations, { actor = getActor(), isErrorIgnored }) {
     const unitOfWork = createUnitOfWork(source);
     for (const mutation of mutations) {
       try {
         await applyMutation(unitOfWork, mutation, { actor, now: mutation.occurredAt });
       } catch (error) {
-        if (!isRejectionIgnored) throw error;
+        if (!isErrorIgnored?.(error, mutation)) throw error;
       }
     }
     return unitOfWork.changes.listChanges();
@@ -82,8 +81,9 @@ export function createLocalDatabase(sessionUser, loadStoredRows) {
     if (pendingMutations.length > 0) writeRows(stagedRows.changes, pulledChanges);
     // Rules need the user's and the company's rows, so nothing is predicted before the first pull.
     const actor = await stagedRows.getRow('user', sessionUser.id);
+    // A queued mutation must never keep the device from opening or syncing, whatever its error.
     const nextPendingChanges = actor
-      ? await runMutations(stagedRows, pendingMutations, { actor, isRejectionIgnored: true })
+      ? await runMutations(stagedRows, pendingMutations, { actor, isErrorIgnored: () => true })
       : [];
 
     if (isRebuild) {

@@ -10,6 +10,16 @@ export function isWorkOrderRejection(error) {
   return WORK_ORDER_ERROR_CODES.includes(error.code);
 }
 
+/**
+ * True when `mutation` holds input that failed with `error` because its work order was closed or reassigned while the
+ * form was open. It is queued all the same, so that it is kept like work that was done offline.
+ */
+export function isLateWork(error, { entity, action, fields }) {
+  const isWorkOrderWrite = entity === 'workOrder' || getEntityDefinition(entity).isWorkOrderChild;
+  if (!isWorkOrderWrite || action === 'delete' || fields.status) return false;
+  return isWorkOrderRejection(error) || error.code === 'not_found';
+}
+
 /** True when the device's rows show that the cause of a rejection is gone. */
 export function isCauseResolved(error, database) {
   const { entity, rowId, workOrderId } = error.details ?? {};
