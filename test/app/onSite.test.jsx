@@ -21,11 +21,15 @@ async function takePhoto() {
   await press('Add photo', 'Take photos', 'Take photo', 'Done');
 }
 
-async function signWorkOrder() {
+async function drawSignature() {
   await press('Not signed yet');
   await type('Name of signer', 'Dana Whitlock');
   drawStroke([20, 50], [70, 50], [120, 50]);
-  await press('Save signature');
+}
+
+async function signWorkOrder() {
+  await drawSignature();
+  await press('Save signature', 'Back to work order');
   await screen.findByText('Signed by Dana Whitlock');
 }
 
@@ -178,6 +182,27 @@ describe('signature', () => {
     expect([width, height]).toEqual([372, 72]);
     expect(getPixel(186, 36)).toEqual([17, 24, 39]);
     expect(getPixel(186, 10)).toEqual([255, 255, 255]);
+  });
+
+  test("after saving, the customer sees a thank-you instead of the work order's tabs", async () => {
+    await openFilesTab();
+    await drawSignature();
+
+    await press('Save signature');
+
+    await screen.findByText(/Please hand this device back/);
+    expect(screen.queryByRole('tab')).toBeNull();
+  });
+
+  test('a signature being drawn while the office unassigns the work order is kept', async () => {
+    const { admin, workOrder } = await openFilesTab();
+    await drawSignature();
+    await admin.update('work-orders', workOrder.id, { assigneeIds: [] });
+    await screen.findByText('Nothing assigned to you', { includeHiddenElements: true });
+
+    await press('Save signature', 'Back to work order');
+
+    expect(await screen.findByText('1 change needs attention')).toBeOnTheScreen();
   });
 
   test('a dot is refused', async () => {

@@ -1,83 +1,32 @@
-import { calculateWorkDigests } from '@wrenchbook/domain/attachments/calculateWorkDigests.js';
-import { getEntityDefinition } from '@wrenchbook/domain/entities.js';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
-import { TextField } from '#components/molecules/fields/TextField.jsx';
-import { InlineMessage } from '#components/molecules/InlineMessage.jsx';
-import { DiscardGuard } from '#components/organisms/DiscardGuard.jsx';
-import { encodeSignature } from '#components/organisms/drawing/encodeDrawing.js';
-import { isValidSignature } from '#components/organisms/drawing/strokes.js';
+import { EmptyState } from '#components/molecules/EmptyState.jsx';
 import { MissingRecordScreen } from '#components/organisms/MissingRecordScreen.jsx';
 import { Screen } from '#components/organisms/Screen.jsx';
 import { ScrollContent } from '#components/organisms/ScrollContent.jsx';
-import { useForm } from '#hooks/forms/useForm.js';
-import { useAdapters } from '#hooks/useEnvironment.js';
-import { useRow, useRows } from '#hooks/useRows.js';
 import { useSession } from '#hooks/useSession.js';
-import { useToast } from '#hooks/useToast.js';
-import { SignaturePad } from './SignaturePad.jsx';
-import { WorkSummary } from './WorkSummary.jsx';
+import { SignatureFormScreen } from './SignatureFormScreen.jsx';
 
-const SCHEMAS = { signerName: getEntityDefinition('attachment').fields.signerName.required() };
-const SIGNATURE_FIELDS = { ownerType: 'work_order', kind: 'signature', fileName: 'signature.png' };
-
+/** It stays open after the save, because the customer holds the phone and the work order's tabs show prices. */
 export function SignatureScreen({ navigation, route }) {
-  const { workOrderId } = route.params;
   const { t } = useTranslation('signature');
-  const { files } = useAdapters();
-  const { syncClient } = useSession();
-  const { showSuccess, showErrorMessage } = useToast();
-  const workOrder = useRow('workOrder', workOrderId);
-  const contact = useRow('contact', workOrder?.contactId);
-  const laborEntries = useRows('laborEntry', { workOrderId });
-  const partUsages = useRows('partUsage', { workOrderId });
-  const [strokes, setStrokes] = useState([]);
-  const [wasSubmitted, setWasSubmitted] = useState(false);
-  const isSavedRef = useRef(false);
-  const isSigned = isValidSignature(strokes);
-
-  async function saveSignature({ signerName }) {
-    if (isSavedRef.current) return;
-    const bytes = encodeSignature(strokes);
-    const file = { uri: await files.writeTemporaryFile(bytes), mime: 'image/png', sizeBytes: bytes.length };
-    const digests = calculateWorkDigests({ laborEntries, partUsages });
-    await syncClient.addUpload(file, { ...SIGNATURE_FIELDS, ...digests, ownerId: workOrderId, signerName });
-    isSavedRef.current = true;
-    showSuccess(t('saved'));
-    navigation.goBack();
-  }
-
-  const initialValues = { signerName: contact?.name ?? '' };
-  const form = useForm({ initialValues, schemas: SCHEMAS, onSubmit: saveSignature });
-
-  function handleSave() {
-    setWasSubmitted(true);
-    Keyboard.dismiss();
-    if (isSigned) form.submit();
-    else showErrorMessage(t('missing'));
-  }
+  const { database } = useSession().syncClient;
+  // The row is read once, so that a reassignment does not remove the pad while the customer signs.
+  const [workOrder] = useState(() => database.getRow('workOrder', route.params.workOrderId));
+  const [isSaved, setIsSaved] = useState(false);
 
   if (!workOrder) return <MissingRecordScreen entity="workOrder" />;
+  if (!isSaved) return <SignatureFormScreen workOrder={workOrder} onSaved={() => setIsSaved(true)} />;
   return (
     <Screen
       isModal
       hasBanner={false}
       title={t('title')}
       subtitle={workOrder.number}
-      primaryAction={{ label: t('save'), isLoading: form.isSubmitting, onPress: handleSave }}
+      primaryAction={{ label: t('backToWorkOrder'), onPress: () => navigation.goBack() }}
     >
-      <DiscardGuard isDirty={form.isDirty || strokes.length > 0} hasUnsavedChanges={() => !isSavedRef.current} />
       <ScrollContent>
-        <WorkSummary workOrder={workOrder} />
-        <TextField kind="name" returnKeyType="done" {...form.getField('signerName')} />
-        <SignaturePad
-          strokes={strokes}
-          error={wasSubmitted && !isSigned && t('missing')}
-          onStroke={(stroke) => setStrokes((current) => [...current, stroke])}
-          onClear={() => setStrokes([])}
-        />
-        <InlineMessage message={t('confirmation')} />
+        <EmptyState icon="check-decagram-outline" title={t('saved')} message={t('returnDevice')} />
       </ScrollContent>
     </Screen>
   );
