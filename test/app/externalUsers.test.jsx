@@ -121,6 +121,17 @@ describe('portal user', () => {
     ]);
   });
 
+  test('a request cannot be sent while its photos are being prepared', async () => {
+    const { portalUser } = await setUpPortalUser();
+    const { media } = (await launchSignedIn(portalUser)).adapters;
+    media.pickPhotos.mockResolvedValue([createTestFile(PNG_BYTES)]);
+    media.preparePhoto.mockReturnValue(new Promise(() => {}));
+
+    await press('New request', 'Add photo', 'Choose from library');
+
+    expect(await screen.findByRole('button', { name: 'Send request' })).toBeDisabled();
+  });
+
   test('a request shows billable hours, but no worked hours, prices or internal notes', async () => {
     const { admin, portalUser, customerId } = await setUpPortalUser();
     const workOrder = await createWorkOrder(admin, { customerId });

@@ -6,9 +6,14 @@ import { Screen } from './Screen.jsx';
 import { ScrollContent } from './ScrollContent.jsx';
 
 /** A form, followed by its entity's custom fields, with a pinned Save button. It asks before edits are discarded. */
-export function FormScreen({ form, submitLabel, children, ...screenProps }) {
+export function FormScreen({ form, submitLabel, isSubmitDisabled, children, ...screenProps }) {
   const { t } = useTranslation();
-  const primaryAction = { label: submitLabel ?? t('save'), isLoading: form.isSubmitting, onPress: form.submit };
+  const primaryAction = {
+    label: submitLabel ?? t('save'),
+    isLoading: form.isSubmitting,
+    disabled: isSubmitDisabled,
+    onPress: form.submit,
+  };
   return (
     <Screen isModal hasBanner={false} primaryAction={primaryAction} {...screenProps}>
       <DiscardGuard isDirty={form.isDirty} hasUnsavedChanges={form.hasUnsavedChanges} />

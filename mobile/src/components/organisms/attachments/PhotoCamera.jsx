@@ -30,8 +30,10 @@ export function PhotoCamera({ savePicture, onClose }) {
   const [flash, setFlash] = useState('auto');
   const [photoFiles, setPhotoFiles] = useState([]);
 
-  async function appendPicture(earlierFiles, picture) {
-    const files = [...earlierFiles, await savePicture(picture)].filter(Boolean);
+  async function appendPicture(earlierFiles, picturePromise) {
+    // `handleShutter` reports a failed capture.
+    const picture = await picturePromise.catch(() => null);
+    const files = [...earlierFiles, picture && (await savePicture(picture))].filter(Boolean);
     setPhotoFiles(files);
     return files;
   }
@@ -39,8 +41,9 @@ export function PhotoCamera({ savePicture, onClose }) {
   // The shutter is free again while earlier pictures are still being saved, one at a time.
   const [handleShutter, isCapturing] = useAsyncAction(async () => {
     Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
-    const picture = await cameraRef.current.takePictureAsync();
-    filesPromiseRef.current = filesPromiseRef.current.then((files) => appendPicture(files, picture));
+    const picturePromise = cameraRef.current.takePictureAsync();
+    filesPromiseRef.current = filesPromiseRef.current.then((files) => appendPicture(files, picturePromise));
+    await picturePromise;
   });
 
   const handleDone = async () => onClose({ files: await filesPromiseRef.current });

@@ -9,15 +9,22 @@ import { PhotoGrid } from './PhotoGrid.jsx';
 import { TileIcon } from './TileIcon.jsx';
 import { usePhotoSources } from './usePhotoSources.js';
 
-/** Collects photos for a row that is not saved yet. `value` is an array of files for `useAddFiles`. */
-export function PhotosField({ value, onChange, ...frameProps }) {
+/**
+ * Collects photos for a row that is not saved yet. `value` is an array of files for `useAddFiles`.
+ * `onBusyChange(isBusy)` reports whether chosen photos are still missing from `value`.
+ */
+export function PhotosField({ value, onChange, onBusyChange, ...frameProps }) {
   const { t } = useTranslation('attachments');
   const showOverlay = useOverlay();
   const { choosePhotos } = usePhotoSources();
 
   async function handleAdd() {
-    const files = await choosePhotos(() => true);
-    onChange([...value, ...files]);
+    onBusyChange(true);
+    try {
+      onChange([...value, ...(await choosePhotos(() => true))]);
+    } finally {
+      onBusyChange(false);
+    }
   }
 
   async function handleRemove(file) {

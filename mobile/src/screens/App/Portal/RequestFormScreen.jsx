@@ -1,4 +1,5 @@
 import { PRIORITIES, WORK_ORDER_TYPES } from '@wrenchbook/domain/workOrders/workOrderValues.js';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipsField } from '#components/molecules/fields/ChipsField.jsx';
 import { RecordField } from '#components/molecules/fields/RecordField.jsx';
@@ -31,6 +32,7 @@ export function RequestFormScreen({ navigation, route }) {
   const addFiles = useAddFiles();
   const typeOptions = useEnumOptions(WORK_ORDER_TYPES);
   const priorityOptions = useEnumOptions(PRIORITIES);
+  const [isAddingPhotos, setIsAddingPhotos] = useState(false);
 
   const form = useEntityForm({
     entity: 'workOrder',
@@ -47,7 +49,13 @@ export function RequestFormScreen({ navigation, route }) {
   });
 
   return (
-    <FormScreen form={form} title={t('form.title')} subtitle={company.name} submitLabel={t('form.send')}>
+    <FormScreen
+      form={form}
+      title={t('form.title')}
+      subtitle={company.name}
+      submitLabel={t('form.send')}
+      isSubmitDisabled={isAddingPhotos}
+    >
       <TextField
         kind="multiline"
         hint={t('form.descriptionHint')}
@@ -69,7 +77,7 @@ export function RequestFormScreen({ navigation, route }) {
         {...form.getField('customerReference')}
         label={t('form.reference')}
       />
-      <PhotosField {...form.getField('photos')} label={t('attachments:photos')} />
+      <PhotosField {...form.getField('photos')} label={t('attachments:photos')} onBusyChange={setIsAddingPhotos} />
     </FormScreen>
   );
 }
