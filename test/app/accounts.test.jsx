@@ -166,6 +166,18 @@ describe('the inbox', () => {
     expect(await screen.findByRole('heading', { name: 'WO-00001' })).toBeOnTheScreen();
   });
 
+  test('an alert that is tapped over a sheet opens its work order only after the sheet closes', async () => {
+    const device = await launchAndAssign();
+    const [[alert]] = device.adapters.notifications.showAlert.mock.calls;
+    await press(/^Filter/);
+
+    device.emitEvent('alertPress', alert.data);
+
+    expect(screen.queryByRole('heading', { name: 'WO-00001', includeHiddenElements: true })).toBeNull();
+    await press('Dismiss');
+    expect(await screen.findByRole('heading', { name: 'WO-00001' })).toBeOnTheScreen();
+  });
+
   test('marking all read clears the unread count', async () => {
     await launchAndAssign();
 

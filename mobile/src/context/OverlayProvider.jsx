@@ -2,7 +2,7 @@ import { createId } from '@wrenchbook/domain/values/ids.js';
 import { useCallback, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
-import { OverlayContext } from './contexts.js';
+import { HasOverlayContext, OverlayContext } from './contexts.js';
 
 const EXIT_ANIMATION = FadeOut.duration(120);
 
@@ -25,7 +25,7 @@ export function OverlayProvider({ children }) {
   return (
     <OverlayContext value={showOverlay}>
       <View style={styles.content} aria-hidden={overlays.length > 0} collapsable={false}>
-        {children}
+        <HasOverlayContext value={overlays.length > 0}>{children}</HasOverlayContext>
       </View>
       {overlays.map(({ id, element }, index) => (
         <Animated.View

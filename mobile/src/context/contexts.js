@@ -12,6 +12,9 @@ export const AppThemeContext = createContext(null);
 /** `showOverlay(Component, props)` */
 export const OverlayContext = createContext(null);
 
+/** True while a sheet or the camera covers the screens. */
+export const HasOverlayContext = createContext(false);
+
 /** True inside a bottom sheet. */
 export const SheetContext = createContext(false);
 

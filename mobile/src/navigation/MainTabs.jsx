@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { EMPLOYEE_ROLES, ROLES, WORKER_ROLES } from '@wrenchbook/domain/users/roles.js';
 import { useTranslation } from 'react-i18next';
-import { useNotificationAlerts } from '#hooks/notifications/useNotificationAlerts.js';
+import { NotificationAlerts } from '#components/organisms/NotificationAlerts.jsx';
 import { useLayout } from '#hooks/useLayout.js';
 import { useCurrentUser } from '#hooks/useRows.js';
 import { MoreScreen } from '#screens/App/Account/MoreScreen.jsx';
@@ -31,16 +31,18 @@ export function MainTabs() {
   const { t } = useTranslation();
   const { role } = useCurrentUser();
   const { hasNavigationRail } = useLayout();
-  useNotificationAlerts();
 
   return (
-    <Tab.Navigator
-      screenOptions={{ headerShown: false, tabBarPosition: hasNavigationRail ? 'left' : 'bottom' }}
-      tabBar={(props) => <MainTabBar {...props} isRail={hasNavigationRail} />}
-    >
-      {TABS.filter((tab) => tab.roles.includes(role)).map(({ name, icon, component }) => (
-        <Tab.Screen key={name} name={name} component={component} options={{ title: t(`tabs.${name}`), icon }} />
-      ))}
-    </Tab.Navigator>
+    <>
+      <NotificationAlerts />
+      <Tab.Navigator
+        screenOptions={{ headerShown: false, tabBarPosition: hasNavigationRail ? 'left' : 'bottom' }}
+        tabBar={(props) => <MainTabBar {...props} isRail={hasNavigationRail} />}
+      >
+        {TABS.filter((tab) => tab.roles.includes(role)).map(({ name, icon, component }) => (
+          <Tab.Screen key={name} name={name} component={component} options={{ title: t(`tabs.${name}`), icon }} />
+        ))}
+      </Tab.Navigator>
+    </>
   );
 }

@@ -2,22 +2,20 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../useEnvironment.js';
 import { useSession } from '../useSession.js';
-import { useOpenNotification } from './useOpenNotification.js';
 
 // After a day offline, the inbox badge counts the rest.
 const MAX_ALERTS_PER_PULL = 3;
 
-/** Raises a local alert for each unread notification that sync brings, and opens its record when it is tapped. */
-export function useNotificationAlerts() {
+/** Raises a local alert for each new unread notification, and calls `onPress(notification)` for a tapped one. */
+export function useNotificationAlerts(onPress) {
   const { t } = useTranslation('inbox');
   const { notifications } = useAdapters();
   const { store, database } = useSession().syncClient;
-  const openNotification = useOpenNotification();
   const channelName = t('title');
 
   const handleAlertPress = useEffectEvent(({ notificationId }) => {
     const notification = database.getRow('notification', notificationId);
-    if (notification) openNotification(notification);
+    if (notification) onPress(notification);
   });
 
   useEffect(() => {
