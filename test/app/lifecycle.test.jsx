@@ -1,5 +1,6 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { DeviceChoicePicker } from '@wrenchbook/mobile/services/device/DeviceChoicePicker.jsx';
+import { Dimensions } from 'react-native';
 import { setUpAssignedWorkOrder } from '../support/app/setUpAssignedWorkOrder.js';
 import { createDevice, launchSignedIn, server, waitUntilSynced } from '../support/app/testDevice.jsx';
 import { press, type } from '../support/app/userActions.js';
@@ -60,4 +61,21 @@ test('a choice picker does not clear a stored value when sync removes its option
   screen.rerender(<DeviceChoicePicker options={[options[0]]} value="R22" emptyLabel="Choose" onChange={onChange} />);
 
   expect(onChange).not.toHaveBeenCalled();
+});
+
+describe('a tablet', () => {
+  const phoneWindow = Dimensions.get('window');
+  const resizeWindow = (size) => act(() => Dimensions.set({ window: { ...phoneWindow, ...size } }));
+  afterEach(() => resizeWindow(phoneWindow));
+
+  test('keeps the selected work order open when it turns to portrait', async () => {
+    const { technician } = await setUpAssignedWorkOrder();
+    resizeWindow({ width: 1180, height: 820 });
+    await launchSignedIn(technician);
+    await press('Cooler is warm');
+
+    resizeWindow({ width: 820, height: 1180 });
+
+    expect(await screen.findByRole('heading', { name: 'WO-00001' })).toBeOnTheScreen();
+  });
 });

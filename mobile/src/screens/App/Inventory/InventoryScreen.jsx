@@ -41,10 +41,10 @@ export function InventoryScreen({ navigation, route }) {
   const { t } = useTranslation('inventory');
   const [queriesByView, setQueriesByView] = useState({});
   const selectionsByView = {
-    parts: useListSelection('Part', 'partId'),
-    orders: useListSelection('PurchaseOrder', 'purchaseOrderId'),
-    warehouses: useListSelection('Warehouse', 'warehouseId'),
-    suppliers: useListSelection('Supplier', 'supplierId'),
+    parts: useListSelection('Part', 'partId', { isVisible: view === 'parts' }),
+    orders: useListSelection('PurchaseOrder', 'purchaseOrderId', { isVisible: view === 'orders' }),
+    warehouses: useListSelection('Warehouse', 'warehouseId', { isVisible: view === 'warehouses' }),
+    suppliers: useListSelection('Supplier', 'supplierId', { isVisible: view === 'suppliers' }),
   };
 
   const { icon, List, renderDetail } = VIEWS[view];
