@@ -20,15 +20,20 @@ export function createBlobFiles({ storedBlobs = [], onChange, createUri = URL.cr
     urisByPath.delete(path);
   }
 
+  const listPaths = (directory) => [...urisByPath.keys()].filter((path) => path.startsWith(`${directory}/`));
+
   return {
     findFileUri: (path) => urisByPath.get(path) ?? null,
+    listDirectory: (directory) => [
+      ...new Set(listPaths(directory).map((path) => path.slice(directory.length).split('/')[1])),
+    ],
     copyFile: async (sourceUri, path) => storeBlob(path, await fetchBlob(sourceUri)),
     writeTemporaryFile: async (bytes) => createUri(await new Response(bytes).blob()),
     downloadFile: async ({ uri, headers }, path) => storeBlob(path, await fetchBlob(uri, headers)),
     appendFile: async (form, { uri, name }) => form.append('file', await fetchBlob(uri), name),
     deleteFile,
     async deleteDirectory(directory) {
-      await Promise.all([...urisByPath.keys()].filter((path) => path.startsWith(`${directory}/`)).map(deleteFile));
+      await Promise.all(listPaths(directory).map(deleteFile));
     },
   };
 }

@@ -1,6 +1,7 @@
 import { deriveId } from '@wrenchbook/domain/values/ids.js';
 import { createApiClient } from '#services/api/createApiClient.js';
 import { createAccountStorage } from '#services/storage/createAccountStorage.js';
+import { deleteUnusedDownloads } from '#services/storage/deleteUnusedDownloads.js';
 import { openSyncClient } from '#sync/openSyncClient.js';
 import { startBackgroundSync } from '#sync/startBackgroundSync.js';
 
@@ -18,6 +19,8 @@ export async function openSession({ serverUrl, token, user }, adapters, onUnauth
   const api = createApiClient({ serverUrl, token, onUnauthenticated });
   const syncClient = await openSyncClient({ user, api, storage, files, uploadDirectory });
   const backgroundSync = startBackgroundSync({ syncClient, serverUrl, token, connectivity });
+  // A failure must not keep the session from opening; the next launch tries again.
+  deleteUnusedDownloads(files, downloadDirectory, syncClient.database).catch(console.error);
 
   async function close() {
     api.close();

@@ -50,6 +50,12 @@ export const deviceFiles = {
     return file.exists ? file.uri : null;
   },
 
+  /** Returns the names of a directory's entries; none for a missing directory. */
+  listDirectory(path) {
+    const directory = new Directory(Paths.document, path);
+    return directory.exists ? directory.list().map((entry) => entry.name) : [];
+  },
+
   async copyFile(sourceUri, path) {
     const temporaryFile = createTemporaryFile();
     await new File(sourceUri).copy(temporaryFile);
