@@ -48,7 +48,7 @@ export function usePortalAccess(contact) {
       hint: t('portal.giveHint'),
       onPress: grantAccess,
     };
-    return { portalUser: null, actions: [canInvite && !contact.archivedAt && grantAction] };
+    return { portalUser: null, actions: [isOffice(role) && !contact.archivedAt && grantAction] };
   }
 
   const inviteAction = {
