@@ -1,5 +1,6 @@
 import { groupBy } from '@wrenchbook/domain/values/groupBy.js';
-import { filterByQuery, getSearchText, sortByText } from './search.js';
+import { filterByQuery, getSearchText } from './search.js';
+import { sortByText } from './sortByText.js';
 
 /** Returns `[{ id, entries }]` in the order of `sectionIds`. Within a section, `entries` keep their order. */
 export function splitIntoSections(entries, sectionIds, getSectionId) {

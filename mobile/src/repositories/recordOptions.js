@@ -1,7 +1,8 @@
 import { getEquipmentTitle } from '@wrenchbook/domain/equipment/getEquipmentTitle.js';
 import { getWorkOrderTitle } from '@wrenchbook/domain/workOrders/workOrderValues.js';
 import { joinDetails } from '#i18n/joinDetails.js';
-import { getSearchText, sortByText } from './search.js';
+import { getSearchText } from './search.js';
+import { sortByText } from './sortByText.js';
 
 const TITLE_GETTERS = { equipment: getEquipmentTitle, workOrder: getWorkOrderTitle };
 

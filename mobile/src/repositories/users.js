@@ -1,5 +1,5 @@
 import { isOffice, WORKER_ROLES } from '@wrenchbook/domain/users/roles.js';
-import { sortByText } from './search.js';
+import { sortByText } from './sortByText.js';
 
 export function isWorker(user) {
   return WORKER_ROLES.includes(user.role);

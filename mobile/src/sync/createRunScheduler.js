@@ -28,12 +28,12 @@ export function createRunScheduler(run, onRunEnd) {
     if (isStopped) return;
 
     failureCount = error ? failureCount + 1 : 0;
-    if (!isRunQueued) timer = setTimeout(trigger, error ? calculateBackoffMs(failureCount) : POLL_INTERVAL_MS);
+    if (!isRunQueued) timer = setTimeout(triggerRun, error ? calculateBackoffMs(failureCount) : POLL_INTERVAL_MS);
     onRunEnd(error);
   }
 
   /** Resolves once a run that began after this call has ended. */
-  function trigger() {
+  function triggerRun() {
     clearTimeout(timer);
     if (!isRunQueued) lastRun = runWithLock(runOnce);
     isRunQueued = true;
@@ -47,5 +47,5 @@ export function createRunScheduler(run, onRunEnd) {
     return lastRun;
   }
 
-  return { trigger, stop };
+  return { triggerRun, stop };
 }

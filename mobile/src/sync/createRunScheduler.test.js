@@ -17,71 +17,71 @@ function createScheduler(shouldFail = () => false) {
 }
 
 test('triggers during a run cause one more run, after it', async () => {
-  const { trigger, startTimes } = createScheduler();
-  trigger();
+  const { triggerRun, startTimes } = createScheduler();
+  triggerRun();
   await vi.advanceTimersByTimeAsync(50);
 
-  trigger();
-  trigger();
+  triggerRun();
+  triggerRun();
   await vi.advanceTimersByTimeAsync(1000);
 
   expect(startTimes).toEqual([0, 100]);
 });
 
 test('a trigger resolves with the end of its own run, although more runs follow', async () => {
-  const { trigger } = createScheduler();
-  const endTime = trigger().then(() => Date.now());
+  const { triggerRun } = createScheduler();
+  const endTime = triggerRun().then(() => Date.now());
   await vi.advanceTimersByTimeAsync(50);
 
-  trigger();
+  triggerRun();
   await vi.advanceTimersByTimeAsync(1000);
 
   expect(await endTime).toBe(100);
 });
 
 test('the delay after failures doubles from 1 second up to 30', async () => {
-  const { trigger, startTimes } = createScheduler(() => true);
+  const { triggerRun, startTimes } = createScheduler(() => true);
 
-  trigger();
+  triggerRun();
   await vi.advanceTimersByTimeAsync(100_000);
 
   expect(startTimes).toEqual([0, 1100, 3200, 7300, 15_400, 31_500, 61_600, 91_700]);
 });
 
 test('a success resets the delay and is followed by a run a minute later', async () => {
-  const { trigger, startTimes } = createScheduler((runIndex) => runIndex !== 2);
+  const { triggerRun, startTimes } = createScheduler((runIndex) => runIndex !== 2);
 
-  trigger();
+  triggerRun();
   await vi.advanceTimersByTimeAsync(65_000);
 
   expect(startTimes).toEqual([0, 1100, 3200, 63_300, 64_400]);
 });
 
 test('a trigger replaces the pending retry', async () => {
-  const { trigger, startTimes } = createScheduler((runIndex) => runIndex === 0);
-  trigger();
+  const { triggerRun, startTimes } = createScheduler((runIndex) => runIndex === 0);
+  triggerRun();
   await vi.advanceTimersByTimeAsync(500);
 
-  trigger();
+  triggerRun();
   await vi.advanceTimersByTimeAsync(5000);
 
   expect(startTimes).toEqual([0, 500]);
 });
 
 test('each run reports its error, or null', async () => {
-  const { trigger, onRunEnd } = createScheduler((runIndex) => runIndex === 0);
+  const { triggerRun, onRunEnd } = createScheduler((runIndex) => runIndex === 0);
 
-  trigger();
+  triggerRun();
   await vi.advanceTimersByTimeAsync(5000);
 
   expect(onRunEnd.mock.calls).toEqual([[new Error('run failed')], [null]]);
 });
 
 test('stop waits for the active run, and no other run follows', async () => {
-  const { trigger, stop, startTimes } = createScheduler();
-  trigger();
+  const { triggerRun, stop, startTimes } = createScheduler();
+  triggerRun();
   await vi.advanceTimersByTimeAsync(50);
-  trigger();
+  triggerRun();
 
   const stopTime = stop().then(() => Date.now());
   await vi.advanceTimersByTimeAsync(100_000);

@@ -16,33 +16,34 @@ export function startBackgroundSync({ syncClient, serverUrl, token, connectivity
   const uploadScheduler = createRunScheduler(syncClient.runUploads, (uploadError) => store.setState({ uploadError }));
   const syncScheduler = createRunScheduler(syncClient.runSync, (syncError) => {
     store.setState(syncError ? { syncError } : { syncError, syncedAt: new Date().toISOString() });
-    if (!syncError) uploadScheduler.trigger();
+    if (!syncError) uploadScheduler.triggerRun();
   });
 
   const unsubscribeFromStore = store.subscribe((state, previousState) => {
     const lastMutation = state.pendingMutations.at(-1);
-    if (lastMutation && lastMutation !== previousState.pendingMutations.at(-1)) syncScheduler.trigger();
+    if (lastMutation && lastMutation !== previousState.pendingMutations.at(-1)) syncScheduler.triggerRun();
     if (state.uploads === previousState.uploads) return;
-    if (hasNewUpload(state, previousState, 'waiting')) uploadScheduler.trigger();
-    if (['uploaded', 'cancelled'].some((status) => hasNewUpload(state, previousState, status))) syncScheduler.trigger();
+    if (hasNewUpload(state, previousState, 'waiting')) uploadScheduler.triggerRun();
+    if (['uploaded', 'cancelled'].some((status) => hasNewUpload(state, previousState, status)))
+      syncScheduler.triggerRun();
   });
 
-  const socket = openChangeSocket({ serverUrl, token, calculateBackoffMs, onChange: syncScheduler.trigger });
+  const socket = openChangeSocket({ serverUrl, token, calculateBackoffMs, onChange: syncScheduler.triggerRun });
 
-  function resume() {
+  function resumeSync() {
     socket.reconnect();
-    syncScheduler.trigger();
+    syncScheduler.triggerRun();
   }
 
   const unsubscribeFromConnectivity = connectivity.subscribe({
-    onForeground: resume,
+    onForeground: resumeSync,
     onNetworkChange(hasNetwork) {
       if (hasNetwork === store.getState().hasNetwork) return;
       store.setState({ hasNetwork });
-      if (hasNetwork) resume();
+      if (hasNetwork) resumeSync();
     },
   });
-  syncScheduler.trigger();
+  syncScheduler.triggerRun();
 
   async function stop() {
     unsubscribeFromConnectivity();
@@ -51,5 +52,5 @@ export function startBackgroundSync({ syncClient, serverUrl, token, connectivity
     await Promise.all([syncScheduler.stop(), uploadScheduler.stop()]);
   }
 
-  return { triggerSync: syncScheduler.trigger, stop };
+  return { triggerSync: syncScheduler.triggerRun, stop };
 }

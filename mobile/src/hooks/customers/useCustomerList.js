@@ -1,6 +1,6 @@
 import { useCallback, useMemo } from 'react';
 import { buildCustomerSearchIndex, searchCustomers } from '#repositories/customers/customerList.js';
-import { sortByText } from '#repositories/search.js';
+import { sortByText } from '#repositories/sortByText.js';
 import { useSearchIndex } from '../lists/useSearchIndex.js';
 import { useRows } from '../useRows.js';
 

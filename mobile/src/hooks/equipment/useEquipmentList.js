@@ -1,7 +1,7 @@
 import { getEquipmentTitle } from '@wrenchbook/domain/equipment/getEquipmentTitle.js';
 import { useCallback, useMemo } from 'react';
 import { buildEquipmentSearchIndex, filterEquipment, searchEquipment } from '#repositories/equipment/equipmentList.js';
-import { sortByText } from '#repositories/search.js';
+import { sortByText } from '#repositories/sortByText.js';
 import { useSearchIndex } from '../lists/useSearchIndex.js';
 import { useToday } from '../useNow.js';
 import { useRows } from '../useRows.js';

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { sortByText } from '#repositories/search.js';
+import { sortByText } from '#repositories/sortByText.js';
 import { useDatabaseValue } from '../useRows.js';
 
 /** Returns `[{ id, row, part }]` for `rows` that have a `partId`, by the part's name. */

@@ -10,7 +10,7 @@ export function useShareDownload() {
 
   return useAsyncAction(async ({ path, params, fileName, mime }) => {
     const filePath = `${downloadDirectory}/exports/${toSafeFileName(fileName)}`;
-    const uri = await api.download(path, { params, files, path: filePath });
+    const uri = await api.downloadFile(path, { params, files, path: filePath });
     await sharing.shareFile(uri, { mime, fileName });
   });
 }

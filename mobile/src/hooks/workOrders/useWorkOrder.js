@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { listCompletionBlockers } from '@wrenchbook/domain/workOrders/completion.js';
-import { selectCompletionRows } from '#repositories/workOrders/checklists.js';
+import { selectCompletionRows } from '#repositories/workOrders/completionBlockers.js';
 import { useDatabaseValue, useRow } from '../useRows.js';
 import { useSession } from '../useSession.js';
 

@@ -1,6 +1,7 @@
 import { groupBy } from '@wrenchbook/domain/values/groupBy.js';
 import { buildSearchText, normalizeSearchText, splitSearchTerms } from '@wrenchbook/domain/values/text.js';
-import { getSearchText, sortByText } from '../search.js';
+import { getSearchText } from '../search.js';
+import { sortByText } from '../sortByText.js';
 import { parseArticleBody } from './articleBody.js';
 
 const WEIGHTS = { title: 4, keywords: 2, body: 1 };

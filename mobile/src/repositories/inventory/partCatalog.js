@@ -1,5 +1,6 @@
 import { splitIntoSections } from '../listSections.js';
-import { getSearchText, sortByText } from '../search.js';
+import { getSearchText } from '../search.js';
+import { sortByText } from '../sortByText.js';
 
 const INVENTORY_SECTION_IDS = ['own', 'low', 'onOrder', 'other', 'archived'];
 const PICKER_SECTION_IDS = ['selected', 'suggested', 'stocked', 'other'];

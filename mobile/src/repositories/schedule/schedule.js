@@ -15,7 +15,7 @@ import {
 import { canWorkOn, isParticipant } from '@wrenchbook/domain/workOrders/workOrderAccess.js';
 import { isOpen, PRIORITIES } from '@wrenchbook/domain/workOrders/workOrderValues.js';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { sortByText } from '../search.js';
+import { sortByText } from '../sortByText.js';
 import { isOwnerOrOffice } from '../users.js';
 import { buildInterval, getDayInterval, getWorkday, roundUpToHalfHour } from './scheduleTimes.js';
 

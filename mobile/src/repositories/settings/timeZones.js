@@ -1,6 +1,6 @@
 import { buildSearchText } from '@wrenchbook/domain/values/text.js';
 import COUNTRIES from '#i18n/countryTimeZones.json';
-import { sortByText } from '../search.js';
+import { sortByText } from '../sortByText.js';
 
 // Hermes has no Intl.supportedValuesOf, so the app ships the zones of the IANA database's zone.tab.
 const COUNTRIES_BY_TIME_ZONE = new Map(

@@ -1,6 +1,5 @@
 import { groupBy } from '@wrenchbook/domain/values/groupBy.js';
 import { compareByCreation } from '@wrenchbook/domain/values/sorting.js';
-import { listCompletionBlockers } from '@wrenchbook/domain/workOrders/completion.js';
 
 /** The field that holds the tasks or questions of each kind of template. */
 export const TEMPLATE_ITEM_FIELDS = { checklistTemplate: 'items', questionnaireTemplate: 'questions' };
@@ -12,20 +11,4 @@ export function groupTasksByChecklist(tasks) {
   );
   const groups = groupBy(sortedTasks, (task) => task.checklistName);
   return [...groups].map(([name, checklistTasks]) => ({ name, tasks: checklistTasks }));
-}
-
-/** Returns the argument of `listCompletionBlockers`. */
-export function selectCompletionRows(database, workOrderId) {
-  return {
-    workOrder: database.getRow('workOrder', workOrderId),
-    laborEntries: database.listRows('laborEntry', { workOrderId }),
-    tasks: database.listRows('workOrderTask', { workOrderId }),
-    responses: database.listRows('questionnaireResponse', { workOrderId }),
-    customFieldDefs: database.listRows('customFieldDef', { entity: 'workOrder' }),
-  };
-}
-
-/** Returns what blocks the completion of a work order at this moment, counting saves that have not rendered yet. */
-export function readCompletionBlockers(database, workOrderId) {
-  return listCompletionBlockers(selectCompletionRows(database, workOrderId));
 }

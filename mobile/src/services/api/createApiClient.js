@@ -36,7 +36,7 @@ export function createApiClient({ serverUrl, token, timeoutMs, onUnauthenticated
     }
   }
 
-  async function request(config) {
+  async function requestJson(config) {
     const { status, data } = await sendRequest(config);
     // A Wi-Fi sign-in page answers every request with 200 and HTML.
     if (status === 200 && typeof data !== 'object') throw createUnreachableError(`${config.url} did not return JSON`);
@@ -44,7 +44,7 @@ export function createApiClient({ serverUrl, token, timeoutMs, onUnauthenticated
   }
 
   /** Stores the response at `path` through the `files` adapter, which streams it to disk. Returns the file's URI. */
-  async function download(url, { params, files, path }) {
+  async function downloadFile(url, { params, files, path }) {
     try {
       return await files.downloadFile({ uri: http.getUri({ url, params }), headers }, path);
     } catch (downloadError) {
@@ -55,13 +55,13 @@ export function createApiClient({ serverUrl, token, timeoutMs, onUnauthenticated
   }
 
   return {
-    get: (url, params) => request({ url, params }),
-    post: (url, data) => request({ method: 'POST', url, data: data ?? {} }),
-    patch: (url, data) => request({ method: 'PATCH', url, data }),
-    delete: (url) => request({ method: 'DELETE', url }),
+    get: (url, params) => requestJson({ url, params }),
+    post: (url, data) => requestJson({ method: 'POST', url, data: data ?? {} }),
+    patch: (url, data) => requestJson({ method: 'PATCH', url, data }),
+    delete: (url) => requestJson({ method: 'DELETE', url }),
 
     upload: (url, form, { params, signal, onProgress } = {}) =>
-      request({
+      requestJson({
         method: 'POST',
         url,
         params,
@@ -72,7 +72,7 @@ export function createApiClient({ serverUrl, token, timeoutMs, onUnauthenticated
         onUploadProgress: (event) => onProgress?.(event.progress ?? 0),
       }),
 
-    download,
+    downloadFile,
 
     /** Aborts running and later requests, so that no response arrives after the account has changed. */
     close() {

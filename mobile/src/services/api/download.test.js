@@ -4,7 +4,7 @@ import { createApiClient } from './createApiClient.js';
 function downloadWithFailure(nativeMessage, { freeBytes = 1e9, onUnauthenticated } = {}) {
   const api = createApiClient({ serverUrl: 'https://service.example.com', token: 'token', onUnauthenticated });
   const files = { downloadFile: () => Promise.reject(normalizeDownloadError(new Error(nativeMessage), freeBytes)) };
-  return api.download('/report.pdf', { files, path: 'report.pdf' });
+  return api.downloadFile('/report.pdf', { files, path: 'report.pdf' });
 }
 
 test.each([

@@ -1,6 +1,6 @@
 import * as SecureStore from 'expo-secure-store';
 
-// Readable while the phone is locked in a pocket, and never restored onto another device.
+// Readable after the first unlock, and never restored onto another device.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const deviceSecureStorage = {

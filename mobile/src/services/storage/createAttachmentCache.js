@@ -35,7 +35,7 @@ export function createAttachmentCache({ api, syncClient, downloadDirectory }, fi
       return files.findFileUri(path);
     }
     const params = size === 'thumbnail' ? { size } : {};
-    return api.download(getFileUrl(attachment.id), { params, files, path });
+    return api.downloadFile(getFileUrl(attachment.id), { params, files, path });
   }
 
   return {

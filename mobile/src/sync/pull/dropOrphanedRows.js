@@ -5,7 +5,7 @@ import { isOpen } from '@wrenchbook/domain/workOrders/workOrderValues.js';
 export function dropOrphanedRows(changes, rowCache, role) {
   const listRows = (entity, filter = {}) => changes.overlayRows(entity, filter, rowCache.listRows(entity, filter));
 
-  function keepOnly(entity, rows, field, keptValues) {
+  function deleteUnreferencedRows(entity, rows, field, keptValues) {
     const keptSet = new Set(keptValues);
     for (const row of rows) {
       if (!keptSet.has(row[field])) changes.setRow(entity, row.id, null);
@@ -16,14 +16,19 @@ export function dropOrphanedRows(changes, rowCache, role) {
     const equipmentIds = listRows('workOrder')
       .filter(isOpen)
       .map((workOrder) => workOrder.equipmentId);
-    keepOnly('equipmentHistory', listRows('equipmentHistory'), 'id', equipmentIds);
+    deleteUnreferencedRows('equipmentHistory', listRows('equipmentHistory'), 'id', equipmentIds);
   }
 
   if (role === 'subcontractor') {
     const listNamedIds = (field) => listRows('workOrder').map((workOrder) => workOrder[field]);
     for (const [entity, field] of Object.entries(WORK_ORDER_CONTEXT_FIELDS)) {
-      keepOnly(entity, listRows(entity), 'id', listNamedIds(field));
+      deleteUnreferencedRows(entity, listRows(entity), 'id', listNamedIds(field));
     }
-    keepOnly('attachment', listRows('attachment', { ownerType: 'equipment' }), 'ownerId', listNamedIds('equipmentId'));
+    deleteUnreferencedRows(
+      'attachment',
+      listRows('attachment', { ownerType: 'equipment' }),
+      'ownerId',
+      listNamedIds('equipmentId'),
+    );
   }
 }

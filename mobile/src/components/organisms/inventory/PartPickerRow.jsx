@@ -3,7 +3,7 @@ import { useOnHand } from '#hooks/inventory/useInventory.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 import { QuantityRow } from './QuantityRow.jsx';
 
-/** A row of the PartPicker, with the stock of `part` in `warehouse`, or in all warehouses without one. */
+/** A row of the PartPickerScreen, with the stock of `part` in `warehouse`, or in all warehouses without one. */
 export function PartPickerRow({ form, part, warehouse, initialQuantity, children }) {
   const { formatOnHand } = usePartFormatters();
   const onHand = useOnHand(part.id, warehouse?.id);

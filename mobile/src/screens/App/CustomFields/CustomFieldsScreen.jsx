@@ -11,7 +11,7 @@ import { ScrollContent } from '#components/organisms/ScrollContent.jsx';
 import { useRemovalActions } from '#components/organisms/useRemovalActions.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useRows } from '#hooks/useRows.js';
-import { sortByText } from '#repositories/search.js';
+import { sortByText } from '#repositories/sortByText.js';
 import { CustomFieldSheet } from './CustomFieldSheet.jsx';
 import { EntityFieldsSection } from './EntityFieldsSection.jsx';
 

@@ -6,7 +6,7 @@ import { SegmentedControl } from '#components/molecules/SegmentedControl.jsx';
 import { RecordList } from '#components/organisms/RecordList.jsx';
 import { Screen } from '#components/organisms/Screen.jsx';
 import { useRows } from '#hooks/useRows.js';
-import { sortByText } from '#repositories/search.js';
+import { sortByText } from '#repositories/sortByText.js';
 import { TemplateCard } from './TemplateCard.jsx';
 
 const ICONS = { checklistTemplate: 'format-list-checks', questionnaireTemplate: 'message-question-outline' };

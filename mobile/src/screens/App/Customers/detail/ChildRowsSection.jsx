@@ -4,7 +4,7 @@ import { Section } from '#components/molecules/Section.jsx';
 import { usePagedRows } from '#components/molecules/usePagedRows.jsx';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useCurrentUser, useRows } from '#hooks/useRows.js';
-import { sortByText } from '#repositories/search.js';
+import { sortByText } from '#repositories/sortByText.js';
 
 const FIRST_ROW_COUNT = 5;
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Section } from '#components/molecules/Section.jsx';
 import { getWarehouseIcon } from '#components/organisms/inventory/getWarehouseIcon.js';
 import { useCurrentUser, useRows, useRowsByIds } from '#hooks/useRows.js';
-import { sortByText } from '#repositories/search.js';
+import { sortByText } from '#repositories/sortByText.js';
 import { StockRow } from '../stock/StockRow.jsx';
 
 /** What each warehouse holds of `part`, the user's own first. */

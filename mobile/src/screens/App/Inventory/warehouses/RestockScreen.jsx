@@ -1,7 +1,7 @@
 import { buildCreate } from '@wrenchbook/domain/mutations/buildMutations.js';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PartPicker } from '#components/organisms/inventory/PartPicker.jsx';
+import { PartPickerScreen } from '#components/organisms/inventory/PartPickerScreen.jsx';
 import { PartPickerRow } from '#components/organisms/inventory/PartPickerRow.jsx';
 import { ShortageWarning } from '#components/organisms/inventory/ShortageWarning.jsx';
 import { WarehouseSelector } from '#components/organisms/inventory/WarehouseSelector.jsx';
@@ -51,7 +51,7 @@ export function RestockScreen({ navigation, route }) {
   );
 
   return (
-    <PartPicker
+    <PartPickerScreen
       form={form}
       title={t('restock.action')}
       subtitle={destination?.name}

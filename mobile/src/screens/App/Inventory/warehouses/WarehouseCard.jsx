@@ -5,7 +5,7 @@ import { usePartFormatters } from '#hooks/formatting/usePartFormatters.js';
 import { useStockValue } from '#hooks/inventory/useInventory.js';
 import { useRows } from '#hooks/useRows.js';
 import { joinDetails } from '#i18n/joinDetails.js';
-import { sortByText } from '#repositories/search.js';
+import { sortByText } from '#repositories/sortByText.js';
 
 export function WarehouseCard({ warehouse, isSelected, onOpen }) {
   const { t } = useTranslation('inventory');

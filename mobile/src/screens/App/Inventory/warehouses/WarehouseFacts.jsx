@@ -8,7 +8,7 @@ import { usePartFormatters } from '#hooks/formatting/usePartFormatters.js';
 import { useStockValue } from '#hooks/inventory/useInventory.js';
 import { useOverlay } from '#hooks/useOverlay.js';
 import { useCurrentUser, useRows } from '#hooks/useRows.js';
-import { sortByText } from '#repositories/search.js';
+import { sortByText } from '#repositories/sortByText.js';
 import { DefaultUsersSheet } from './DefaultUsersSheet.jsx';
 
 export function WarehouseFacts({ warehouse }) {

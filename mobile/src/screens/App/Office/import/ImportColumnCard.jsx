@@ -30,7 +30,7 @@ export function ImportColumnCard({ column, summary: { columns, fields }, onColum
 
   const setField = (fieldName, options) => onColumnsChange(setColumnField(columns, header, fieldName, options));
 
-  function askToReplaceOrJoin(fieldName) {
+  function showMappingConflictMenu(fieldName) {
     showOverlay(MenuSheet, {
       title: t('import.takenTitle', { label: getLabel(fieldName) }),
       message: describeOtherColumns(fieldName),
@@ -53,7 +53,7 @@ export function ImportColumnCard({ column, summary: { columns, fields }, onColum
       selectedValue: column.field,
     });
     if (!fieldName || fieldName === column.field) return;
-    if (describeOtherColumns(fieldName)) askToReplaceOrJoin(fieldName);
+    if (describeOtherColumns(fieldName)) showMappingConflictMenu(fieldName);
     else setField(fieldName);
   }
 

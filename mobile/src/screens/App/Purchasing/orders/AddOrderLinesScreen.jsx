@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PartPicker } from '#components/organisms/inventory/PartPicker.jsx';
+import { PartPickerScreen } from '#components/organisms/inventory/PartPickerScreen.jsx';
 import { PartPickerRow } from '#components/organisms/inventory/PartPickerRow.jsx';
 import { usePartLinesForm } from '#hooks/forms/usePartLinesForm.js';
 import { useInventoryFigures, useReorderSuggestions } from '#hooks/inventory/useInventory.js';
@@ -23,7 +23,7 @@ export function AddOrderLinesScreen({ route }) {
   const form = usePartLinesForm('purchaseOrderLine', 'qtyOrdered', { purchaseOrderId });
 
   return (
-    <PartPicker
+    <PartPickerScreen
       form={form}
       title={t('lines.add')}
       subtitle={purchaseOrder?.number}

@@ -31,7 +31,7 @@ export function usePurchaseOrderActions(purchaseOrder) {
     onPress: () => showOverlay(EmailOrderSheet, { purchaseOrder }),
   };
 
-  function chooseHowToSend() {
+  function showSendMenu() {
     const actions = [
       { ...email, hint: t('send.emailHint') },
       {
@@ -62,7 +62,7 @@ export function usePurchaseOrderActions(purchaseOrder) {
 
   return {
     addLines: { icon: 'plus', label: t('lines.add'), onPress: () => openScreen('AddOrderLines') },
-    send: { icon: 'send-outline', label: t('send.action'), isLoading, onPress: chooseHowToSend },
+    send: { icon: 'send-outline', label: t('send.action'), isLoading, onPress: showSendMenu },
     receive: { label: t('receive.title'), onPress: () => openScreen('ReceiveDelivery') },
     share: { icon: 'share-variant-outline', label: t('send.share'), isLoading, onPress: () => runSharing(sharePdf) },
     email,

@@ -18,7 +18,7 @@ import { useToast } from '#hooks/useToast.js';
 import { selectMainWarehouse } from '#repositories/inventory/warehouseDefaults.js';
 import { splitIntoSections } from '#repositories/listSections.js';
 import { listRecordOptions } from '#repositories/recordOptions.js';
-import { sortByText } from '#repositories/search.js';
+import { sortByText } from '#repositories/sortByText.js';
 import { SuggestionRow } from './SuggestionRow.jsx';
 
 const NO_SUPPLIER_SECTION_ID = 'noSupplier';

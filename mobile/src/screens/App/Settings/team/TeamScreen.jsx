@@ -11,7 +11,8 @@ import { RecordList } from '#components/organisms/RecordList.jsx';
 import { Screen } from '#components/organisms/Screen.jsx';
 import { useScrollReset } from '#hooks/lists/useScrollReset.js';
 import { useCurrentUser, useRows } from '#hooks/useRows.js';
-import { filterByQuery, sortByText } from '#repositories/search.js';
+import { filterByQuery } from '#repositories/search.js';
+import { sortByText } from '#repositories/sortByText.js';
 import { UserCard } from './UserCard.jsx';
 
 const VIEW_PREDICATES = {

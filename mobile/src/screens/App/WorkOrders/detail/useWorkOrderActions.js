@@ -12,7 +12,7 @@ import { useSave } from '#hooks/useSave.js';
 import { useSession } from '#hooks/useSession.js';
 import { useToast } from '#hooks/useToast.js';
 import { hasWaitingUpload } from '#repositories/attachments.js';
-import { readCompletionBlockers } from '#repositories/workOrders/checklists.js';
+import { readCompletionBlockers } from '#repositories/workOrders/completionBlockers.js';
 import { BlockersSheet } from './BlockersSheet.jsx';
 import { ReasonSheet } from './ReasonSheet.jsx';
 

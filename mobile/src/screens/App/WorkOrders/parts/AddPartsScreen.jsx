@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CustomFieldInputs } from '#components/organisms/CustomFieldInputs.jsx';
 import { FirstWarehousePrompt } from '#components/organisms/inventory/FirstWarehousePrompt.jsx';
-import { PartPicker } from '#components/organisms/inventory/PartPicker.jsx';
+import { PartPickerScreen } from '#components/organisms/inventory/PartPickerScreen.jsx';
 import { PartPickerRow } from '#components/organisms/inventory/PartPickerRow.jsx';
 import { ShortageWarning } from '#components/organisms/inventory/ShortageWarning.jsx';
 import { WarehouseSelector } from '#components/organisms/inventory/WarehouseSelector.jsx';
@@ -65,7 +65,7 @@ export function AddPartsScreen({ navigation, route }) {
   const chargeAction = { label: t('charge.addInstead'), variant: 'outlined', onPress: addCharge };
 
   return (
-    <PartPicker
+    <PartPickerScreen
       form={form}
       submitLabel={t('usage.submit', { count: form.enteredIds.length })}
       warehouse={warehouse}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { PartPicker } from '#components/organisms/inventory/PartPicker.jsx';
+import { PartPickerScreen } from '#components/organisms/inventory/PartPickerScreen.jsx';
 import { PartPickerRow } from '#components/organisms/inventory/PartPickerRow.jsx';
 import { usePartLinesForm } from '#hooks/forms/usePartLinesForm.js';
 import { useRow } from '#hooks/useRows.js';
@@ -12,7 +12,7 @@ export function PlanPartsScreen({ route }) {
   const form = usePartLinesForm('plannedPart', 'qty', { workOrderId });
 
   return (
-    <PartPicker
+    <PartPickerScreen
       form={form}
       title={t('planned.add')}
       subtitle={workOrder?.number}

@@ -19,7 +19,7 @@ import { FirstPartPrompt } from './FirstPartPrompt.jsx';
  * The parts of `suggestedIds`, which must keep its identity between renders, come first, under `suggestedTitle`;
  * then those that `warehouse` holds. `renderPart(part)` returns a PartPickerRow.
  */
-export function PartPicker({
+export function PartPickerScreen({
   form,
   submitLabel,
   warehouse,

@@ -1,4 +1,4 @@
-import { sortByText } from './search.js';
+import { sortByText } from './sortByText.js';
 
 const sortTexts = (texts) => sortByText(texts, (text) => text);
 
