@@ -116,7 +116,9 @@ test.each([
     await admin.update('work-orders', workOrder.id, fields);
     await screen.findAllByText(text, { includeHiddenElements: true });
 
-    await press('Save', '1 change needs attention');
+    await press('Save');
+    await screen.findByText(/Your entry is kept under Needs attention/);
+    await press('1 change needs attention');
 
     expect(await screen.findByText(/Gate code 4411/)).toBeOnTheScreen();
   },

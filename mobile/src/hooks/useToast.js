@@ -29,5 +29,6 @@ export function useToast() {
     showSuccess: (message, action) => presentToast('success', message, action),
     showErrorMessage: (message) => presentToast('error', message),
     showError,
+    showLateWorkError: () => presentToast('error', t('sync:lateWork')),
   };
 }

@@ -47,6 +47,20 @@ export function createLocalWriter({ database, queue, getNow, onChange }) {
     });
   }
 
+  /**
+   * Validates, applies and stores `inputs`, all or none, and throws the DomainError of the first that fails.
+   * Late work is stored without being applied, which the resolved `{ isLate }` reports.
+   */
+  async function save(inputs) {
+    let isLate = false;
+    function isErrorIgnored(error, mutation) {
+      isLate = isLateWork(error, mutation);
+      return isLate;
+    }
+    await saveInputs(inputs, { isErrorIgnored });
+    return { isLate };
+  }
+
   function appendRetry(entry, fields, options) {
     const retries = [buildRetry(entry.mutation, fields)].filter((retry) => !isEmptyUpdate(retry));
     return appendSave(retries, { replacedEntry: entry, ...options });
@@ -96,8 +110,7 @@ export function createLocalWriter({ database, queue, getNow, onChange }) {
   }
 
   return {
-    /** Validates, applies and stores `inputs`, all or none. Throws the first DomainError, except for late work. */
-    save: (inputs) => saveInputs(inputs, { isErrorIgnored: isLateWork }),
+    save,
     /** Like `save`, but leaves a refusal by the rules to the server. */
     saveUnchecked: (inputs) => saveInputs(inputs, { isErrorIgnored: () => true }),
     rebase: (pull) => runWithLock(() => rebase(pull)),

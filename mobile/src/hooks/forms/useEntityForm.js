@@ -5,6 +5,7 @@ import { createId } from '@wrenchbook/domain/values/ids.js';
 import { useRef, useState } from 'react';
 import { useCurrentUser } from '../useRows.js';
 import { useSession } from '../useSession.js';
+import { useToast } from '../useToast.js';
 import { buildCustomFieldSchemas } from './buildCustomFieldSchemas.js';
 import { useCustomFieldDefinitions } from './useCustomFieldDefinitions.js';
 import { useForm } from './useForm.js';
@@ -29,6 +30,7 @@ export function useEntityForm({
 }) {
   const { syncClient } = useSession();
   const { role } = useCurrentUser();
+  const { showLateWorkError } = useToast();
   // The edit is based on the row as the user first saw it, so only the fields that the user changed are written.
   const [baseRow] = useState(row);
   const [rowId] = useState(() => row?.id ?? createId());
@@ -53,9 +55,11 @@ export function useEntityForm({
     if (isSavedRef.current) return;
     const fields = mapNames((name) => values[name]);
     const mutation = baseRow ? buildUpdate(entity, baseRow, fields) : buildCreate(entity, fields, rowId);
-    await syncClient.save(extendSave?.(mutation, values) ?? [mutation]);
+    const { isLate } = await syncClient.save(extendSave?.(mutation, values) ?? [mutation]);
     isSavedRef.current = true;
     await onSaved?.(rowId);
+    // This comes last, so that it replaces any confirmation that `onSaved` shows.
+    if (isLate) showLateWorkError();
   }
 
   const form = useForm({ initialValues: startValues, schemas: getSchemas, onSubmit: handleSubmit });

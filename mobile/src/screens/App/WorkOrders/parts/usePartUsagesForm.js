@@ -14,7 +14,7 @@ const getUsagePath = (partId, path) => `usages.${partId}.${path}`;
 export function usePartUsagesForm({ workOrderId, plannedPartId, warehouse, onSaved }) {
   const { t } = useTranslation('inventory');
   const { syncClient } = useSession();
-  const { showSuccess } = useToast();
+  const { showSuccess, showLateWorkError } = useToast();
   const plannedPart = useRow('plannedPart', plannedPartId);
   const customFieldDefinitions = useCustomFieldDefinitions('partUsage');
 
@@ -27,8 +27,9 @@ export function usePartUsagesForm({ workOrderId, plannedPartId, warehouse, onSav
     if (!warehouse) throw createRequiredError('warehouseId');
     const buildUsage = ({ id, quantity }) =>
       buildCreate('partUsage', { workOrderId, warehouseId: warehouse.id, partId: id, quantity, ...usages?.[id] });
-    await syncClient.save(rows.map(buildUsage));
-    showSuccess(t('usage.added', { count: rows.length }));
+    const { isLate } = await syncClient.save(rows.map(buildUsage));
+    if (isLate) showLateWorkError();
+    else showSuccess(t('usage.added', { count: rows.length }));
     onSaved();
   }
 
