@@ -30,6 +30,7 @@ export function SignatureFormScreen({ workOrder, onSaved }) {
   const contact = useRow('contact', workOrder.contactId);
   const laborEntries = useRows('laborEntry', { workOrderId });
   const partUsages = useRows('partUsage', { workOrderId });
+  const [digests] = useState(() => calculateWorkDigests({ laborEntries, partUsages }));
   const [strokes, setStrokes] = useState([]);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const isSavedRef = useRef(false);
@@ -39,7 +40,6 @@ export function SignatureFormScreen({ workOrder, onSaved }) {
     if (isSavedRef.current) return;
     const bytes = encodeSignature(strokes);
     const file = { uri: await files.writeTemporaryFile(bytes), mime: 'image/png', sizeBytes: bytes.length };
-    const digests = calculateWorkDigests({ laborEntries, partUsages });
     await syncClient.addUpload(file, { ...SIGNATURE_FIELDS, ...digests, ownerId: workOrderId, signerName });
     isSavedRef.current = true;
     onSaved();

@@ -1,4 +1,5 @@
 import { getWorkOrderTitle } from '@wrenchbook/domain/workOrders/workOrderValues.js';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '#components/atoms/AppText.jsx';
 import { Column } from '#components/atoms/Column.jsx';
@@ -9,12 +10,12 @@ import { useCustomerView } from '#hooks/workOrders/useCustomerView.js';
 import { SummaryLine } from './SummaryLine.jsx';
 import { WorkDetails } from './WorkDetails.jsx';
 
-/** What the customer signs for. */
+/** What the customer signs for. It keeps its first state, so that no pull changes it during signing. */
 export function WorkSummary({ workOrder }) {
   const { t } = useTranslation('signature');
   const { formatHours } = useFormatters();
   const { formatPartQuantity } = usePartFormatters();
-  const view = useCustomerView(workOrder.id);
+  const [view] = useState(useCustomerView(workOrder.id));
   const descriptions = view.labor.map((entry) => entry.description).filter(Boolean);
 
   return (
