@@ -18,9 +18,9 @@ export function Stepper({ label, value, onChange, max, hasError = false }) {
   const { fontScale } = useWindowDimensions();
   const decimalInput = useDecimalInput(value, onChange);
   const current = parseTypedQuantity(String(value ?? ''));
-  const [isFocused, setIsFocused] = useState(false);
+  const [lengthAtFocus, setLengthAtFocus] = useState(null);
   // Android selects all text at a focused input's first layout change, so the width must not change during typing.
-  const isWide = isFocused || decimalInput.value.length * fontScale > 4;
+  const isWide = (lengthAtFocus ?? decimalInput.value.length) * fontScale > 4;
 
   function handleStep(difference) {
     const next = current.plus(difference);
@@ -44,8 +44,8 @@ export function Stepper({ label, value, onChange, max, hasError = false }) {
         keyboardType="decimal-pad"
         selectTextOnFocus
         maxLength={12}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+        onFocus={() => setLengthAtFocus(decimalInput.value.length)}
+        onBlur={() => setLengthAtFocus(null)}
         style={[styles.input, isWide && styles.wideInput]}
       />
       <IconButton

@@ -23,7 +23,7 @@ export function CustomersScreen({ navigation }) {
   const [isArchiveView, setIsArchiveView] = useState(false);
   const { items, hasQuery, activeCount, archivedCount } = useCustomerList({ query, isArchiveView });
   const listRef = useScrollReset(`${isArchiveView} ${query}`);
-  const { selectedId, openRow } = useListSelection('Customer', 'customerId');
+  const { selectedId, openRow } = useListSelection('Customer', 'customer');
   const selectedCustomer = useRow('customer', selectedId);
   const newLabel = t('common:createRecord.customer');
   const openForm = () => navigation.navigate('CustomerForm');

@@ -41,10 +41,10 @@ export function InventoryScreen({ navigation, route }) {
   const { t } = useTranslation('inventory');
   const [queriesByView, setQueriesByView] = useState({});
   const selectionsByView = {
-    parts: useListSelection('Part', 'partId', { isVisible: view === 'parts' }),
-    orders: useListSelection('PurchaseOrder', 'purchaseOrderId', { isVisible: view === 'orders' }),
-    warehouses: useListSelection('Warehouse', 'warehouseId', { isVisible: view === 'warehouses' }),
-    suppliers: useListSelection('Supplier', 'supplierId', { isVisible: view === 'suppliers' }),
+    parts: useListSelection('Part', 'part', { isVisible: view === 'parts' }),
+    orders: useListSelection('PurchaseOrder', 'purchaseOrder', { isVisible: view === 'orders' }),
+    warehouses: useListSelection('Warehouse', 'warehouse', { isVisible: view === 'warehouses' }),
+    suppliers: useListSelection('Supplier', 'supplier', { isVisible: view === 'suppliers' }),
   };
 
   const { icon, List, renderDetail } = VIEWS[view];

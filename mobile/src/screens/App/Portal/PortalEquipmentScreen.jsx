@@ -17,7 +17,7 @@ export function PortalEquipmentScreen() {
   const company = useCompany();
   const [query, setQuery] = useState('');
   const { items, hasQuery } = useEquipmentList({ query });
-  const { selectedId, openRow } = useListSelection('Equipment', 'equipmentId');
+  const { selectedId, openRow } = useListSelection('Equipment', 'equipment');
   const newRequestAction = useNewWorkAction();
 
   const emptyState = hasQuery ? (

@@ -21,7 +21,7 @@ export function RequestsScreen() {
   const newRequestAction = useNewWorkAction();
   const workOrders = useRows('workOrder');
   const { openRequests, finishedRequests } = useMemo(() => partitionRequests(workOrders), [workOrders]);
-  const { selectedId, openRow } = useListSelection('WorkOrder', 'workOrderId');
+  const { selectedId, openRow } = useListSelection('WorkOrder', 'workOrder');
 
   const renderCard = (workOrder) => (
     <RequestCard workOrder={workOrder} isSelected={workOrder.id === selectedId} onPress={() => openRow(workOrder.id)} />

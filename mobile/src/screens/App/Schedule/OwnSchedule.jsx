@@ -29,7 +29,7 @@ export function OwnSchedule({ dateProps }) {
   const user = useCurrentUser();
   const users = useRows('user');
   const schedule = { visits: useVisits(), date, now: useNow() };
-  const { selectedId, openRow } = useListSelection('WorkOrder', 'workOrderId');
+  const { selectedId, openRow } = useListSelection('WorkOrder', 'workOrder');
   const actions = useVisitActions(date, openRow);
   const day = buildTechnicianDay(user, schedule);
   const colleagueDays = isEmployee(user.role)

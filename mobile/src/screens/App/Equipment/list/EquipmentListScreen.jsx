@@ -24,7 +24,7 @@ export function EquipmentListScreen({ navigation }) {
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState(DEFAULT_FILTER);
   const { items, hasQuery } = useEquipmentList({ query, ...filter });
-  const { selectedId, openRow } = useListSelection('Equipment', 'equipmentId');
+  const { selectedId, openRow } = useListSelection('Equipment', 'equipment');
   const hasEquipment = useRows('equipment').length > 0;
   const newAction = canWrite(role, 'equipment', 'create') && {
     icon: 'plus',

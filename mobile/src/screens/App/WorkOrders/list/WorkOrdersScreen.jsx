@@ -33,7 +33,7 @@ export function WorkOrdersScreen({ navigation }) {
   const [query, setQuery] = useState('');
   const { items, workOrders, isSearching, olderPages } = useWorkOrderList({ view, filter, query });
   const listRef = useScrollReset(JSON.stringify([view, filter, query]));
-  const { selectedId, openRow } = useListSelection('WorkOrder', 'workOrderId');
+  const { selectedId, openRow } = useListSelection('WorkOrder', 'workOrder');
 
   if (isOffice(role) && workOrders.length === 0 && company.nextWoNumber === 1) {
     return (
