@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { DecimalField } from '#components/molecules/fields/DecimalField.jsx';
 import { FieldRow } from '#components/molecules/fields/FieldRow.jsx';
 import { TextField } from '#components/molecules/fields/TextField.jsx';
+import { InlineMessage } from '#components/molecules/InlineMessage.jsx';
 import { FormScreen } from '#components/organisms/FormScreen.jsx';
 import { useEntityForm } from '#hooks/forms/useEntityForm.js';
 import { useCompany, useRow } from '#hooks/useRows.js';
@@ -20,9 +21,10 @@ export function CustomerFormScreen({ navigation, route }) {
     row: customer,
     fieldNames: FIELD_NAMES,
     initialValues: customer ? {} : { defaultRate, currency },
-    getRequiredFields: getRequiredCoordinates,
+    getRequiredFields: (values) => ['defaultRate', 'currency', ...getRequiredCoordinates(values)],
     onSaved: (customerId) => (customer ? navigation.goBack() : navigation.replace('Customer', { customerId })),
   });
+  const isCurrencyChanged = Boolean(customer) && form.values.currency.toUpperCase() !== customer.currency;
 
   return (
     <FormScreen form={form} title={t(customer ? 'editTitle' : 'common:createRecord.customer')}>
@@ -36,6 +38,7 @@ export function CustomerFormScreen({ navigation, route }) {
           <TextField kind="code" maxLength={3} {...form.getField('currency')} />
         </FieldRow>
       )}
+      {isCurrencyChanged && <InlineMessage tone="warning" message={t('currencyWarning')} />}
       <TextField kind="multiline" hint={t('notesHint')} {...form.getField('notes')} />
       <CoordinateFields form={form} />
     </FormScreen>

@@ -32,7 +32,7 @@ export function ContactSheet({ customerId, contact, onClose }) {
           {...form.getField('branchId')}
         />
       )}
-      <SwitchField hint={t('contact.primaryHint')} {...form.getField('isPrimary')} />
+      {!contact?.archivedAt && <SwitchField hint={t('contact.primaryHint')} {...form.getField('isPrimary')} />}
     </FormSheet>
   );
 }

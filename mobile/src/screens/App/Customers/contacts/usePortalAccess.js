@@ -19,7 +19,6 @@ export function usePortalAccess(contact) {
   const save = useSave();
   const showOverlay = useOverlay();
   const linkedUser = useRow('user', isOffice(role) ? contact.portalUserId : null);
-  const canInvite = role === 'admin';
   const { name } = contact;
 
   const sendInvitation = (userId) => showOverlay(InvitationSheet, { userId });
@@ -53,7 +52,7 @@ export function usePortalAccess(contact) {
 
   const inviteAction = {
     icon: 'email-fast-outline',
-    label: t('portal.inviteAgain'),
+    label: t(role === 'admin' ? 'portal.inviteAgain' : 'portal.showSignInSteps'),
     onPress: () => sendInvitation(linkedUser.id),
   };
   const revokeAction = {
@@ -63,5 +62,5 @@ export function usePortalAccess(contact) {
     isDestructive: true,
     onPress: revokeAccess,
   };
-  return { portalUser: linkedUser, actions: [canInvite && !linkedUser.firstSignedInAt && inviteAction, revokeAction] };
+  return { portalUser: linkedUser, actions: [!linkedUser.firstSignedInAt && inviteAction, revokeAction] };
 }
