@@ -120,6 +120,18 @@ describe('portal access', () => {
 });
 
 describe('hours banks and billing', () => {
+  test("a new bank's hours are a top-up, which can be corrected", async () => {
+    const { admin } = await setUpCustomer();
+    await openCustomer(admin);
+
+    await press(/hours bank/i);
+    await type(/^Hours/, '12,5');
+    await press('Save');
+
+    await waitForRows(admin, 'hours-bank-top-ups', [{ hours: '12.50' }]);
+    expect(await admin.list('hours-banks')).toMatchObject([{ purchasedHours: '12.50' }]);
+  });
+
   test('a top-up made offline raises the balance', async () => {
     const { admin, customerId } = await setUpCustomer();
     await admin.create('hours-banks', { customerId, purchasedHours: 10 });

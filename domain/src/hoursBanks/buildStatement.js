@@ -21,7 +21,8 @@ export function buildStatement(bank, topUps, laborEntries) {
   ].sort((first, second) => compareStrings(first.instant, second.instant) || compareStrings(first.id, second.id));
 
   let balance = new Big(0);
-  const lines = [opening, ...movements].map((line) => {
+  const hasOpeningLine = openingHours.gt(0) || topUps.length === 0;
+  const lines = (hasOpeningLine ? [opening, ...movements] : movements).map((line) => {
     balance = balance.plus(line.hours);
     return { ...line, hours: serializeHours(line.hours), balance: serializeHours(balance) };
   });
