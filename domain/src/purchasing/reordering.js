@@ -37,7 +37,8 @@ export function listReorderSuggestions(
     };
   }
 
-  return parts.filter((part) => !part.archivedAt && figuresByPartId.get(part.id).toOrder !== '0').map(buildSuggestion);
+  const isToOrder = (part) => !part.archivedAt && (figuresByPartId.get(part.id)?.toOrder ?? '0') !== '0';
+  return parts.filter(isToOrder).map(buildSuggestion);
 }
 
 /**

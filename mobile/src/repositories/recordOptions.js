@@ -23,6 +23,12 @@ export function getRecordTitle(entity, row) {
   return TITLE_GETTERS[entity]?.(row) ?? row.name ?? row.title ?? row.label ?? row.number ?? null;
 }
 
+function getOptionSearchText(database, entity, row) {
+  const supplierParts = entity === 'part' ? database.listRows('supplierPart', { partId: row.id }) : [];
+  const supplierTexts = supplierParts.map((supplierPart) => getSearchText('supplierPart', supplierPart));
+  return [getSearchText(entity, row), ...supplierTexts].join(' ');
+}
+
 /** Returns picker options for the unarchived rows of `entity` that match `filter` and `isSelectable`. */
 export function listRecordOptions(database, entity, filter, isSelectable = () => true) {
   const options = database
@@ -32,7 +38,7 @@ export function listRecordOptions(database, entity, filter, isSelectable = () =>
       value: row.id,
       title: getRecordTitle(entity, row),
       subtitle: SUBTITLE_GETTERS[entity]?.(row, database),
-      searchText: getSearchText(entity, row),
+      searchText: getOptionSearchText(database, entity, row),
     }));
   return sortByText(options, (option) => option.title);
 }

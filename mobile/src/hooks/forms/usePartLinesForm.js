@@ -13,9 +13,10 @@ export function usePartLinesForm(entity, quantityField, parentFields) {
   const { syncClient } = useSession();
   const navigation = useNavigation();
   const lines = useRows(entity, parentFields);
+  const findLine = (partId) => lines.find((line) => line.partId === partId);
 
   function buildMutation({ id, quantity }) {
-    const line = lines.find(({ partId }) => partId === id);
+    const line = findLine(id);
     if (!line) return buildCreate(entity, { ...parentFields, partId: id, [quantityField]: quantity });
 
     const total = sumDecimals([line[quantityField], quantity]);
@@ -27,5 +28,6 @@ export function usePartLinesForm(entity, quantityField, parentFields) {
     navigation.goBack();
   }
 
-  return useQuantitiesForm({ onSubmit: handleSubmit });
+  const form = useQuantitiesForm({ onSubmit: handleSubmit });
+  return { ...form, getSavedQuantity: (partId) => findLine(partId)?.[quantityField] };
 }

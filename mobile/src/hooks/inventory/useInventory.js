@@ -31,7 +31,7 @@ export function usePartFigures(partId) {
   return useInventoryFigures(useRowsByIds('part', [partId]), { partId }).get(partId);
 }
 
-/** `figuresByPartId` must cover every part. */
+/** Returns the suggestions for the parts in `figuresByPartId`. */
 export function useReorderSuggestions(figuresByPartId) {
   const parts = useRows('part');
   const suppliers = useRows('supplier');

@@ -64,7 +64,7 @@ export function PartPickerScreen({
     return isOwnTruck ? t('section.ownTruck') : t('section.warehouse', { name: warehouse.name });
   }
 
-  const openPartForm = () => navigation.navigate('PartForm', { initialName: query.trim(), isForPicker: true });
+  const openPartForm = () => navigation.navigate('PartForm', { searchedText: query.trim(), isForPicker: true });
   const createAction = canWrite(role, 'part', 'create') && {
     label: t('parts.new'),
     variant: 'outlined',

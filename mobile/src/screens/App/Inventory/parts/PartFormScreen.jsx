@@ -8,18 +8,20 @@ import { FormScreen } from '#components/organisms/FormScreen.jsx';
 import { useEntityForm } from '#hooks/forms/useEntityForm.js';
 import { useCompany, useRow } from '#hooks/useRows.js';
 
+// The lengths of EAN, UPC and ITF-14 codes.
+const BARCODE_PATTERN = /^\d{8,14}$/;
 const FIELD_NAMES = ['name', 'sku', 'unit', 'minQty', 'cost', 'price', 'preferredSupplierId', 'barcode'];
 
-/** Edits the part `partId`, or creates one named `initialName`. A new part opens, unless it `isForPicker`. */
+/** Edits the part `partId`, or creates one named `searchedText`. A new part opens, unless it `isForPicker`. */
 export function PartFormScreen({ navigation, route }) {
-  const { partId, initialName, isForPicker } = route.params ?? {};
+  const { partId, searchedText, isForPicker } = route.params ?? {};
   const { t } = useTranslation('inventory');
   const { currency } = useCompany();
   const form = useEntityForm({
     entity: 'part',
     row: useRow('part', partId),
     fieldNames: FIELD_NAMES,
-    initialValues: initialName ? { name: initialName } : {},
+    initialValues: searchedText ? { [BARCODE_PATTERN.test(searchedText) ? 'barcode' : 'name']: searchedText } : {},
     onSaved: (id) => (partId || isForPicker ? navigation.goBack() : navigation.replace('Part', { partId: id })),
   });
 

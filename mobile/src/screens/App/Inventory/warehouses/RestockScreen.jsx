@@ -23,10 +23,11 @@ export function RestockScreen({ navigation, route }) {
   const destinationStocks = useRows('stock', { warehouseId: destinationWarehouseId });
   const [chosenSourceId, setChosenSourceId] = useState(null);
   const source = useRow('warehouse', chosenSourceId) ?? selectCounterpartWarehouse(warehouses, destinationWarehouseId);
-  const suggestedIds = useMemo(
-    () => destinationStocks.filter(({ onHand }) => Number(onHand) <= 0).map(({ partId }) => partId),
-    [destinationStocks],
-  );
+  const suggestedIds = useMemo(() => {
+    const isArchived = (partId) => syncClient.database.getRow('part', partId)?.archivedAt;
+    const depletedStocks = destinationStocks.filter(({ onHand, partId }) => Number(onHand) <= 0 && !isArchived(partId));
+    return depletedStocks.map(({ partId }) => partId);
+  }, [syncClient, destinationStocks]);
 
   async function handleSubmit(rows) {
     const transfer = { kind: 'transfer', warehouseId: source?.id, destinationWarehouseId };

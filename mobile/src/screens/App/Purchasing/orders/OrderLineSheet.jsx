@@ -15,6 +15,7 @@ export function OrderLineSheet({ line, part, numbers, onClose }) {
     entity: 'purchaseOrderLine',
     row: line,
     fieldNames: ['qtyOrdered', 'unitCost'],
+    getRequiredFields: () => ['unitCost'],
     onSaved: onClose,
   });
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { TextField } from '#components/molecules/fields/TextField.jsx';
 import { FormScreen } from '#components/organisms/FormScreen.jsx';
 import { useEntityForm } from '#hooks/forms/useEntityForm.js';
-import { usePartFigures } from '#hooks/inventory/useInventory.js';
-import { useRow } from '#hooks/useRows.js';
+import { useInventoryFigures, useReorderSuggestions } from '#hooks/inventory/useInventory.js';
+import { useRow, useRowsByIds } from '#hooks/useRows.js';
 import { useSession } from '#hooks/useSession.js';
 import { getNewPurchaseOrderValues } from '#repositories/inventory/purchaseOrderList.js';
 import { DraftFields } from './DraftFields.jsx';
@@ -18,10 +18,10 @@ export function PurchaseOrderFormScreen({ navigation, route }) {
   const { database } = useSession().syncClient;
   const purchaseOrder = useRow('purchaseOrder', purchaseOrderId);
   const part = useRow('part', partId);
-  const figures = usePartFigures(partId);
+  const [suggestion] = useReorderSuggestions(useInventoryFigures(useRowsByIds('part', [partId]), { partId }));
 
   function addFirstLine(mutation) {
-    const qtyOrdered = figures.toOrder === '0' ? '1' : figures.toOrder;
+    const qtyOrdered = Number(suggestion?.suggestedQty) > 0 ? suggestion.suggestedQty : '1';
     return [mutation, buildCreate('purchaseOrderLine', { purchaseOrderId: mutation.rowId, partId, qtyOrdered })];
   }
 

@@ -23,16 +23,17 @@ export function ExtraChargeSheet({ charge, workOrderId, onClose }) {
     onSaved: onClose,
   });
 
-  /** The part's name and price fill the fields that are still empty. */
+  /** The part's name and price fill the fields that are empty or still hold the previous part's. */
   function handlePartChange(partId) {
     const part = database.getRow('part', partId);
     if (!part) return form.setValues({ partId });
 
     const { description, unitPrice } = form.values;
+    const previousPart = database.getRow('part', form.values.partId);
     form.setValues({
       partId,
-      description: description || part.name,
-      unitPrice: Number(unitPrice) === 0 ? part.price : unitPrice,
+      description: !description || description === previousPart?.name ? part.name : description,
+      unitPrice: Number(unitPrice) === 0 || unitPrice === previousPart?.price ? part.price : unitPrice,
     });
   }
 

@@ -20,6 +20,7 @@ export function PartUsageSheet({ usage, onClose }) {
     entity: 'partUsage',
     row: usage,
     fieldNames: ['quantity', 'warehouseId', 'unitPrice'],
+    getRequiredFields: () => ['unitPrice'],
     onSaved: onClose,
   });
   const part = useRow('part', usage.partId);
