@@ -84,7 +84,7 @@ describe('work that the server rejects', () => {
     expect(screen.getByText(/This work order is closed or cancelled/)).toBeOnTheScreen();
   });
 
-  test('lands by itself after the work order is reopened', async () => {
+  test('is retried automatically after the work order is reopened', async () => {
     const { admin, workOrder } = await addNoteToCancelledWorkOrder();
 
     await admin.update('work-orders', workOrder.id, { status: 'assigned', statusReason: 'Cancelled by mistake' });

@@ -28,7 +28,7 @@ async function killAndRestartServer(environment) {
 }
 
 /** Kills the server while the transaction of `sendRequest` is about to commit, and starts a new one. */
-async function crashDuring(sendRequest) {
+async function killServerDuringRequest(sendRequest) {
   const { waitForBlockedWrites, unblockCommits } = await deployment.blockCommits();
   const failure = expect(sendRequest()).rejects.toThrow('fetch failed');
   await waitForBlockedWrites(1);
@@ -44,7 +44,7 @@ test('after a kill during a push, resending applies each mutation once and leave
   await admin.push([acknowledged]);
   const { cursor } = await admin.pull();
 
-  await crashDuring(() => admin.push([interrupted], cursor));
+  await killServerDuringRequest(() => admin.push([interrupted], cursor));
 
   expect(await admin.list('work-orders')).toMatchObject([{ number: 'WO-00001', description: 'Acknowledged' }]);
   await admin.push([acknowledged, interrupted], cursor);
@@ -58,7 +58,7 @@ test('after a kill during an upload, acknowledged files remain and the retry sto
   const interruptedFields = { ...fields, id: randomUUID() };
   await uploadFile(admin, fields, bytes);
 
-  await crashDuring(() => uploadFile(admin, interruptedFields, bytes));
+  await killServerDuringRequest(() => uploadFile(admin, interruptedFields, bytes));
   await uploadFile(admin, interruptedFields, bytes);
 
   const downloads = await Promise.all((await admin.list('attachments')).map(({ fileUrl }) => admin.get(fileUrl)));

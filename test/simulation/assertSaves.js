@@ -31,15 +31,17 @@ function isSuperseded(device, mutation) {
 }
 
 function getSaveOutcome(device, appliedMutations, mutation) {
-  const countIn = (mutations) => mutations.filter((other) => isSameEdit(other, mutation)).length;
-  const appliedCount = countIn(appliedMutations);
-  const listedCount = countIn(device.client.store.getState().rejectedMutations.map((entry) => entry.mutation));
+  const countMatchingMutations = (mutations) => mutations.filter((other) => isSameEdit(other, mutation)).length;
+  const appliedCount = countMatchingMutations(appliedMutations);
+  const listedCount = countMatchingMutations(
+    device.client.store.getState().rejectedMutations.map((entry) => entry.mutation),
+  );
   const message = `${device.name}: applied ${appliedCount} and listed ${listedCount} times: ${JSON.stringify(mutation)}`;
 
   assert.ok(appliedCount + listedCount <= 1, message);
   if (appliedCount === 1) return appliedMutations.some(({ id }) => id === mutation.id) ? 'applied' : 'applied on retry';
   if (listedCount === 1) return 'rejected';
-  if (countIn(device.discardedMutations) > 0) return 'discarded';
+  if (countMatchingMutations(device.discardedMutations) > 0) return 'discarded';
   assert.ok(isSuperseded(device, mutation), message);
   return 'superseded';
 }

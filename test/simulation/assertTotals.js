@@ -32,25 +32,29 @@ export async function assertStoredCounterStock({ httpClient, keyValueStorage, co
 }
 
 function sumMovements(allMovements, { partId, warehouseId }) {
-  const sumWhere = (isIncluded) =>
+  const sumQuantities = (isIncluded) =>
     sumField(
       allMovements.filter((movement) => movement.partId === partId && isIncluded(movement)),
       'quantity',
     );
-  return sumWhere((movement) => movement.warehouseId === warehouseId && movement.kind !== 'transfer')
-    .minus(sumWhere((movement) => movement.warehouseId === warehouseId && movement.kind === 'transfer'))
-    .plus(sumWhere((movement) => movement.destinationWarehouseId === warehouseId));
+  return sumQuantities((movement) => movement.warehouseId === warehouseId && movement.kind !== 'transfer')
+    .minus(sumQuantities((movement) => movement.warehouseId === warehouseId && movement.kind === 'transfer'))
+    .plus(sumQuantities((movement) => movement.destinationWarehouseId === warehouseId));
 }
 
 function assertMovementsMatchSources(movements, database) {
-  const sumKind = (kind) =>
+  const sumQuantitiesOfKind = (kind) =>
     sumField(
       movements.filter((movement) => movement.kind === kind),
       'quantity',
     );
   const receivedLines = database.listRows('reception').flatMap((reception) => reception.lines);
-  assertSameAmount(sumKind('usage').neg(), sumField(database.listRows('partUsage'), 'quantity'), 'the used quantity');
-  assertSameAmount(sumKind('reception'), sumField(receivedLines, 'qty'), 'the received quantity');
+  assertSameAmount(
+    sumQuantitiesOfKind('usage').neg(),
+    sumField(database.listRows('partUsage'), 'quantity'),
+    'the used quantity',
+  );
+  assertSameAmount(sumQuantitiesOfKind('reception'), sumField(receivedLines, 'qty'), 'the received quantity');
 }
 
 /** `devices[0]` is the admin's, which holds every row but the movements. */

@@ -48,7 +48,7 @@ export function buildSetupSteps(calendar) {
     createStep('ines', getInstant(-21, '11:00'), [
       buildDemoCreate('hoursBankTopUp', 'harbor', { hoursBankId: 'harbor', hours: 10 }),
     ]),
-    // These come late, so that the past months cause neither a backlog of due dates nor a flood of mail.
+    // These come late, so that the past months cause neither a backlog of due dates nor hundreds of mails.
     createStep('ines', getInstant(-1, '12:30'), [
       ...buildDemoCreates('maintenanceSchedule', buildSchedules(calendar)),
       ...buildDemoCreates('notificationRule', NOTIFICATION_RULES),

@@ -67,7 +67,7 @@ describe('an upload', () => {
     expect(await admin.list('attachments')).toMatchObject([{ ownerId: draft.id }]);
   });
 
-  test('that the server refuses does not hold back the next one', async () => {
+  test('that the server refuses does not block the next one', async () => {
     await device.attachFile(workOrderId, '');
     await device.attachFile(workOrderId);
 

@@ -33,7 +33,7 @@ async function startRestoredServer() {
   await cp(mediaDirectory, restoredServer.context.config.mediaDirectory, { recursive: true });
 }
 
-async function syncInTurn(...someDevices) {
+async function syncSequentially(...someDevices) {
   for (const device of someDevices) await device.syncUntilIdle();
 }
 
@@ -55,7 +55,7 @@ beforeAll(async () => {
     assigneeIds: [clients.assignee.user.id],
   });
   adminDevice.clockOffsetMs = 10 * MS_PER_DAY;
-  await syncInTurn(adminDevice, technicianDevice);
+  await syncSequentially(adminDevice, technicianDevice);
   await technicianDevice.createRow('partUsage', { ...usage, quantity: 4 });
   await technicianDevice.createRow('note', { workOrderId: workOrder.id, body: 'Needs a new pump' });
   await technicianDevice.attachFile(workOrder.id, 'After the backup');
@@ -74,7 +74,7 @@ beforeAll(async () => {
     { ...cameraDevice, httpClient: technician },
   ];
   for (const { proxy } of devices) proxy.serverUrl = restoredServer.url;
-  await syncInTurn(...devices, ...devices);
+  await syncSequentially(...devices, ...devices);
 });
 
 afterAll(async () => {

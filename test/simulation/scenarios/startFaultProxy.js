@@ -32,7 +32,7 @@ export async function startFaultProxy(serverUrl) {
   return Object.assign(proxy, { url: `http://127.0.0.1:${httpServer.address().port}`, stop });
 }
 
-/** A `handleRequest` under which the server acts and the device never hears of it. */
+/** A `handleRequest` under which the server handles the request and its response is dropped. */
 export async function dropResponse({ response, forwardRequest }) {
   await forwardRequest();
   response.destroy();
