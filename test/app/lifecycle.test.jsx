@@ -1,9 +1,8 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { DeviceChoicePicker } from '@wrenchbook/mobile/services/device/DeviceChoicePicker.jsx';
-import { Dimensions } from 'react-native';
 import { setUpAssignedWorkOrder } from '../support/app/setUpAssignedWorkOrder.js';
 import { createDevice, launchSignedIn, server, waitUntilSynced } from '../support/app/testDevice.jsx';
-import { press, type } from '../support/app/userActions.js';
+import { press, resizeWindow, type } from '../support/app/userActions.js';
 import { inviteUser, signUpCompany } from '../support/testClients.js';
 
 function CrashingCamera() {
@@ -63,19 +62,13 @@ test('a choice picker does not clear a stored value when sync removes its option
   expect(onChange).not.toHaveBeenCalled();
 });
 
-describe('a tablet', () => {
-  const phoneWindow = Dimensions.get('window');
-  const resizeWindow = (size) => act(() => Dimensions.set({ window: { ...phoneWindow, ...size } }));
-  afterEach(() => resizeWindow(phoneWindow));
+test('a tablet keeps the selected work order open when it turns to portrait', async () => {
+  const { technician } = await setUpAssignedWorkOrder();
+  resizeWindow(1180, 820);
+  await launchSignedIn(technician);
+  await press('Cooler is warm');
 
-  test('keeps the selected work order open when it turns to portrait', async () => {
-    const { technician } = await setUpAssignedWorkOrder();
-    resizeWindow({ width: 1180, height: 820 });
-    await launchSignedIn(technician);
-    await press('Cooler is warm');
+  resizeWindow(820, 1180);
 
-    resizeWindow({ width: 820, height: 1180 });
-
-    expect(await screen.findByRole('heading', { name: 'WO-00001' })).toBeOnTheScreen();
-  });
+  expect(await screen.findByRole('heading', { name: 'WO-00001' })).toBeOnTheScreen();
 });

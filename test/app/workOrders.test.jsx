@@ -109,12 +109,21 @@ test("the customer's number can be called when the contact has none", async () =
 });
 
 describe('creating', () => {
-  test('three taps on Save create one work order, for a customer made inside the picker', async () => {
-    const admin = await signUpCompany(server);
-    await launchSignedIn(admin);
+  test('a missing customer is created inside the picker', async () => {
+    await launchSignedIn(await signUpCompany(server));
     await press('Create first work order', 'Customer');
     await type('Search', 'Harbor Market');
+
     await press('New customer', 'Save');
+
+    expect(await screen.findByRole('button', { name: 'Customer', value: { text: 'Harbor Market' } })).toBeOnTheScreen();
+  });
+
+  test('three taps on Save create one work order', async () => {
+    const admin = await signUpCompany(server);
+    await admin.create('customers', { name: 'Harbor Market' });
+    await launchSignedIn(admin);
+    await press('Create first work order', 'Customer', 'Harbor Market');
     await type('Description', 'Cooler is warm');
     await screen.findByText('Harbor Market');
 

@@ -71,16 +71,26 @@ test('leaving a request with typed text asks first', async () => {
   await dialog.accept();
 });
 
-test('staff find a work order by serial and attach a file from a computer', async () => {
+test('staff find a work order by serial', async () => {
   const { admin, customerId } = await setUpPortalUser(server);
   const { id: equipmentId } = await admin.create('equipment', { customerId, serial: 'KC-20931' });
   await createWorkOrder(admin, { customerId });
   const workOrder = await createWorkOrder(admin, { customerId, equipmentId });
   const page = await createPage(admin, DESKTOP_VIEWPORT);
   await page.goto('/portal');
+
   await page.getByRole('searchbox').fill('kc-20931');
   await page.getByRole('button', { name: 'Search' }).click();
   await page.waitForURL(/q=kc-20931/);
+
+  expect(await page.getByRole('link', { name: 'Cooler is warm' }).getAttribute('href')).toContain(workOrder.id);
+});
+
+test('staff attach a file from a computer', async () => {
+  const { admin, customerId } = await setUpPortalUser(server);
+  const workOrder = await createWorkOrder(admin, { customerId });
+  const page = await createPage(admin, DESKTOP_VIEWPORT);
+  await page.goto('/portal');
   await page.getByRole('link', { name: 'Cooler is warm' }).click();
 
   await page.getByLabel('Add photos or files').setInputFiles(createTextFile('Kälte Süd.txt', 'Wiring notes'));

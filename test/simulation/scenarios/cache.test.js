@@ -27,16 +27,23 @@ beforeEach(async () => {
   ({ admin, assignee, device, workOrderId } = await setUpAssignedDevice(server));
 });
 
-test('a role change rebuilds the cache without prices, and keeps the queue', async () => {
+test('a role change rebuilds the cache without prices', async () => {
   await createPart(admin, { price: '98.76' });
   await device.syncUntilIdle();
-  await device.createRow('note', { workOrderId, body: 'Gate code 4411' });
 
   await admin.update('users', assignee.user.id, { role: 'subcontractor' });
   await device.syncUntilIdle();
 
   expect(device.listRows('part')).toHaveLength(1);
   expect(getStoredText(device.keyValueStorage)).not.toContain('"98.76"');
+});
+
+test('a role change keeps the queue', async () => {
+  await device.createRow('note', { workOrderId, body: 'Gate code 4411' });
+
+  await admin.update('users', assignee.user.id, { role: 'subcontractor' });
+  await device.syncUntilIdle();
+
   expect(await admin.list('notes')).toHaveLength(1);
 });
 

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 const PRESSABLE_ROLES = /^(button|tab|radio|checkbox|switch)$/;
 
@@ -17,6 +18,14 @@ export async function pickDate(label, date) {
   fireEvent(await screen.findByTestId('date-picker'), 'change', new Date(date));
   // Android's dialog closes by itself.
   if (screen.queryByTestId('date-picker')) await press('Done');
+}
+
+const INITIAL_WINDOW = Dimensions.get('window');
+
+afterEach(() => resizeWindow(INITIAL_WINDOW.width, INITIAL_WINDOW.height));
+
+export function resizeWindow(width, height) {
+  act(() => Dimensions.set({ window: { ...INITIAL_WINDOW, width, height } }));
 }
 
 const TIMER_APIS = [

@@ -12,7 +12,7 @@ import { useCompany, useRow } from '#hooks/useRows.js';
 const BARCODE_PATTERN = /^\d{8,14}$/;
 const FIELD_NAMES = ['name', 'sku', 'unit', 'minQty', 'cost', 'price', 'preferredSupplierId', 'barcode'];
 
-/** Edits the part `partId`, or creates one named `searchedText`. A new part opens, unless it `isForPicker`. */
+/** Edits the part `partId`, or creates one from `searchedText`. A new part opens, unless it `isForPicker`. */
 export function PartFormScreen({ navigation, route }) {
   const { partId, searchedText, isForPicker } = route.params ?? {};
   const { t } = useTranslation('inventory');
