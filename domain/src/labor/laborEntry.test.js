@@ -109,3 +109,12 @@ describe('a finished entry', () => {
     });
   });
 });
+
+test("a timer that a colleague started after an offline completion stops when that arrives", async () => {
+  const { admin, worker, workOrderId } = await setUpWorkOrder();
+  const { id } = await startTimer(worker, workOrderId, '17:00');
+
+  await admin.update('workOrder', workOrderId, { status: 'completed' }, { occurredAt: toInstant('16:00') });
+
+  expect(admin.getRow('laborEntry', id)).toMatchObject({ endedAt: '2027-01-11T20:00:00.000Z', workedHours: '3.00' });
+});

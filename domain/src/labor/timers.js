@@ -19,9 +19,14 @@ export async function stopTimer(change, entry, instant) {
   recordEvent(change, entry.workOrderId, 'timer_stopped', { hours: workedHours });
 }
 
+/** A colleague's timer that began after an offline `change` ran until that change arrived, and keeps those hours. */
+function getStopTime({ actor, occurredAt, now }, entry) {
+  return entry.technicianId !== actor.id && entry.startedAt > occurredAt ? now : occurredAt;
+}
+
 /** Stops the running entries that match `filter`, at the time of `change`. */
 export async function stopRunningTimers(change, filter) {
   for (const entry of await change.unitOfWork.listRows('laborEntry', { ...filter, endedAt: null })) {
-    await stopTimer(change, entry, change.occurredAt);
+    await stopTimer(change, entry, getStopTime(change, entry));
   }
 }
