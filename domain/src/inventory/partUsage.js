@@ -32,17 +32,17 @@ async function deriveFields({ unitOfWork, action, actor, row }) {
   return { technicianId, warehouseId, unitPrice, ...partFields };
 }
 
-/** Returns one movement per warehouse whose stock the change alters. */
+/** Returns one movement per warehouse whose stock changes. A correction has the usage's time, so a later count stands. */
 function listMovements({ action, row, previousRow }) {
   const quantities = new Map();
   if (previousRow) quantities.set(previousRow.warehouseId, new Big(previousRow.quantity));
   if (action !== 'delete') {
     quantities.set(row.warehouseId, new Big(quantities.get(row.warehouseId) ?? 0).minus(row.quantity));
   }
-  const { partId, workOrderId } = row;
+  const { partId, workOrderId, createdAt: occurredAt } = row;
   return [...quantities]
     .filter(([, quantity]) => !quantity.eq(0))
-    .map(([warehouseId, quantity]) => ({ kind: 'usage', partId, workOrderId, warehouseId, quantity }));
+    .map(([warehouseId, quantity]) => ({ kind: 'usage', partId, workOrderId, warehouseId, quantity, occurredAt }));
 }
 
 async function applyEffects(change) {

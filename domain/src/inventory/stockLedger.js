@@ -44,10 +44,10 @@ export async function postMovement(unitOfWork, movement) {
 }
 
 /** Stores and posts the movements that a usage or a reception causes. Each `quantity` is a signed Big. */
-export async function recordMovements({ unitOfWork, mutation, occurredAt }, movements) {
+export async function recordMovements({ unitOfWork, mutation }, movements) {
   for (const [index, fields] of movements.entries()) {
     const id = index === 0 ? mutation.id : deriveId('movement', mutation.id, index);
     const quantity = serializeQuantity(fields.quantity);
-    await postMovement(unitOfWork, unitOfWork.insertRow('stockMovement', { occurredAt, ...fields, id, quantity }));
+    await postMovement(unitOfWork, unitOfWork.insertRow('stockMovement', { ...fields, id, quantity }));
   }
 }

@@ -37,6 +37,16 @@ test('a count stands when an earlier usage arrives after it', async () => {
   expect(getOnHand(truckId)).toBe('7');
 });
 
+test('a count stands when an earlier usage is corrected after it', async () => {
+  const { admin, countStock, useStock, truckId, getOnHand } = await setUpLedger();
+  const usage = await useStock(25, '09:00');
+  await countStock('7.5', '10:00');
+
+  await admin.update('partUsage', usage.id, { quantity: '2.5' });
+
+  expect(getOnHand(truckId)).toBe('7.5');
+});
+
 test('a later usage stays deducted when the count arrives after it', async () => {
   const { countStock, useStock, truckId, getOnHand } = await setUpLedger();
   await useStock(3, '11:00');

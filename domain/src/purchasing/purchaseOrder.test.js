@@ -151,3 +151,14 @@ describe('a sent purchase order', () => {
     expect([getStatus(), getOnHand(shopId)]).toEqual(['received', '0']);
   });
 });
+
+test('a count stands when an earlier delivery is undone after it', async () => {
+  const { admin, id, line, partId, shopId, getOnHand } = await setUpSentOrder();
+  const lines = [{ poLineId: line.id, qty: 10 }];
+  const reception = await admin.create('reception', { purchaseOrderId: id, lines, receivedAt: '2027-01-11T09:00:00Z' });
+  await admin.create('stockMovement', { kind: 'count', partId, warehouseId: shopId, countedQuantity: 0 });
+
+  await admin.delete('reception', reception.id);
+
+  expect(getOnHand(shopId)).toBe('0');
+});

@@ -46,7 +46,8 @@ async function applyEffects(change) {
   const { purchaseOrderId } = row;
   const purchaseOrder = await unitOfWork.getRow('purchaseOrder', purchaseOrderId);
   const warehouseId = purchaseOrder.receiveWarehouseId;
-  const occurredAt = action === 'delete' ? change.occurredAt : row.receivedAt;
+  // A reversal has the delivery's time too, so a later count stands.
+  const occurredAt = row.receivedAt;
 
   const movements = [];
   for (const { poLineId, qty } of row.lines) {
