@@ -24,6 +24,7 @@ export const ERROR_STATUSES = {
   completion_blocked: 409,
   contact_has_portal_access: 409,
   cursor_invalid: 409,
+  work_order_billed: 409,
   customer_has_work_orders: 409,
   duplicate_custom_field: 409,
   duplicate_email: 409,

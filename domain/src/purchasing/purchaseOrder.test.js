@@ -162,3 +162,10 @@ test('a count stands when an earlier delivery is undone after it', async () => {
 
   expect(getOnHand(shopId)).toBe('0');
 });
+
+test("a line that changes to another part takes that part's cost", async () => {
+  const { admin, line } = await setUpDraft();
+  const { id: partId } = await admin.create('part', { sku: 'C-1', name: 'Compressor', cost: 500 });
+
+  expect(await admin.update('purchaseOrderLine', line.id, { partId })).toMatchObject({ unitCost: '500.00' });
+});

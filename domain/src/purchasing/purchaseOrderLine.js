@@ -10,8 +10,9 @@ async function authorize({ unitOfWork, row }) {
   assertDraft(purchaseOrder);
 }
 
-async function deriveFields({ unitOfWork, row }) {
-  return { unitCost: row.unitCost ?? (await unitOfWork.getRow('part', row.partId))?.cost ?? null };
+async function deriveFields({ unitOfWork, fields, row, hasChanged }) {
+  const unitCost = hasChanged('partId') ? fields.unitCost : row.unitCost;
+  return { unitCost: unitCost ?? (await unitOfWork.getRow('part', row.partId))?.cost ?? null };
 }
 
 export const purchaseOrderLine = defineEntity({

@@ -1,5 +1,5 @@
 import { assertSameCustomer } from '../customers/assertSameCustomer.js';
-import { createRequiredError } from '../errors/DomainError.js';
+import { createRequiredError, DomainError } from '../errors/DomainError.js';
 import { hasHoursLeft, listUnexpiredBanks } from '../hoursBanks/hoursBankCharges.js';
 import { assertAssignable, diffAssignees } from './assignees.js';
 import { deriveStatus } from './deriveStatus.js';
@@ -11,6 +11,14 @@ async function deriveCustomerId({ unitOfWork, action, actor, row }) {
   if (!row.equipmentId) throw createRequiredError('customerId');
   if (action === 'update') return null;
   return (await unitOfWork.getRow('equipment', row.equipmentId))?.customerId ?? null;
+}
+
+/** Billing records have no customer or currency of their own, so they would count for the new customer. */
+async function assertCustomerChangeable({ unitOfWork, action, row, hasChanged }) {
+  if (action === 'create' || !hasChanged('customerId')) return;
+  const billingRecords = await unitOfWork.listRows('billingRecord', { workOrderId: row.id });
+  if (billingRecords.length === 0) return;
+  throw new DomainError('work_order_billed', `work order ${row.id} has billing records`, { field: 'customerId' });
 }
 
 /** The contact of a portal request is its author, so that the technician and the mail rules reach that person. */
@@ -49,6 +57,7 @@ export async function deriveWorkOrderFields(inputChange) {
   const assigneeIds = deriveAssigneeIds(inputChange);
   const change = { ...inputChange, row: { ...inputChange.row, customerId, assigneeIds } };
 
+  await assertCustomerChangeable(change);
   await assertSameCustomer(change, 'branch', 'branchId');
   await assertSameCustomer(change, 'contact', 'contactId');
   await assertSameCustomer(change, 'equipment', 'equipmentId');

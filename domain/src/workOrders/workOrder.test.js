@@ -104,3 +104,14 @@ test("a portal user's note is customer-visible", async () => {
 
   expect((await portalUser.create('note', { workOrderId, body: 'Still warm' })).isCustomerVisible).toBe(true);
 });
+
+test('a billed work order cannot move to another customer', async () => {
+  const { admin, workOrderId } = await setUpWorkOrder({ type: 'information' });
+  await admin.update('workOrder', workOrderId, { status: 'completed' });
+  await admin.create('billingRecord', { workOrderId, laborAmount: 100, partsAmount: 0 });
+  const { id: customerId } = await admin.create('customer', { name: 'Summit Bakery' });
+
+  await expect(admin.update('workOrder', workOrderId, { customerId })).rejects.toMatchObject({
+    code: 'work_order_billed',
+  });
+});
