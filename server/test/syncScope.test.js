@@ -1,6 +1,8 @@
+import { buildUpdate } from '@wrenchbook/domain/mutations/buildMutations.js';
 import { addDays } from 'date-fns/addDays';
 import { setUpTestServer } from '../../test/support/setUpTestServer.js';
 import { addUser, createWorkOrder, signUpCompany } from '../../test/support/testClients.js';
+import { uploadFile } from '../../test/support/testFiles.js';
 
 const server = setUpTestServer();
 
@@ -130,6 +132,20 @@ describe('deletions', () => {
 
     expect((await portalUser.pull(portalPage.cursor)).deletions).toEqual({ article: [id] });
     expect((await admin.pull(adminPage.cursor)).deletions).toEqual({});
+  });
+
+  test('list a file that changed in the same push that narrowed its article', async () => {
+    const { admin, portalUser } = await setUpPortalUser();
+    const article = await admin.create('articles', { title: 'Defrosting', audience: 'everyone' });
+    const { id } = await uploadFile(admin, { ownerType: 'article', ownerId: article.id });
+    const { cursor } = await portalUser.pull();
+
+    await admin.push([
+      buildUpdate('attachment', { id }, { fileName: 'coil.jpg' }),
+      buildUpdate('article', article, { audience: 'staff' }),
+    ]);
+
+    expect((await portalUser.pull(cursor)).deletions.attachment).toEqual([id]);
   });
 
   test('list equipment that moved to another customer', async () => {

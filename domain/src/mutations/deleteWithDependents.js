@@ -28,7 +28,8 @@ export async function deleteWithDependents(unitOfWork, definition, id) {
           details: { usedBy: referrer.name },
         });
       }
-      if (onDelete === 'clear') unitOfWork.updateRow(referrer.name, row, { [field]: null });
+      // Clearing is not an edit: `updatedAt` stays, since it is also the time at which a work order was cancelled.
+      if (onDelete === 'clear') unitOfWork.changes.setRow(referrer.name, row.id, { ...row, [field]: null });
       else await deleteWithDependents(unitOfWork, referrer, row.id);
     }
   }

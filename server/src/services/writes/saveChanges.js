@@ -5,7 +5,7 @@ import { awaitPipeline } from '../../repositories/awaitPipeline.js';
 import { findLatestChange, insertChange, insertRemovals } from '../../repositories/changeLog.js';
 import { discardStalePlans } from '../../repositories/discardStalePlans.js';
 import { deleteRows, insertRows, updateRows } from '../../repositories/rowWrites.js';
-import { addChildEntities, listResentRows, needsRemoval } from './syncEffects.js';
+import { addChildEntities, listRemovedRows, listResentRows } from './syncEffects.js';
 
 function getSearchText({ entity, row }) {
   const { getSearchValues } = getEntityDefinition(entity);
@@ -25,9 +25,11 @@ export async function saveChanges(transaction, ruleChanges) {
   const allChanges = addChildEntities([...ruleChanges, ...(await listResentRows(transaction, ruleChanges))]);
   const firstSequence = ((await findLatestChange(db))?.sequence ?? 0) + 1;
 
-  const removals = allChanges
-    .filter(needsRemoval)
-    .map(({ entity, id }, index) => ({ sequence: firstSequence + index, entity, id }));
+  const removals = listRemovedRows(allChanges).map(({ entity, id }, index) => ({
+    sequence: firstSequence + index,
+    entity,
+    id,
+  }));
   const changes = allChanges.map((change, index) => {
     const changeSequence = firstSequence + removals.length + index;
     return { ...change, stamp: { changeSequence, changedAt: now, searchText: getSearchText(change) } };

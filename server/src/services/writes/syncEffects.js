@@ -17,10 +17,10 @@ function haveReadersChanged({ entity, row, previousRow }) {
 export async function listResentRows({ unitOfWork }, changes) {
   const resentRows = new Map();
 
-  async function resendRow(entity, id, hasNewReaders = false) {
+  async function resendRow(entity, id) {
     if (!id || unitOfWork.changes.hasRow(entity, id)) return;
     const row = await unitOfWork.getRow(entity, id);
-    resentRows.set(`${entity}:${id}`, { entity, id, row, previousRow: row, hasNewReaders });
+    resentRows.set(`${entity}:${id}`, { entity, id, row, previousRow: row });
   }
 
   for (const change of changes) {
@@ -34,7 +34,7 @@ export async function listResentRows({ unitOfWork }, changes) {
     }
     if (!haveReadersChanged(change)) continue;
     for (const attachment of await unitOfWork.listRows('attachment', { ownerId: id })) {
-      await resendRow('attachment', attachment.id, true);
+      await resendRow('attachment', attachment.id);
     }
   }
   return [...resentRows.values()];
@@ -46,10 +46,13 @@ function hasLeftDeviceScope({ entity, row, previousRow }) {
   return removedIds.length > 0 || row.customerId !== previousRow.customerId;
 }
 
-/** A removal precedes the row's own sequence value, so devices that may still read the row get it back. */
-export function needsRemoval(change) {
-  if (!getEntityDefinition(change.entity).isSynced || getParentWorkOrderId(change)) return false;
-  return !change.row || change.hasNewReaders || haveReadersChanged(change) || hasLeftDeviceScope(change);
+/** Returns the changes that need a removal. It precedes the row's own sequence value, so readers get the row back. */
+export function listRemovedRows(changes) {
+  const idsWithNewReaders = new Set(changes.filter(haveReadersChanged).map((change) => change.id));
+  const hasNewReaders = ({ id, row }) => idsWithNewReaders.has(id) || idsWithNewReaders.has(row.ownerId);
+  return changes
+    .filter((change) => getEntityDefinition(change.entity).isSynced && !getParentWorkOrderId(change))
+    .filter((change) => !change.row || hasNewReaders(change) || hasLeftDeviceScope(change));
 }
 
 /** Returns `changes` with the entities of each work order's changed children added to its `childEntities`. */
