@@ -188,9 +188,9 @@ describe('the WebSocket', () => {
   }
 
   /** Returns the received messages. The server does not acknowledge the token, so this writes until one arrives. */
-  async function subscribeToChanges(admin) {
+  async function subscribeToChanges(admin, token = admin.token) {
     const messages = [];
-    const socket = await openSocket(JSON.stringify({ token: admin.token }));
+    const socket = await openSocket(JSON.stringify({ token }));
     socket.on('message', (message) => messages.push(JSON.parse(message)));
     await waitUntil(async () => (await admin.push([buildCustomer()])) && messages.length > 0);
     return messages;
@@ -200,6 +200,18 @@ describe('the WebSocket', () => {
     const [message] = await subscribeToChanges(await signUpCompany(server));
 
     expect(message).toEqual({ type: 'changed' });
+  });
+
+  test("does not count as the user's last sync", async () => {
+    server.setNow('2027-01-11T08:00:00Z');
+    const admin = await signUpCompany(server);
+    const technician = await addUser(admin, 'technician');
+    server.setNow('2027-01-11T12:00:00Z');
+
+    await subscribeToChanges(admin, technician.token);
+
+    const activity = await admin.get(`/api/v1/users/${technician.user.id}/activity`);
+    expect(activity).toEqual({ lastSyncedAt: '2027-01-11T08:00:00.000Z' });
   });
 
   test("stays silent about another company's changes", async () => {

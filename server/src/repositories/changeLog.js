@@ -9,6 +9,11 @@ export async function findLatestChange(db) {
   return rows[0] ?? null;
 }
 
+/** Adds the latest change of `table`'s company to a token lookup, so that a pull without changes needs no other query. */
+export const buildLatestChangeSelect = (table) => `
+  (SELECT json_build_object('sequence', change_sequence, 'token', token) FROM change_log
+   WHERE company_id = ${table}.company_id ORDER BY change_sequence DESC LIMIT 1) AS "latestChange"`;
+
 export async function isKnownChange(db, { sequence, token }) {
   const { rowCount } = await db.query({
     name: 'isKnownChange',

@@ -1,10 +1,5 @@
 import DataLoader from 'dataloader';
-
-const buildLatestChangeSelect = (table) => `
-  (SELECT json_build_object('sequence', change_sequence, 'token', token) FROM change_log
-   WHERE company_id = ${table}.company_id ORDER BY change_sequence DESC LIMIT 1) AS "latestChange"`;
-
-// Both lookups include the company's latest change, so that a pull without changes needs no second query.
+import { buildLatestChangeSelect } from './changeLog.js';
 
 async function findSessionActors(pool, tokenHashes) {
   const { rows } = await pool.query({
@@ -31,29 +26,8 @@ export function createSessionLoader(pool) {
   });
 }
 
-export async function findApiKeyActor(pool, tokenHash) {
-  const { rows } = await pool.query({
-    name: 'findApiKeyActor',
-    text: `SELECT NULL AS id, api_keys.id AS "apiKeyId", api_keys.company_id AS "companyId", 'dispatcher' AS role,
-             is_read_only AS "isReadOnly", last_used_at AS "lastUsedAt", ${buildLatestChangeSelect('api_keys')}
-           FROM api_key_secrets AS secrets
-           JOIN api_keys ON api_keys.company_id = secrets.company_id AND api_keys.id = api_key_id
-           WHERE token_hash = $1 AND revoked_at IS NULL`,
-    values: [tokenHash],
-  });
-  return rows[0] ?? null;
-}
-
-export async function recordTokenUse(pool, actor, now) {
-  if (!actor.apiKeyId) {
-    await pool.query('UPDATE sessions SET last_used_at = $1 WHERE token_hash = $2', [now, actor.tokenHash]);
-    return;
-  }
-  await pool.query('UPDATE api_keys SET last_used_at = $1 WHERE company_id = $2 AND id = $3', [
-    now,
-    actor.companyId,
-    actor.apiKeyId,
-  ]);
+export async function recordSessionUse(pool, actor, now) {
+  await pool.query('UPDATE sessions SET last_used_at = $1 WHERE token_hash = $2', [now, actor.tokenHash]);
 }
 
 export async function insertSession(db, user, { tokenHash, now, passwordResetUntil }) {

@@ -1,5 +1,5 @@
 import { listenForChanges } from '../repositories/listenForChanges.js';
-import { findActor } from '../services/accounts/findActor.js';
+import { findTokenActor } from '../services/accounts/findActor.js';
 
 const TOKEN_TIMEOUT_MS = 10_000;
 const HEARTBEAT_INTERVAL_MS = 30_000;
@@ -22,7 +22,7 @@ function handleConnection(context, changeListener, socket) {
   /** Returns the token's actor, or closes the socket and returns null. */
   async function authenticate(token) {
     try {
-      const actor = await findActor(context, token);
+      const actor = await findTokenActor(context, token);
       if (!actor) socket.close(CLOSE_CODE_UNAUTHENTICATED);
       return actor;
     } catch (error) {
