@@ -294,3 +294,14 @@ describe('the recipient of the report', () => {
     },
   );
 });
+
+test("a portal user's report names the serial of equipment that has since been returned", async () => {
+  const { id: customerId } = await admin.create('customers', { name: 'Harbor Market' });
+  const { id: equipmentId } = await admin.create('equipment', { customerId, serial: 'RENTAL-7' });
+  const workOrder = await createWorkOrder(admin, { customerId, equipmentId });
+  await admin.update('equipment', equipmentId, { customerId: null });
+
+  const report = await getReport(await addUser(admin, 'portal', { customerId }), workOrder);
+
+  expect(extractPdfText(report)).toContain('RENTAL-7');
+});

@@ -6,8 +6,17 @@ import { readCustomerViewRows } from '../rows/readCustomerViewRows.js';
 import { withRowReader } from '../rows/withRowReader.js';
 import { createSystemActor } from '../writes/runWriteTransaction.js';
 
-export function readServiceReportRows(context, actor, workOrderId) {
-  return withRowReader(context, actor, async (reader) => {
+/** Reads as the system, because the equipment may have left the customer. Its name is then another customer's. */
+async function readServicedEquipment(context, { companyId, customerId, equipmentId }) {
+  const readEquipment = (reader) => reader.findRow('equipment', equipmentId);
+  const equipment = await withRowReader(context, createSystemActor(companyId), readEquipment);
+  if (!equipment) return null;
+  const { name, model, serial } = equipment;
+  return { name: equipment.customerId === customerId ? name : null, model, serial };
+}
+
+export async function readServiceReportRows(context, actor, workOrderId) {
+  const rows = await withRowReader(context, actor, async (reader) => {
     const workOrder = await reader.getRow('workOrder', workOrderId);
     return {
       workOrder,
@@ -15,10 +24,10 @@ export function readServiceReportRows(context, actor, workOrderId) {
       customer: await reader.findRow('customer', workOrder.customerId),
       branch: await reader.findRow('branch', workOrder.branchId),
       contact: await reader.findRow('contact', workOrder.contactId),
-      equipment: await reader.findRow('equipment', workOrder.equipmentId),
       view: buildCustomerView(await readCustomerViewRows(reader, workOrder.id)),
     };
   });
+  return { ...rows, equipment: await readServicedEquipment(context, rows.workOrder) };
 }
 
 /** Reads the history as the system, because portal users may not read it and must get the same report. */
