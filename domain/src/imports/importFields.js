@@ -25,7 +25,7 @@ const OWNERSHIP_ALIASES = {
   owned: ['own', 'our own', 'propio'],
   rented: ['rental', 'leased', 'alquilado', 'rentado'],
   sold: ['vendido'],
-  maintained: ['maintenance', 'en mantenimiento', 'mantenimiento'],
+  maintained: ['maintenance', 'del cliente', 'en mantenimiento', 'mantenimiento'],
 };
 
 const FIELDS_BY_ENTITY = {

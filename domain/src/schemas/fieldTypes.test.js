@@ -53,6 +53,7 @@ test.each([
   ['currency', 'dollars', 'currency'],
   ['color', 'navy', 'color'],
   ['timeZone', 'Mars/Olympus', 'timeZone'],
+  ['timeZone', 'AET', 'timeZone'],
   ['timeZone', '+05:00', 'timeZone'],
   ['language', 'fr', 'oneOf'],
   ['flag', 'maybe', 'invalid'],

@@ -53,9 +53,9 @@ export function countCalendarDays(startDate, endDate) {
   return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
 }
 
-/** Offsets such as `+05:00` are refused, because PostgreSQL reads their sign the other way round. */
+/** Offsets such as `+05:00` and abbreviations such as `CET` are refused, because PostgreSQL reads them differently. */
 export function isTimeZone(name) {
-  if (!/^[a-z]/i.test(name)) return false;
+  if (!/^(UTC$|GMT$|[a-z].{3})/i.test(name)) return false;
   try {
     new Intl.DateTimeFormat('en', { timeZone: name });
     return true;

@@ -9,8 +9,9 @@ import { createSystemActor } from '../services/writes/runWriteTransaction.js';
 export async function sendInvitation(context, job) {
   const { companyId, recipient, secretFileName } = job;
   const token = await recoverInvitationToken(context, job);
-  if (!token) return;
-  const company = await getRow(context, createSystemActor(companyId), 'company', companyId);
-  await sendMail(context, buildInvitationMail(company, recipient, buildLinkUrl(context, token)));
+  if (token) {
+    const company = await getRow(context, createSystemActor(companyId), 'company', companyId);
+    await sendMail(context, buildInvitationMail(company, recipient, buildLinkUrl(context, token)));
+  }
   await context.fileStore.deleteTemporaryFile({ name: secretFileName });
 }

@@ -27,6 +27,7 @@ export function createPool(databaseUrl, logger) {
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idleTimeoutMillis: IDLE_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 30_000,
     // A query is sent without waiting for the result of the one before it.
     pipeline: true,
     // Row policies inflate plan costs, which would trigger JIT compilation of short queries.

@@ -1,6 +1,6 @@
 import { createForbiddenError, DomainError } from '@wrenchbook/domain/errors/DomainError.js';
 import { enqueueJobs } from '../../repositories/jobQueue.js';
-import { copyLinkToken, deleteUserLinkTokens } from '../../repositories/linkTokens.js';
+import { copyLinkToken, deleteUserLinkTokens, findLinkToken } from '../../repositories/linkTokens.js';
 import { withCompanyLock } from '../../repositories/transactions.js';
 import { getRow } from '../rows/readRows.js';
 import { createLinkUrl } from './links.js';
@@ -31,10 +31,14 @@ export async function createInvitation(context, actor, userId) {
 }
 
 /**
- * Returns the token of a `sendInvitation` job. Without its secret, as after a restore, returns a second token that
- * expires and is revoked with the first, or null when the invitation has been revoked or used.
+ * Returns the token of a `sendInvitation` job, or null when the invitation has been revoked or used. Without its
+ * secret, as after a restore, returns a second token that expires and is revoked with the first.
  */
-export async function recoverInvitationToken({ pool, fileStore }, { companyId, tokenHash, salt, secretFileName }) {
+export async function recoverInvitationToken(
+  { pool, fileStore, getNow },
+  { companyId, tokenHash, salt, secretFileName },
+) {
+  if (!(await findLinkToken(pool, tokenHash, getNow()))) return null;
   const secret = await fileStore.readTemporaryText(secretFileName);
   if (secret) return deriveToken(secret, salt);
 

@@ -35,11 +35,11 @@ const CREATOR_NAME_COLUMN = {
   nameField: 'name',
 };
 
-/** `customerId` gives `customerName`, and `assigneeIds` gives `assigneeNames`. */
+/** `customerId` gives `customerName`, `assigneeIds` gives `assigneeNames`, and `doneBy` gives `doneByName`. */
 function listNameColumns({ name, kind, references }) {
   if (name === 'createdBy') return [CREATOR_NAME_COLUMN];
   return Object.entries(NAME_FIELDS[references] ?? {}).map(([suffix, nameField]) => ({
-    name: name.replace(/Id(?=s?$)/, suffix),
+    name: name.replace(/Id(?=s?$)|$/, suffix),
     kind: 'text',
     field: name,
     references,
