@@ -11,7 +11,7 @@ import { assertOwnRow, authorizeWorkOrderChild } from '../workOrders/workOrderAc
 import { calculateWorkDigests } from './calculateWorkDigests.js';
 
 export const MAX_ATTACHMENT_BYTES = 25 * 1024 * 1024;
-export const ATTACHMENT_KINDS = ['photo', 'document', 'signature'];
+const ATTACHMENT_KINDS = ['photo', 'document', 'signature'];
 export const OWNER_ENTITIES = {
   work_order: 'workOrder',
   equipment: 'equipment',

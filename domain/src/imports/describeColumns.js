@@ -1,7 +1,7 @@
 import { isId } from '../values/ids.js';
 import { toComparisonKey } from '../values/text.js';
 import { matchHeaders } from './matchHeaders.js';
-import { FORMAT_OPTIONS, listReadings } from './parseCell.js';
+import { FORMAT_OPTIONS, parseInEachFormat } from './parseCell.js';
 
 const SAMPLE_COUNT = 3;
 const SAMPLE_LENGTH = 80;
@@ -9,11 +9,11 @@ const EXPORT_HEADERS = ['id', 'createdAt', 'updatedAt'];
 const NO_FORMAT = { format: null, formatOptions: [], isAmbiguous: false };
 
 /** A value that fits only one format, such as 23/1/27 or 1.234,50, settles its column unless another contradicts it. */
-function settleFormat(texts, type, chosenFormat, defaultFormat) {
+function inferFormat(texts, type, chosenFormat, defaultFormat) {
   const formatOptions = FORMAT_OPTIONS[type];
   if (formatOptions.includes(chosenFormat)) return { format: chosenFormat, formatOptions, isAmbiguous: false };
 
-  const readings = texts.map((text) => listReadings(text, type));
+  const readings = texts.map((text) => parseInEachFormat(text, type));
   if (!readings.some(([first, second]) => first && second && first !== second)) return NO_FORMAT;
   const provenFormats = formatOptions.filter((format, index) =>
     readings.some((pair) => pair[index] && !pair[1 - index]),
@@ -34,7 +34,7 @@ function describeColumn(table, index, field, formats) {
   const isOwnExport = EXPORT_HEADERS.every((name) => table.headers.includes(name));
   const hasDecimalPoint = isOwnExport && field.type === 'decimal' && !texts.some((text) => text.includes(','));
   const chosenFormat = formats.get(toComparisonKey(header));
-  return { ...column, ...settleFormat(texts, field.type, chosenFormat, hasDecimalPoint ? 'decimalPoint' : null) };
+  return { ...column, ...inferFormat(texts, field.type, chosenFormat, hasDecimalPoint ? 'decimalPoint' : null) };
 }
 
 /**

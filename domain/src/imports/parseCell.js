@@ -41,12 +41,12 @@ function parseBoolean(text) {
 }
 
 /** Returns the value of `text`, a date or a decimal, in each of `formats`: undefined where it is invalid. */
-export function listReadings(text, type, formats = FORMAT_OPTIONS[type]) {
+export function parseInEachFormat(text, type, formats = FORMAT_OPTIONS[type]) {
   return formats.map((format) => (type === 'date' ? parseDateCell(text, format) : parseDecimalCell(text, format)));
 }
 
 function parseFormattedText(text, type, format) {
-  const readings = new Set(listReadings(text, type, format ? [format] : undefined).filter(Boolean));
+  const readings = new Set(parseInEachFormat(text, type, format ? [format] : undefined).filter(Boolean));
   if (readings.size === 0) return { cause: type === 'date' ? 'invalidDate' : 'invalidNumber' };
   if (readings.size > 1) return { cause: type === 'date' ? 'ambiguousDate' : 'ambiguousNumber' };
   return { value: [...readings][0] };
@@ -59,7 +59,7 @@ function toResult(value, cause) {
 const TEXT_PARSERS = {
   text: (text) => ({ value: text }),
   identifier: (text) => (SHORTENED_NUMBER.test(text) ? { cause: 'shortenedNumber' } : { value: text }),
-  // The ids of another system are no use here.
+  // Ids from another system match no row.
   id: (text) => (isId(text) ? { value: text.toLowerCase() } : {}),
   date: (text, field, format) => parseFormattedText(text, 'date', format),
   decimal: (text, field, format) => parseFormattedText(text, 'decimal', format),
@@ -67,10 +67,10 @@ const TEXT_PARSERS = {
   choice: (text, field) => toResult(findChoice(text, field.choices), 'invalidChoice'),
   boolean: (text) => toResult(parseBoolean(text), 'invalidBoolean'),
   // An export has the time of archiving here.
-  archived: (text) => toResult(listReadings(text, 'date').some(Boolean) || parseBoolean(text), 'invalidBoolean'),
+  archived: (text) => toResult(parseInEachFormat(text, 'date').some(Boolean) || parseBoolean(text), 'invalidBoolean'),
 };
 
-/** Returns `{ value }`, `{ cause }` for a cell that cannot be used, or `{}` for one that says nothing. */
+/** Returns `{ value }`, `{ cause }` for a cell that cannot be used, or `{}` for one without a value. */
 export function parseCell(cell, field, format) {
   if (cell === '') return {};
   if (typeof cell === 'string') {

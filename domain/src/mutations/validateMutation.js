@@ -11,7 +11,7 @@ function assertValid(isValid, field, message) {
 }
 
 /** Returns the normalized `value` of one client-writable field. */
-export function validateField(definition, field, value) {
+function validateField(definition, field, value) {
   assertStorable({ [field]: null }, 'fields');
   const schema = definition.fields[field];
   if (schema) return validateValue(schema, value, field);

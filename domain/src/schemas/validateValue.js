@@ -1,7 +1,7 @@
 import { ValidationError } from 'yup';
 import { createRequiredError, createValidationError } from '../errors/DomainError.js';
 
-export const MAX_NESTING_DEPTH = 6;
+const MAX_NESTING_DEPTH = 6;
 
 const REQUIRED_ERROR_TYPES = ['required', 'optionality', 'nullable'];
 // PostgreSQL cannot store a NUL character or half of a surrogate pair. With the `u` flag, whole pairs do not match.

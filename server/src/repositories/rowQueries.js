@@ -1,5 +1,5 @@
 import { canRead } from '@wrenchbook/domain/mutations/serializeRow.js';
-import { knex, runQuery } from './queryBuilder.js';
+import { knex, runPrepared, runQuery } from './queryBuilder.js';
 import { buildReadCondition } from './readConditions.js';
 import { buildSearchCondition } from './searchConditions.js';
 import { buildVisibleSelectList, getColumnName, getTableName } from './tables.js';
@@ -40,4 +40,12 @@ export async function selectRowPage(db, role, entity, { filters, searchTerms, af
   for (const filter of filters) addFilter(builder, entity, filter);
   for (const term of searchTerms) builder.where(await buildSearchCondition(db, role, entity, term));
   return runQuery(db, builder);
+}
+
+/** Returns the readable rows of `entity` whose `field` is one of `ids`. */
+export async function listRowsByIds(db, role, entity, field, ids) {
+  if (ids.length === 0) return [];
+  const buildText = () =>
+    `SELECT ${buildVisibleSelectList(entity, role)} FROM ${getTableName(entity)} WHERE ${getColumnName(field)} = ANY($1)`;
+  return runPrepared(db, `byIds:${role}:${entity}:${field}`, buildText, [ids]);
 }

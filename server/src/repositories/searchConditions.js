@@ -64,7 +64,7 @@ function buildScanCondition(entity, pattern) {
 }
 
 /** Ids are random, so the rows with the lowest ids are a sample of the table. */
-async function isCommon(db, entity, scanCondition) {
+async function isCommonSearchTerm(db, entity, scanCondition) {
   const table = getTableName(entity);
   const sample = knex(table).orderBy('id').limit(SAMPLE_SIZE).as(table);
   const rows = await runQuery(db, knex(sample).select('id').where(scanCondition).limit(COMMON_SAMPLE_MATCHES));
@@ -76,6 +76,7 @@ export async function buildSearchCondition(db, role, entity, term) {
   const pattern = `%${term.replace(/[\\%_]/g, '\\$&')}%`;
   const scanCondition = buildScanCondition(entity, pattern);
   const readsFewRows = buildReadCondition(role, entity) !== 'true';
-  if (readsFewRows || !TRIGRAM_PATTERN.test(term) || (await isCommon(db, entity, scanCondition))) return scanCondition;
+  if (readsFewRows || !TRIGRAM_PATTERN.test(term) || (await isCommonSearchTerm(db, entity, scanCondition)))
+    return scanCondition;
   return (await buildIndexedCondition(db, entity, pattern)) ?? scanCondition;
 }

@@ -2,7 +2,7 @@ import { ENTITY_DEFINITIONS } from '@wrenchbook/domain/entities.js';
 import { WORK_ORDER_CONTEXT_FIELDS } from '@wrenchbook/domain/sync/syncScope.js';
 import { runPrepared } from './queryBuilder.js';
 import { ASSIGNED_IDS_QUERY, OWN_CUSTOMER_CONDITION, OWN_USER_CONDITION } from './readConditions.js';
-import { buildVisibleSelectList, getColumnName, getTableName } from './tables.js';
+import { getTableName } from './tables.js';
 
 // Row policies decide what the actor may read. These conditions narrow that to what a device holds.
 
@@ -86,14 +86,6 @@ function buildSummaryQuery(role) {
 export function summarizePage(db, role, { afterSequence, heldAfterSequence, cutoff }, pageSize) {
   const values = [afterSequence, pageSize, cutoff, heldAfterSequence];
   return runPrepared(db, `summarizePage:${role}`, () => buildSummaryQuery(role), values);
-}
-
-/** Returns the readable rows of `entity` whose `field` is one of `ids`. */
-export async function listRowsByIds(db, role, entity, field, ids) {
-  if (ids.length === 0) return [];
-  const buildText = () =>
-    `SELECT ${buildVisibleSelectList(entity, role)} FROM ${getTableName(entity)} WHERE ${getColumnName(field)} = ANY($1)`;
-  return runPrepared(db, `byIds:${role}:${entity}:${field}`, buildText, [ids]);
 }
 
 export async function countWorkOrdersInScope(db, role, cutoff) {

@@ -55,7 +55,7 @@ async function announceBatch(transaction, equipmentIds, today) {
 
   const messages = [];
   for (const expiry of expiries) messages.push(await buildMessage(transaction, expiry));
-  // An expiry without any recipient stays due, so a contact who gets an email address later is still told.
+  // An expiry without any recipient stays due, so a contact who gets an email address later is still notified.
   const announcedExpiries = (await sendRuleMessages(transaction, messages)).map(({ expiry }) => expiry);
   await insertAnnouncedExpiries(db, actor.companyId, announcedExpiries);
 }

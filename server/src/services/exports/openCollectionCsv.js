@@ -77,7 +77,7 @@ function listCustomColumns(definitions, queryColumns) {
   }));
 }
 
-/** A stored value can be older than its definition, so its type is not taken on trust. */
+/** A stored value can be older than its definition, so it may not have the definition's type. */
 function formatCustomCell(value, type) {
   return formatCell(value, type === 'number' && Number.isFinite(Number(value)) ? 'decimal' : 'text');
 }

@@ -1,5 +1,5 @@
 import { calculateInventoryFigures } from '@wrenchbook/domain/inventory/inventoryFigures.js';
-import { listRowsByIds } from '../../repositories/syncQueries.js';
+import { listRowsByIds } from '../../repositories/rowQueries.js';
 import { withReadTransaction } from '../../repositories/transactions.js';
 import { assertReadAccess, readRow } from '../rows/readRows.js';
 

@@ -2,7 +2,7 @@ import { createForbiddenError, createNotFoundError } from '@wrenchbook/domain/er
 import { canRead } from '@wrenchbook/domain/mutations/serializeRow.js';
 import { isId } from '@wrenchbook/domain/values/ids.js';
 import { selectRowPage } from '../../repositories/rowQueries.js';
-import { listRowsByIds } from '../../repositories/syncQueries.js';
+import { listRowsByIds } from '../../repositories/rowQueries.js';
 import { withReadTransaction } from '../../repositories/transactions.js';
 import { buildPage } from './pagination.js';
 import { parseListQuery } from './parseListQuery.js';

@@ -1,4 +1,4 @@
-import { listRowsByIds } from '../../repositories/syncQueries.js';
+import { listRowsByIds } from '../../repositories/rowQueries.js';
 import { withReadTransaction } from '../../repositories/transactions.js';
 import { readRow } from './readRows.js';
 
