@@ -5,7 +5,7 @@ import { waitUntil } from './waitUntil.js';
 
 const START_TIMEOUT_MS = 50_000;
 // As in `npm start`.
-const NODE_FLAGS = ['--heap-growing-percent=50'];
+const NODE_FLAGS = ['--heap-growing-percent=100'];
 
 /** Runs an entry point in server/src with only `environment`. `exitCode` is a promise, of null after a fatal signal. */
 export function spawnEntryPoint(fileName, environment) {

@@ -18,8 +18,13 @@ export function buildJsonQuery(entity, rowQuery) {
           FROM (${rowQuery}) AS item HAVING count(*) > 0`;
 }
 
+/** Selects one row, with a column per child entity: the ids of the page's work orders that may have such children. */
+const PARENT_IDS_QUERY = `SELECT ${WORK_ORDER_CHILD_ENTITIES.map(
+  (entity) => `array_agg(id) FILTER (WHERE '${entity}' = ANY(child_entities)) AS "${entity}"`,
+)} FROM page`;
+
 function buildChildQuery(role, entity) {
-  const parentIdsQuery = `SELECT id FROM parents WHERE '${entity}' = ANY(child_entities)`;
+  const parentIdsQuery = `SELECT unnest("${entity}") FROM parent_ids`;
   return buildJsonQuery(entity, buildRowQuery(role, entity, buildMembership('work_order_id', parentIdsQuery)));
 }
 
@@ -43,7 +48,7 @@ function buildWholeWorkOrderQuery(role, condition) {
       buildContextQuery(role, 'attachment', 'owner_id', 'equipmentId'),
     );
   }
-  return `WITH page AS (SELECT * FROM work_orders WHERE ${condition}), parents AS (SELECT id, child_entities FROM page)
+  return `WITH page AS (SELECT * FROM work_orders WHERE ${condition}), parent_ids AS (${PARENT_IDS_QUERY})
           ${queries.join(' UNION ALL ')}`;
 }
 

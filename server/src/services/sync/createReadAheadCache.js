@@ -13,13 +13,16 @@ export function createReadAheadCache({ maxEntryCount, expiryMs }) {
     return entry?.result;
   }
 
-  function startRead(key, readResult) {
-    if (entries.has(key) || entries.size >= maxEntryCount) return;
-    entries.set(key, {
-      // The request for `key` repeats a failed read, and reports its own error.
-      result: readResult().catch(() => undefined),
-      expiryTimer: setTimeout(() => entries.delete(key), expiryMs).unref(),
-    });
+  /** Starts `readResult()` unless `key` has an entry. Resolves like `takeResult`, but leaves the entry in place. */
+  async function startRead(key, readResult) {
+    if (!entries.has(key) && entries.size < maxEntryCount) {
+      entries.set(key, {
+        // The request for `key` repeats a failed read, and reports its own error.
+        result: readResult().catch(() => undefined),
+        expiryTimer: setTimeout(() => entries.delete(key), expiryMs).unref(),
+      });
+    }
+    return entries.get(key)?.result;
   }
 
   return { startRead, takeResult };

@@ -8,12 +8,13 @@ import { serializeChanges, serializePage } from './changeTexts.js';
 import { createConcurrencyLimit } from './createConcurrencyLimit.js';
 import { createReadAheadCache } from './createReadAheadCache.js';
 import { decodeCursor } from './cursor.js';
-import { readPage } from './readPage.js';
+import { planPage, readPage } from './readPage.js';
 
 // One change makes all of a company's devices pull at once. The limit leaves the rest of the pool to other requests.
 const MAX_CONCURRENT_PULLS = 6;
 const runLimited = createConcurrencyLimit(MAX_CONCURRENT_PULLS);
-// While a device downloads and parses one page, the server reads the next.
+// While a device downloads and parses one page, the server reads the following ones.
+const READ_AHEAD_PAGE_COUNT = 2;
 const nextPages = createReadAheadCache({ maxEntryCount: 4, expiryMs: 10_000 });
 
 /** Finished work orders leave a device's scope at the start of a UTC day. */
@@ -22,8 +23,17 @@ function getScopeWindow(now) {
   return { day, cutoff: new Date((day - RECENT_WORK_ORDER_DAYS) * MS_PER_DAY).toISOString() };
 }
 
-function loadPage({ pool }, actor, cursor, scopeWindow) {
-  return runLimited(() => withPullTransaction(pool, actor, (db) => readPage(db, actor, cursor, scopeWindow)));
+/** Resolves with `{ nextCursor, jsonPromise }` once the page is planned, while its rows are still being read. */
+function openPage({ pool }, actor, cursor, scopeWindow) {
+  return new Promise((resolve, reject) => {
+    async function planAndRead(db) {
+      const plan = await planPage(db, actor, cursor, scopeWindow);
+      resolve({ nextCursor: plan.nextCursor, jsonPromise });
+      return readPage(db, actor, plan);
+    }
+    const jsonPromise = runLimited(() => withPullTransaction(pool, actor, planAndRead));
+    jsonPromise.catch(reject);
+  });
 }
 
 /** The key has everything that a page depends on, so one that was read ahead is unused after any write. */
@@ -31,7 +41,18 @@ function getPageKey(actor, since, { day }) {
   return [actor.tokenHash, getScopeKey(actor), actor.latestChange.token, day, since].join(' ');
 }
 
-/** Returns the next page of changes after the cursor `since`, as JSON text. */
+/** Opens the pages from `firstCursor` on. It never rejects, so the caller need not wait for it. */
+async function readAhead(context, actor, firstCursor, scopeWindow) {
+  let since = firstCursor;
+  for (let pageCount = 0; since && pageCount < READ_AHEAD_PAGE_COUNT; pageCount += 1) {
+    const cursor = decodeCursor(since);
+    const key = getPageKey(actor, since, scopeWindow);
+    const page = await nextPages.startRead(key, () => openPage(context, actor, cursor, scopeWindow));
+    since = page?.nextCursor;
+  }
+}
+
+/** Returns the next page of changes after the cursor `since`, as JSON text or bytes. */
 export async function pullChangesAsJson(context, actor, since) {
   const cursor = decodeCursor(since);
   const scopeWindow = getScopeWindow(context.getNow());
@@ -44,12 +65,9 @@ export async function pullChangesAsJson(context, actor, since) {
   }
 
   const readAheadPage = await nextPages.takeResult(getPageKey(actor, since, scopeWindow));
-  const { json, nextCursor } = readAheadPage ?? (await loadPage(context, actor, cursor, scopeWindow));
-  if (nextCursor) {
-    const loadNextPage = () => loadPage(context, actor, decodeCursor(nextCursor), scopeWindow);
-    nextPages.startRead(getPageKey(actor, nextCursor, scopeWindow), loadNextPage);
-  }
-  return json;
+  const { nextCursor, jsonPromise } = readAheadPage ?? (await openPage(context, actor, cursor, scopeWindow));
+  readAhead(context, actor, nextCursor, scopeWindow);
+  return jsonPromise;
 }
 
 export function listScopeWorkOrderIds(context, actor) {

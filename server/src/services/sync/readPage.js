@@ -36,9 +36,8 @@ function isCountCurrent(cursor, day, changedEntities) {
   return !changedEntities.some((entity) => ['workOrder', 'user', null].includes(entity));
 }
 
-/** Returns `{ json, nextCursor }` for the changes after `cursor`. `nextCursor` is null for the last page. */
-export async function readPage(db, actor, cursor, { day, cutoff }) {
-  const { role } = actor;
+/** Finds the sequence range of the page after `cursor`, and its entities. `nextCursor` is null for the last page. */
+export async function planPage(db, actor, cursor, { day, cutoff }) {
   const afterSequence = cursor?.position ?? 0;
   // Changes from before a first pull began concern no row that the device holds.
   const heldAfterSequence = Math.max(afterSequence, cursor?.heldAfterSequence ?? actor.latestChange.sequence);
@@ -46,28 +45,39 @@ export async function readPage(db, actor, cursor, { day, cutoff }) {
 
   const [latestChange, summary] = await awaitPipeline([
     findLatestChange(db),
-    summarizePage(db, role, range, PAGE_SIZE),
+    summarizePage(db, actor.role, range, PAGE_SIZE),
     assertKnownCursor(db, cursor),
   ]);
   const isFull = summary.reduce((total, { rowCount }) => total + rowCount, 0) === PAGE_SIZE;
   const lastSequence = isFull ? Math.max(...summary.map((group) => group.lastSequence)) : latestChange.sequence;
-  const hasMore = lastSequence < latestChange.sequence;
   const entities = summary.map((group) => group.entity);
+  const cursorFields = { ...latestChange, position: lastSequence, heldAfterSequence, day };
 
-  const countWorkOrders = () =>
-    isCountCurrent(cursor, day, entities) ? cursor.workOrderCount : countWorkOrdersInScope(db, role, cutoff);
+  return {
+    range: { ...range, lastSequence },
+    entities,
+    cursorFields,
+    nextCursor: lastSequence < latestChange.sequence ? encodeCursor(cursorFields) : null,
+    knownCount: isCountCurrent(cursor, day, entities) ? cursor.workOrderCount : null,
+  };
+}
+
+/** Returns the page of a `planPage` result from the same transaction, as the bytes of its JSON. */
+export async function readPage(db, actor, { range, entities, cursorFields, nextCursor, knownCount }) {
+  const { role } = actor;
+  const hasMore = nextCursor !== null;
   const [changeTexts, removals, workOrderCount] = await awaitPipeline([
-    readChanges(db, role, entities.filter(Boolean), { ...range, lastSequence }),
-    entities.includes(null) ? listRemovals(db, heldAfterSequence, lastSequence) : [],
-    hasMore ? undefined : countWorkOrders(),
+    readChanges(db, role, entities.filter(Boolean), range),
+    entities.includes(null) ? listRemovals(db, range.heldAfterSequence, range.lastSequence) : [],
+    hasMore ? undefined : (knownCount ?? countWorkOrdersInScope(db, role, range.cutoff)),
   ]);
 
   const page = {
-    cursor: encodeCursor({ ...latestChange, position: lastSequence, heldAfterSequence, day, workOrderCount }),
+    cursor: nextCursor ?? encodeCursor({ ...cursorFields, workOrderCount }),
     hasMore,
     scopeKey: getScopeKey(actor),
     workOrderCount,
     deletions: groupDeletions(role, removals, changeTexts),
   };
-  return { json: serializePage(page, changeTexts), nextCursor: hasMore ? page.cursor : null };
+  return Buffer.from(serializePage(page, changeTexts));
 }
