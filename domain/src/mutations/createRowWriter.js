@@ -49,5 +49,6 @@ export function createRowWriter(unitOfWork, { actor, now, occurredAt = now }) {
     unitOfWork.changes.setRow(entity, id, null);
   }
 
-  return { ...unitOfWork, insertRow, updateRow, deleteRow };
+  const { changes, getRow, listRows } = unitOfWork;
+  return { changes, getRow, listRows, insertRow, updateRow, deleteRow };
 }

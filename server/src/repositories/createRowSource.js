@@ -1,5 +1,5 @@
 import { matchesFilter } from '@wrenchbook/domain/mutations/createChangeBuffer.js';
-import { knex, runPrepared, runQuery } from './queryBuilder.js';
+import { knex, runGenerated, runPrepared } from './queryBuilder.js';
 import { buildStoredSelectList, getColumnName, getTableName } from './tables.js';
 
 /** Returns the value of `key` in `map`, after storing an empty Map there if there was none. */
@@ -9,7 +9,7 @@ function getNestedMap(map, key) {
 }
 
 function getListKey(field, value) {
-  return JSON.stringify({ [field]: value });
+  return `${field}:${typeof value}:${value}`;
 }
 
 /** The row source that rules read on the server. It caches every read for the length of one write transaction. */
@@ -32,7 +32,8 @@ export function createRowSource(db) {
   async function selectByFilter(entity, filter) {
     const builder = knex(getTableName(entity)).select(knex.raw(buildStoredSelectList(entity)));
     for (const [field, value] of Object.entries(filter)) builder.where(getColumnName(field), value);
-    return cacheRows(entity, await runQuery(db, builder));
+    const { sql, bindings } = builder.toSQL().toNative();
+    return cacheRows(entity, await runGenerated(db, sql, bindings));
   }
 
   /** Loads the rows with `ids` in one query. */

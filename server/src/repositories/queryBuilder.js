@@ -20,3 +20,16 @@ export async function runPrepared(db, name, buildText, values) {
   const { rows } = await db.query({ name, text: preparedTexts.get(name), values });
   return rows;
 }
+
+// Clients decide which combinations of columns occur, and each prepared statement takes memory on every connection.
+const MAX_GENERATED_STATEMENTS = 200;
+const generatedNames = new Map();
+
+/** Like `runPrepared`, for a statement whose `text` varies. Past a limit, new texts run without being prepared. */
+export async function runGenerated(db, text, values) {
+  if (!generatedNames.has(text) && generatedNames.size < MAX_GENERATED_STATEMENTS) {
+    generatedNames.set(text, `generated:${generatedNames.size}`);
+  }
+  const { rows } = await db.query({ name: generatedNames.get(text), text, values });
+  return rows;
+}

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { runPrepared } from './queryBuilder.js';
+import { runGenerated, runPrepared } from './queryBuilder.js';
 import { getColumnName, getTableName, listStoredFields, SQL_TYPES } from './tables.js';
 
 const STAMP_FIELDS = [
@@ -44,7 +44,8 @@ export async function updateRows(db, entity, changes) {
   const assignments = [...changedFields, ...STAMP_FIELDS].map(
     ({ name }) => `"${getColumnName(name)}" = input."${name}"`,
   );
-  await db.query(
+  await runGenerated(
+    db,
     `UPDATE ${getTableName(entity)} AS target SET ${assignments.join(', ')}
      FROM ${buildInputTable([...rowFields, ...STAMP_FIELDS])} WHERE target.id = input.id`,
     [serializeChanges(changes, rowFields)],

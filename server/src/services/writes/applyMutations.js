@@ -5,6 +5,7 @@ import { validateEnvelope, validateMutation } from '@wrenchbook/domain/mutations
 import { assertActionAccess } from '@wrenchbook/domain/mutations/writeAccess.js';
 import { isId } from '@wrenchbook/domain/values/ids.js';
 import pg from 'pg';
+import { awaitPipeline } from '../../repositories/awaitPipeline.js';
 import { isConnectionError, isDataError } from '../../repositories/databaseErrors.js';
 import { findRecordedErrors, insertMutationResults } from '../../repositories/mutationResults.js';
 import { convertDataError } from './convertDataError.js';
@@ -63,13 +64,11 @@ function convertToRejection({ logger }, error) {
 
 async function applySubmissions(transaction, submissions) {
   const { db, source, actor } = transaction;
-  const errorsById = await findRecordedErrors(db, submissions.map(({ id }) => id).filter(isId));
-  const mutations = submissions.map(({ mutation }) => mutation);
-  await prefetchRows(
-    source,
-    mutations.filter((mutation) => mutation && !errorsById.has(mutation.id)),
-    actor.defaultWarehouseId,
-  );
+  const mutations = submissions.map(({ mutation }) => mutation).filter(Boolean);
+  const [errorsById] = await awaitPipeline([
+    findRecordedErrors(db, submissions.map(({ id }) => id).filter(isId)),
+    prefetchRows(source, mutations, actor.defaultWarehouseId),
+  ]);
 
   const newResults = [];
   async function applyOnce(submission) {

@@ -32,7 +32,14 @@ export async function saveChanges(transaction, ruleChanges) {
   }));
   const changes = allChanges.map((change, index) => {
     const changeSequence = firstSequence + removals.length + index;
-    return { ...change, stamp: { changeSequence, changedAt: now, searchText: getSearchText(change) } };
+    const { entity, id, row, previousRow } = change;
+    return {
+      entity,
+      id,
+      row,
+      previousRow,
+      stamp: { changeSequence, changedAt: now, searchText: getSearchText(change) },
+    };
   });
 
   const deletions = changes.filter(({ row }) => !row);
