@@ -1,8 +1,8 @@
+import { parseArticleBody } from '@wrenchbook/domain/articles/articleBody.js';
 import { groupBy } from '@wrenchbook/domain/values/groupBy.js';
 import { buildSearchText, normalizeSearchText, splitSearchTerms } from '@wrenchbook/domain/values/text.js';
 import { getSearchText } from '../search.js';
 import { sortByText } from '../sortByText.js';
-import { parseArticleBody } from './articleBody.js';
 
 const WEIGHTS = { title: 4, keywords: 2, body: 1 };
 const EXCERPT_LINE_COUNT = 3;
