@@ -209,13 +209,30 @@ export const scenarios = [
     run: (app) => app.press(SHOWCASE, 'Sign', 'Show all details', 'Save signature'),
   },
   {
+    name: 'signature-saved',
+    login: 'admin',
+    async run(app) {
+      await app.goOffline();
+      await drawSignature(app);
+      await app.press('Save signature');
+    },
+  },
+  {
     name: 'signature-outdated',
     login: 'admin',
     height: 1100,
     async run(app) {
       await app.goOffline();
       await drawSignature(app);
-      await app.press('Save signature', 'Labor', 'Add time by hand', 'Save', 'Files', /^Signed by/);
+      await app.press(
+        'Save signature',
+        'Back to work order',
+        'Labor',
+        'Add time by hand',
+        'Save',
+        'Files',
+        /^Signed by/,
+      );
     },
   },
   {
@@ -229,7 +246,7 @@ export const scenarios = [
     async run(app) {
       await app.goOffline();
       await drawSignature(app);
-      await app.press('Save signature', 'More actions', /^Share service report/);
+      await app.press('Save signature', 'Back to work order', 'More actions', /^Share service report/);
     },
   },
 ];

@@ -1,3 +1,4 @@
+import { getMeasureUnit } from '@wrenchbook/domain/inventory/getMeasureUnit.js';
 import { getTranslator } from './getTranslator.js';
 
 const formattersByKey = new Map();
@@ -33,7 +34,8 @@ function buildFormatters(language, timeZone) {
     /** Two decimals, without a unit. */
     formatHours: (hours) => hoursFormat.format(hours),
     formatQuantity: (quantity) => quantityFormat.format(quantity),
-    formatQuantityWithUnit: (quantity, unit) => [quantityFormat.format(quantity), unit].filter(Boolean).join(' '),
+    formatQuantityWithUnit: (quantity, unit) =>
+      [quantityFormat.format(quantity), getMeasureUnit(unit)].filter(Boolean).join(' '),
     formatAnswer,
     /** Keeps the decimals that the string has, trailing zeros included. */
     formatDecimal: (decimal) =>

@@ -1,11 +1,7 @@
+import { getMeasureUnit } from '@wrenchbook/domain/inventory/getMeasureUnit.js';
 import { useTranslation } from 'react-i18next';
 import { useCompany } from '../useRows.js';
 import { useFormatters } from './useFormatters.js';
-
-/** Units that only mean "pieces", and are left out after a quantity. */
-const PIECE_UNITS = ['each', 'ea', 'unit', 'unidad'];
-
-const getMeasureUnit = (unit) => (PIECE_UNITS.includes(unit?.toLowerCase()) ? null : unit);
 
 /** Formats quantities in a part's unit, and amounts in the company's currency. */
 export function usePartFormatters() {

@@ -27,7 +27,10 @@ export function useWorkOrderList({ view, filter, query }) {
   const hasQuery = query.trim() !== '';
   const isSearching = hasQuery || countConditions(filter) > 0;
 
-  const entries = useMemo(() => buildWorkOrderEntries(workOrders, visits, today), [workOrders, visits, today]);
+  const entries = useMemo(
+    () => buildWorkOrderEntries(workOrders, visits, today, user.id),
+    [workOrders, visits, today, user.id],
+  );
   const searchableEntries = useMemo(
     () => (hasQuery ? addSearchTexts(database, entries) : entries),
     [database, entries, hasQuery],

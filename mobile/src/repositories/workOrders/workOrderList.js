@@ -10,12 +10,13 @@ const SECTIONS = ['today', 'overdue', 'upcoming', 'unscheduled', 'on_hold', 'com
 
 const searchMemosByEntries = new WeakMap();
 
-/** Returns the first of `visits` that ends today or later. */
-export function findNextVisit(visits, today) {
+/** Returns the first of `visits` that ends today or later. A user who has such a visit gets their own. */
+export function findNextVisit(visits, today, userId) {
   if (visits.length === 0) return undefined;
   const startOfToday = parseISO(today).toISOString();
   const nextVisits = visits.filter((visit) => visit.endsAt > startOfToday);
-  return nextVisits.sort((first, second) => compareStrings(first.startsAt, second.startsAt))[0];
+  nextVisits.sort((first, second) => compareStrings(first.startsAt, second.startsAt));
+  return nextVisits.find((visit) => visit.technicianId === userId) ?? nextVisits[0];
 }
 
 function getOpenSection(workOrder, date, today) {
@@ -28,11 +29,11 @@ function getOpenSection(workOrder, date, today) {
 }
 
 /** Open work orders sort by day, visit time and priority; the others by when they were finished. */
-function buildEntry(workOrder, visits, today) {
+function buildEntry(workOrder, visits, today, userId) {
   const { id, dueDate } = workOrder;
   if (!isOpen(workOrder)) return { id, workOrder, section: workOrder.status, sortKey: getFinishedAt(workOrder) };
 
-  const visit = findNextVisit(visits, today);
+  const visit = findNextVisit(visits, today, userId);
   const visitDate = visit && toCalendarDate(new Date(visit.startsAt));
   const date = visit && visitDate < today ? today : (visitDate ?? dueDate);
   const urgency = PRIORITIES.length - PRIORITIES.indexOf(workOrder.priority);
@@ -41,10 +42,10 @@ function buildEntry(workOrder, visits, today) {
 }
 
 /** Returns `[{ id, workOrder, section }]` for `workOrders`, in the order of the list. */
-export function buildWorkOrderEntries(workOrders, visits, today) {
+export function buildWorkOrderEntries(workOrders, visits, today, userId) {
   const visitsByWorkOrder = groupBy(visits, (visit) => visit.workOrderId);
   const entries = workOrders.map((workOrder) =>
-    buildEntry(workOrder, visitsByWorkOrder.get(workOrder.id) ?? [], today),
+    buildEntry(workOrder, visitsByWorkOrder.get(workOrder.id) ?? [], today, userId),
   );
   const entriesBySection = groupBy(entries, (entry) => entry.section);
   return SECTIONS.flatMap((section) => {

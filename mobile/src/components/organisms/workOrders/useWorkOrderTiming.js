@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { useToday } from '#hooks/useNow.js';
 import { useRow, useRows } from '#hooks/useRows.js';
+import { useSession } from '#hooks/useSession.js';
 import { joinDetails } from '#i18n/joinDetails.js';
 import { findNextVisit } from '#repositories/workOrders/workOrderList.js';
 
@@ -12,8 +13,9 @@ import { findNextVisit } from '#repositories/workOrders/workOrderList.js';
 export function useWorkOrderTiming(workOrder) {
   const { t } = useTranslation('workOrders');
   const { formatDay, formatShortDate, formatTimeRange, formatDayTimeRange } = useFormatters();
+  const { user } = useSession();
   const today = useToday();
-  const visit = findNextVisit(useRows('visit', { workOrderId: workOrder.id }), today);
+  const visit = findNextVisit(useRows('visit', { workOrderId: workOrder.id }), today, user.id);
   const creator = useRow('user', workOrder.createdBy);
   const { status, statusReason, dueDate, type } = workOrder;
   const isOverdue = isPastDue(workOrder, today);
