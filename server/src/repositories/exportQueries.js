@@ -1,18 +1,26 @@
+import { Readable } from 'node:stream';
 import { knex } from './queryBuilder.js';
 import { selectUserNames } from './reports/reportSql.js';
 import { getColumnName, getTableName } from './tables.js';
 
 const ROWS_PER_FETCH = 200;
 
-/** Yields the rows of `builder`, reading from a database cursor on demand. A transaction can do this once. */
-export async function* streamQuery(db, builder) {
+async function pushNextRows(db, stream) {
+  const { rows } = await db.query(`FETCH ${ROWS_PER_FETCH} FROM streamed_rows`);
+  for (const row of rows) stream.push(row);
+  if (rows.length < ROWS_PER_FETCH) stream.push(null);
+}
+
+/** Returns the rows of `builder` as a stream that reads ahead from a database cursor. A transaction can open one. */
+export async function streamQuery(db, builder) {
   const { sql, bindings } = builder.toSQL().toNative();
   await db.query(`DECLARE streamed_rows NO SCROLL CURSOR FOR ${sql}`, bindings);
-  let rows;
-  do {
-    ({ rows } = await db.query(`FETCH ${ROWS_PER_FETCH} FROM streamed_rows`));
-    yield* rows;
-  } while (rows.length === ROWS_PER_FETCH);
+  const stream = new Readable({
+    objectMode: true,
+    highWaterMark: 2 * ROWS_PER_FETCH,
+    read: () => pushNextRows(db, stream).catch((error) => stream.destroy(error)),
+  });
+  return stream;
 }
 
 /** Each column is `{ name, field }`; with `references` and `nameField` it reads the row that `field` refers to. */
