@@ -138,6 +138,23 @@ export const scenarios = [
     },
   },
   {
+    name: 'sync-late-work',
+    login: 'technician',
+    async run(app, { client, server }) {
+      const customerId = getDemoId('customer', 'harbor');
+      const workOrder = await client.create('work-orders', { customerId, description: 'Drain line is blocked' });
+      await app.press(/Drain line is blocked/, 'Notes', 'Add note');
+      await app.type('Note', 'Cleared the trap.');
+      const admin = await server.createClient('admin');
+      await admin.update('work-orders', workOrder.id, { status: 'cancelled' });
+      await app.page
+        .getByText(/was cancelled/)
+        .first()
+        .waitFor({ state: 'attached' });
+      await app.press('Save');
+    },
+  },
+  {
     name: 'sync-edit-rejected',
     login: 'newCompany',
     async run(app, { client }) {

@@ -39,6 +39,21 @@ export const scenarios = [
   { name: 'delete-blocked', login: 'admin', run: openHarbor('More actions', 'Delete') },
   { name: 'archived', login: 'admin', run: runOffline(openHarbor('More actions', /^Archive/)) },
   { name: 'form', login: 'admin', height: 1300, run: openHarbor('Edit', 'Use my current location') },
+  {
+    name: 'form-currency-changed',
+    login: 'admin',
+    run: (app) => openHarbor('Edit')(app).then(() => app.type('Currency', 'MXN')),
+  },
+  {
+    name: 'deleted-elsewhere',
+    login: 'newCompany',
+    async run(app, { client }) {
+      const { id } = await client.create('customers', { name: 'Summit Bakery' });
+      await app.press('Customers', /Summit Bakery/);
+      await client.delete('customers', id);
+      await app.waitForText('Not available');
+    },
+  },
   { name: 'contact-menu', login: 'admin', run: openHarbor(/^Dana Whitlock/) },
   { name: 'contact-form', login: 'admin', run: openHarbor('Add contact') },
   { name: 'contact-portal', login: 'admin', run: openCustomer('Alder Legal', /^Tom Reyes/, /^Give portal access/) },

@@ -46,6 +46,7 @@ export const scenarios = [
     },
   },
   { name: 'job-edit-usage', login: 'admin', run: (app) => app.press(SHOWCASE, 'Parts', /Truck 2 · Marco/) },
+  { name: 'job-plan-parts', login: 'technician', run: (app) => app.press(SHOWCASE, 'Parts', 'Plan parts') },
   { name: 'job-extra-charge', login: 'technician', run: (app) => app.press(SHOWCASE, 'Parts', 'Add charge') },
   { name: 'parts-office', login: 'admin', run: pressInInventory() },
   { name: 'parts-technician', login: 'technician', run: pressInInventory() },

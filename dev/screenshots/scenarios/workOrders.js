@@ -87,6 +87,7 @@ export const scenarios = [
     },
   },
   { name: 'detail-add-time', login: 'admin', run: (app) => app.press(SHOWCASE, 'Labor', 'Add time by hand') },
+  { name: 'detail-end-timer', login: 'admin', run: (app) => app.press(SHOWCASE, 'Labor', /Running/) },
   { name: 'detail-notes', login: 'technician', run: (app) => app.press(SHOWCASE, 'Notes') },
   { name: 'detail-blocked', login: 'technician', run: (app) => app.press(SHOWCASE, 'Complete job') },
   { name: 'detail-menu', login: 'admin', run: (app) => app.press(SHOWCASE, 'More actions') },
