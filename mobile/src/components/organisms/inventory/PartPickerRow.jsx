@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '#hooks/formatting/useFormatters.js';
 import { usePartFormatters } from '#hooks/formatting/usePartFormatters.js';
 import { useOnHand } from '#hooks/inventory/useInventory.js';
 import { joinDetails } from '#i18n/joinDetails.js';
@@ -8,11 +7,10 @@ import { QuantityRow } from './QuantityRow.jsx';
 /** A row of the PartPickerScreen, with the stock of `part` in `warehouse`, or in all warehouses without one. */
 export function PartPickerRow({ form, part, warehouse, initialQuantity, children }) {
   const { t } = useTranslation('inventory');
-  const { formatQuantity } = useFormatters();
-  const { formatOnHand } = usePartFormatters();
+  const { formatOnHand, formatPartQuantity } = usePartFormatters();
   const onHand = useOnHand(part.id, warehouse?.id);
   const savedQuantity = form.getSavedQuantity?.(part.id);
-  const savedText = savedQuantity && t('alreadyAdded', { quantity: formatQuantity(savedQuantity, part.unit) });
+  const savedText = savedQuantity && t('alreadyAdded', { quantity: formatPartQuantity(savedQuantity, part.unit) });
 
   return (
     <QuantityRow

@@ -12,7 +12,7 @@ import { VisitRow } from './VisitRow.jsx';
 function FreeIntervalRow({ day, interval, onPress }) {
   const { t } = useTranslation('schedule');
   const { formatAvailability } = useScheduleFormatters();
-  const availability = formatAvailability(day, interval);
+  const availability = day.visits.length > 0 ? formatAvailability(day, interval) : t('firstVisit');
 
   return (
     <Touchable
