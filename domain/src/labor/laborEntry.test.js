@@ -110,7 +110,7 @@ describe('a finished entry', () => {
   });
 });
 
-test("a timer that a colleague started after an offline completion stops when that arrives", async () => {
+test('a timer that a colleague started after an offline completion stops when that arrives', async () => {
   const { admin, worker, workOrderId } = await setUpWorkOrder();
   const { id } = await startTimer(worker, workOrderId, '17:00');
 
