@@ -105,7 +105,7 @@ describe('work that the server rejects', () => {
 
 test.each([
   ['cancels', { status: 'cancelled' }, /cancelled/],
-  ['unassigns', { assigneeIds: [] }, 'Nothing assigned to you'],
+  ['unassigns', { assigneeIds: [] }, /You are not on this job/],
 ])(
   'a note being typed while the office %s its work order is kept under Needs attention',
   async (verb, fields, text) => {

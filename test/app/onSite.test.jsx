@@ -202,7 +202,7 @@ describe('signature', () => {
 
     await press('Save signature', 'Back to work order');
 
-    expect(await screen.findByText('1 change needs attention')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('1 change needs attention')).toBeOnTheScreen());
   });
 
   test('a dot is refused', async () => {
