@@ -1,4 +1,3 @@
-/** @jest-environment ./test/support/app/TimeZoneEnvironment.cjs */
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setUpAssignedWorkOrder } from '../support/app/setUpAssignedWorkOrder.js';
 import { launchSignedIn, server, waitUntilSynced } from '../support/app/testDevice.jsx';

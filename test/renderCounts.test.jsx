@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppText } from '@wrenchbook/mobile/components/atoms/AppText.jsx';
-import { launchSignedIn, server } from '../support/app/testDevice.jsx';
-import { setDeviceTime } from '../support/app/userActions.js';
-import { createWorkOrder, signUpCompany } from '../support/testClients.js';
+import { launchSignedIn, server } from './support/app/testDevice.jsx';
+import { setDeviceTime } from './support/app/userActions.js';
+import { createWorkOrder, signUpCompany } from './support/testClients.js';
 
 // AppText is not memoized, so it renders whenever a component that shows text does.
 jest.mock('@wrenchbook/mobile/components/atoms/AppText.jsx', () => ({
